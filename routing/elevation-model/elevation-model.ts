@@ -1,0 +1,8 @@
+export interface ElevationModel {
+  /** Returns the ground elevation, which is finite on and near the network that the model was loaded for. */
+  getElevationM(lat: number, lng: number): number;
+}
+
+/** A `surface` model includes buildings and trees; a `terrain` model is bare earth. */
+export const DEM_TYPES = ["surface", "terrain"] as const;
+export type DemType = (typeof DEM_TYPES)[number];
