@@ -1,0 +1,32 @@
+import type { User } from "@roundway/core/schemas/user";
+import type { ServerModule } from "../module";
+
+async function* serializeArray(
+  elements: AsyncIterable<string>,
+): AsyncGenerator<string> {
+  let separator = "";
+  yield "[";
+  for await (const element of elements) {
+    yield `${separator}\n${element}`;
+    separator = ",";
+  }
+  yield "]";
+}
+
+/** Yields one JSON object with all of the user's data, in fragments, so that memory use is bounded. */
+export async function* serializeAccount(
+  user: User,
+  modules: ServerModule[],
+  exportedAt: Date,
+): AsyncGenerator<string> {
+  yield `{"exportedAt":${JSON.stringify(exportedAt)},\n"user":${JSON.stringify(user)}`;
+  for (const { exportSections = {} } of modules) {
+    for (const [name, readSection] of Object.entries(exportSections)) {
+      yield `,\n${JSON.stringify(name)}:`;
+      const section = readSection(user);
+      if (section instanceof Promise) yield JSON.stringify(await section);
+      else yield* serializeArray(section);
+    }
+  }
+  yield "}\n";
+}

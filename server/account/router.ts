@@ -1,0 +1,55 @@
+import { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import { profilePatchSchema } from "@roundway/core/schemas/user";
+import { Router } from "express";
+import { getSession, requireSession } from "../auth/require-session";
+import { runTransaction } from "../database/pool";
+import { parseInput } from "../http/validation";
+import type { ServerContext, ServerModule } from "../module";
+import { serializeAccount } from "./export";
+import { deleteUser, getUser, updateProfile } from "./users";
+
+/** `modules` are those whose data the export and the deletion cover. */
+export function createAccountModule(
+  { database, logger, rateLimiter }: ServerContext,
+  modules: ServerModule[],
+): ServerModule {
+  const router = Router();
+  const authenticate = requireSession(database);
+
+  router.get("/me", authenticate, async (request, response) => {
+    response.json(await getUser(database, getSession(request).userId));
+  });
+
+  router.patch("/me", authenticate, async (request, response) => {
+    const patch = parseInput(profilePatchSchema, request.body);
+    const { userId } = getSession(request);
+    response.json(await updateProfile(database, userId, patch));
+  });
+
+  router.delete("/me", authenticate, async (request, response) => {
+    const user = await getUser(database, getSession(request).userId);
+    await runTransaction(database, async (transaction) => {
+      for (const module of modules) {
+        await module.prepareAccountDeletion?.(transaction, user);
+      }
+      await deleteUser(transaction, user.id);
+    });
+    await rateLimiter.deleteCounters(user.id);
+    await rateLimiter.deleteCounters(user.email);
+    response.sendStatus(204);
+  });
+
+  router.get("/me/export", authenticate, async (request, response) => {
+    const user = await getUser(database, getSession(request).userId);
+    await rateLimiter.consumeQuota("exportsPerUser", user.id);
+    response.attachment("roundway-export.json");
+    const fragments = serializeAccount(user, modules, new Date());
+    // A failure destroys the response, so the client cannot mistake a partial export for a whole one.
+    await pipeline(Readable.from(fragments), response).catch((error: unknown) =>
+      logger.warn({ error }, "Export aborted"),
+    );
+  });
+
+  return { router };
+}
