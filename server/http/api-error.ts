@@ -30,3 +30,13 @@ export class UnauthorizedError extends ApiError {
     this.headers["WWW-Authenticate"] = "Bearer";
   }
 }
+
+export class LimitReachedError extends ApiError {
+  constructor(maxCount: number, unit: string) {
+    super(
+      422,
+      "limit_reached",
+      `An account can hold at most ${maxCount} ${unit}`,
+    );
+  }
+}

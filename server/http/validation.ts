@@ -1,8 +1,11 @@
-import type { z } from "zod";
+import { idSchema } from "@roundway/core/schemas/fields";
+import { z } from "zod";
 import { ApiError } from "./api-error";
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
 const MAX_ISSUE_LENGTH = 200;
+
+export const idParametersSchema = z.object({ id: idSchema });
 
 /** Parses a request's body, query or parameters, or throws a 400 that names the invalid fields. */
 export function parseInput<Schema extends z.ZodType>(
