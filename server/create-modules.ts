@@ -1,15 +1,23 @@
 import { createAccountModule } from "./account/router";
 import { createAuthModule } from "./auth/router";
+import { createCoachSettingsModule } from "./coach-settings/router";
 import { createHealthModule } from "./health/router";
 import type { ServerContext, ServerModule } from "./module";
+import { createPasskeysModule } from "./passkeys/router";
+import { SYNCED_RESOURCES } from "./sync/resources";
+import { createSyncModule } from "./sync/router";
+import { createTracksModule } from "./tracks/router";
 
 export async function createModules(
   context: ServerContext,
 ): Promise<ServerModule[]> {
   const modules = [
-    // Routers match in this order.
     createHealthModule(context),
     createAuthModule(context),
+    createPasskeysModule(context),
+    createCoachSettingsModule(context),
+    ...SYNCED_RESOURCES.map((resource) => createSyncModule(context, resource)),
+    createTracksModule(context),
   ];
   return [...modules, createAccountModule(context, modules)];
 }

@@ -66,3 +66,28 @@ export async function signIn(
   }
   return { ...createApiClient(server.url, body.token), ...body };
 }
+
+/** Reads all pages of the changes after `since` from the synced resource at `path`. */
+export async function readAllChanges(
+  client: ApiClient,
+  path: string,
+  since = 0,
+) {
+  const changes = {
+    items: [] as any[],
+    deletedIds: [] as string[],
+    revision: since,
+    pageCount: 0,
+  };
+  for (;;) {
+    const { status, body } = await client.get(
+      `${path}?since=${changes.revision}`,
+    );
+    if (status !== 200) throw new Error(`GET ${path} failed with ${status}`);
+    changes.items.push(...body.items);
+    changes.deletedIds.push(...body.deletedIds);
+    changes.revision = body.revision;
+    changes.pageCount++;
+    if (!body.hasMore) return changes;
+  }
+}
