@@ -2,6 +2,14 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+export function interpolate(
+  from: number,
+  to: number,
+  fraction: number,
+): number {
+  return from + (to - from) * fraction;
+}
+
 export function roundTo(value: number, decimalCount: number): number {
   const factor = 10 ** decimalCount;
   return Math.round(value * factor) / factor;

@@ -1,0 +1,29 @@
+import type { LatLng } from "../geo/coordinates";
+import { encodePolyline } from "../geo/polyline";
+import { simplifyLines } from "../geo/simplify-lines";
+import type { TrackPoint } from "../schemas/track";
+
+const DEFAULT_MAX_POINT_COUNT = 2000;
+/** A point takes at most 12 characters, so the preview always fits its schema. */
+const MAX_PREVIEW_POINT_COUNT = 150;
+
+/** Returns one simplified line per segment. */
+export function getTraceSegments(
+  points: readonly TrackPoint[],
+  maxPointCount = DEFAULT_MAX_POINT_COUNT,
+): LatLng[][] {
+  const lines: LatLng[][] = [];
+  points.forEach((point, index) => {
+    if (point.segmentIndex !== points[index - 1]?.segmentIndex) lines.push([]);
+    lines[lines.length - 1].push(point);
+  });
+  return simplifyLines(lines, maxPointCount);
+}
+
+export function createPreviewPolyline(
+  points: readonly LatLng[],
+): string | null {
+  return points.length < 2
+    ? null
+    : encodePolyline(simplifyLines([points], MAX_PREVIEW_POINT_COUNT)[0]);
+}

@@ -1,0 +1,33 @@
+import type { LatLng } from "../geo/coordinates";
+import { simplifyLines } from "../geo/simplify-lines";
+import { getSum } from "../math/numbers";
+import type { TrackNode } from "./track";
+
+const TRAIL_SPACING_M = 8;
+const MAX_TRAIL_POINT_COUNT = 1500;
+
+/** A bounded copy of the track for the live map, with one line per segment. */
+export interface Trail {
+  lines: LatLng[][];
+  lastNode: TrackNode | null;
+}
+
+export const EMPTY_TRAIL: Trail = { lines: [], lastNode: null };
+
+export function extendTrail(trail: Trail, track: TrackNode | null): Trail {
+  if (!track) return trail;
+  const { lastNode } = trail;
+  const isSameSegment = lastNode?.segmentIndex === track.segmentIndex;
+  if (isSameSegment && track.distanceM - lastNode.distanceM < TRAIL_SPACING_M)
+    return trail;
+
+  const lines = trail.lines.slice();
+  const openLine = (isSameSegment && lines.pop()) || [];
+  lines.push(openLine.concat({ lat: track.fix.lat, lng: track.fix.lng }));
+  const isFull =
+    getSum(lines.map((line) => line.length)) > MAX_TRAIL_POINT_COUNT;
+  return {
+    lines: isFull ? simplifyLines(lines, MAX_TRAIL_POINT_COUNT / 2) : lines,
+    lastNode: track,
+  };
+}
