@@ -1,0 +1,114 @@
+import {
+  getLngScale,
+  METERS_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  type LatLng,
+} from "../geo/coordinates";
+import { findSegmentIndex, type MeasuredLine } from "../geo/measured-line";
+import { clamp } from "../math/numbers";
+
+/** The cost of moving exactly against the line, expressed as a lateral offset. */
+const OPPOSITE_HEADING_COST_M = 30;
+
+export interface MatchWindow {
+  fromM: number;
+  toM: number;
+  expectedM: number;
+  /** The cost of each metre between a match and `expectedM`. */
+  deviationWeight: number;
+  headingDeg: number | null;
+}
+
+export interface LineMatch {
+  progressM: number;
+  /** The distance from the position to the matched point. */
+  offsetM: number;
+  /** `offsetM` plus the cost of moving against the line. */
+  errorM: number;
+}
+
+/** Finds the point within `window` that best explains `position`, by offset, heading and expected progress. */
+export function matchPosition(
+  line: MeasuredLine,
+  position: LatLng,
+  window: MatchWindow,
+): LineMatch {
+  const { positions, distancesM } = line;
+  const { expectedM, deviationWeight, headingDeg } = window;
+  const fromM = clamp(window.fromM, 0, line.lengthM);
+  const toM = clamp(window.toM, fromM, line.lengthM);
+  const metersPerLngDegree = METERS_PER_DEGREE * getLngScale(position.lat);
+  const headingX =
+    headingDeg === null ? 0 : Math.sin(headingDeg * RADIANS_PER_DEGREE);
+  const headingY =
+    headingDeg === null ? 0 : Math.cos(headingDeg * RADIANS_PER_DEGREE);
+
+  const best = { progressM: fromM, offsetM: Infinity, errorM: Infinity };
+  let bestCost = Infinity;
+  let index = findSegmentIndex(line, fromM);
+  while (index < positions.length - 1 && distancesM[index] <= toM) {
+    const start = positions[index];
+    const startM = distancesM[index];
+    const end = positions[++index];
+    const endM = distancesM[index];
+    const segmentM = endM - startM || Infinity;
+
+    // Metres on the tangent plane, with `position` as the origin.
+    const startX = (start.lng - position.lng) * metersPerLngDegree;
+    const startY = (start.lat - position.lat) * METERS_PER_DEGREE;
+    const unitX = ((end.lng - start.lng) * metersPerLngDegree) / segmentM;
+    const unitY = ((end.lat - start.lat) * METERS_PER_DEGREE) / segmentM;
+    const progressM = Math.min(
+      endM,
+      toM,
+      Math.max(startM, fromM, startM - startX * unitX - startY * unitY),
+    );
+    const offsetX = startX + unitX * (progressM - startM);
+    const offsetY = startY + unitY * (progressM - startM);
+    const offsetM = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
+    // A segment of zero length has no direction, and must not win by that.
+    const opposition =
+      endM === startM ? 1 : Math.max(0, -headingX * unitX - headingY * unitY);
+    const errorM = offsetM + OPPOSITE_HEADING_COST_M * opposition;
+    const cost = errorM + deviationWeight * Math.abs(progressM - expectedM);
+    if (cost < bestCost) {
+      bestCost = cost;
+      best.progressM = progressM;
+      best.offsetM = offsetM;
+      best.errorM = errorM;
+    } else if (progressM + offsetM - bestCost > distancesM[index + 1]) {
+      // By the triangle inequality, no point within `offsetM - bestCost` along the line is better.
+      index = findSegmentIndex(line, progressM + offsetM - bestCost);
+    }
+  }
+  return best;
+}
+
+/** Finds each separate section of `line` that passes within `radiusM` of `position`, in order. */
+export function findPasses(
+  line: MeasuredLine,
+  position: LatLng,
+  radiusM: number,
+): LineMatch[] {
+  const passes: LineMatch[] = [];
+  let fromM = 0;
+  let isInsideRadius = false;
+  while (fromM < line.lengthM) {
+    const toM = fromM + radiusM;
+    const match = matchPosition(line, position, {
+      fromM,
+      toM,
+      expectedM: fromM,
+      deviationWeight: 0,
+      headingDeg: null,
+    });
+    if (match.offsetM <= radiusM) {
+      if (!isInsideRadius) passes.push(match);
+      else if (match.offsetM < passes[passes.length - 1].offsetM)
+        passes[passes.length - 1] = match;
+    }
+    isInsideRadius = match.offsetM <= radiusM;
+    fromM = toM + Math.max(0, match.offsetM - radiusM);
+  }
+  return passes;
+}
