@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { readdir, stat } from "node:fs/promises";
 import { basename, join } from "node:path";
 import type { Bounds } from "@roundway/core/geo/coordinates";
-import { isUrl } from "../import/download-file";
+import { isUrl, type FileLocator } from "../import/file-locator";
 import { ImportError, withImportError } from "../import/import-error";
 import { getTileNameParts, listTiles } from "./degree-tiles";
 import type { ElevationGrid } from "./elevation-grid";
@@ -14,9 +14,6 @@ const FORMATS = [
   { pattern: /\.tiff?$/i, read: readGeoTiff },
 ];
 
-/** Returns the local path of the file at `url`, or `null` if the server has none. */
-export type Downloader = (url: string) => Promise<string | null>;
-
 /** Returns the parts of the DEM within `bounds`, in the order of their sources. */
 export type DemReader = (bounds: Bounds) => Promise<ElevationGrid[]>;
 
@@ -26,14 +23,9 @@ export type DemReader = (bounds: Bounds) => Promise<ElevationGrid[]>;
  */
 export async function openDemSources(
   sources: readonly string[],
-  download: Downloader,
+  locateFile: FileLocator,
 ): Promise<DemReader> {
   const locations = (await Promise.all(sources.map(listLocations))).flat();
-
-  async function locateFile(location: string): Promise<string | null> {
-    if (isUrl(location)) return download(location);
-    return existsSync(location) ? location : null;
-  }
 
   return async (bounds) => {
     const grids: ElevationGrid[] = [];

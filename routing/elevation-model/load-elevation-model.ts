@@ -1,9 +1,5 @@
-import {
-  getLngScale,
-  isWithinBounds,
-  METERS_PER_DEGREE,
-  type Bounds,
-} from "@roundway/core/geo/coordinates";
+import { isWithinBounds, type Bounds } from "@roundway/core/geo/coordinates";
+import { padBounds } from "@roundway/core/tiles/tile-grid";
 import { NumberList } from "../collections/number-list";
 import { ImportError } from "../import/import-error";
 import { getCoordinateBounds } from "../osm/rings";
@@ -37,7 +33,10 @@ export async function loadElevationModel(
   const grids = new Map<number, ElevationGrid>();
   const missingTiles: string[] = [];
   for (const [tileKey, tileCoordinates] of groupByTile(coordinates)) {
-    const bounds = addMargin(getCoordinateBounds(tileCoordinates.toArray()));
+    const bounds = padBounds(
+      getCoordinateBounds(tileCoordinates.toArray()),
+      GRID_MARGIN_M,
+    );
     const sources = await readDem(bounds);
     const grid = sources.length > 0 ? mergeGrids(sources, bounds) : null;
     if (grid) {
@@ -82,12 +81,6 @@ function groupByTile(
     group.push(coordinates[index + 1]);
   }
   return groups;
-}
-
-function addMargin([west, south, east, north]: Bounds): Bounds {
-  const latDeg = GRID_MARGIN_M / METERS_PER_DEGREE;
-  const lngDeg = latDeg / getLngScale(south);
-  return [west - lngDeg, south - latDeg, east + lngDeg, north + latDeg];
 }
 
 /** Resamples `sources` over `bounds` on the lattice of the finest. Where they overlap, the first wins. */

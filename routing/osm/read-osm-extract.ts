@@ -1,5 +1,6 @@
 import { isWithinBounds, type Bounds } from "@roundway/core/geo/coordinates";
 import { ImportError } from "../import/import-error";
+import type { ProgressListener } from "../import/progress";
 import { hasAreaTags } from "./area-tags";
 import { assemblePolygons, isClosed } from "./assemble-polygons";
 import {
@@ -18,7 +19,7 @@ import {
 interface ReadOptions {
   /** Nodes outside these bounds count as missing and take no memory. */
   bounds?: Bounds;
-  onProgress?: (fraction: number) => void;
+  onProgress?: ProgressListener;
 }
 
 /** Streams an `.osm.pbf` file to `visitors`. */
@@ -93,6 +94,6 @@ export async function readOsmExtract(
       else if (element.type === "way") readWay(element);
       else if (element.type === "relation") readRelation(element);
     },
-    onProgress,
+    (fraction) => onProgress?.("Reading the extract", fraction),
   );
 }
