@@ -58,6 +58,11 @@ export function getTileBounds({ z, x, y }: TileAddress, buffer = 0): Bounds {
   ];
 }
 
+/** Returns the ground length of one point on screen. */
+export function getMetersPerPoint(lat: number, mapZoom: number): number {
+  return (360 * METERS_PER_DEGREE * getLngScale(lat)) / (256 * 2 ** mapZoom);
+}
+
 export function padBounds(
   [west, south, east, north]: Bounds,
   paddingM: number,

@@ -1,9 +1,9 @@
+import type { Bounds } from "@roundway/core/geo/coordinates";
 import {
-  getLngScale,
-  METERS_PER_DEGREE,
-  type Bounds,
-} from "@roundway/core/geo/coordinates";
-import { PACK_MARGIN_M, padBounds } from "@roundway/core/tiles/tile-grid";
+  getMetersPerPoint,
+  PACK_MARGIN_M,
+  padBounds,
+} from "@roundway/core/tiles/tile-grid";
 import {
   MAX_TILE_ZOOM,
   TILE_ZOOM_OFFSET,
@@ -39,10 +39,8 @@ const LAND_SAMPLE_COUNT = 200;
 
 /** Returns the lowest map zoom at which a square of `areaM2` is `size` points wide. */
 function getZoomForSize(areaM2: number, lat: number, size: number): number {
-  const metersPerPointAtZoom0 =
-    (360 * METERS_PER_DEGREE * getLngScale(lat)) / 256;
   return Math.ceil(
-    Math.log2((size * metersPerPointAtZoom0) / Math.sqrt(areaM2)),
+    Math.log2((size * getMetersPerPoint(lat, 0)) / Math.sqrt(areaM2)),
   );
 }
 

@@ -1,0 +1,138 @@
+import type { LatLng } from "@roundway/core/geo/coordinates";
+import { encodePolyline } from "@roundway/core/geo/polyline";
+import type { TileAddress } from "@roundway/core/tiles/tile-grid";
+import { fromByteArray } from "base64-js";
+import type {
+  HostMessage,
+  MapEvent,
+  MapSettings,
+  MapViewport,
+  PageMessage,
+} from "./map-messages";
+import type { MapLine, MapMarker } from "./map-scene";
+
+export interface MapState {
+  settings: MapSettings;
+  viewport: MapViewport;
+  lines: readonly MapLine[];
+  markers: readonly MapMarker[];
+}
+
+export interface MapBridgeOptions {
+  postMessage(json: string): void;
+  loadTile(address: TileAddress): Promise<Uint8Array[]>;
+  onEvent(event: MapEvent): void;
+}
+
+/** The positions that the page has. `count` stays correct when the array grows in place. */
+interface SentPositions {
+  positions: readonly LatLng[];
+  count: number;
+}
+
+/** What one load of the page has received. */
+interface PageSession {
+  jsonByType: Map<HostMessage["type"], string>;
+  positionsByLineId: Map<string, SentPositions>;
+}
+
+function countKeptPositions(
+  sent: SentPositions | undefined,
+  positions: readonly LatLng[],
+): number {
+  if (!sent) return 0;
+  const maxCount = Math.min(sent.count, positions.length);
+  if (sent.positions === positions) return maxCount;
+  let count = 0;
+  while (
+    count < maxCount &&
+    sent.positions[count].lat === positions[count].lat &&
+    sent.positions[count].lng === positions[count].lng
+  ) {
+    count++;
+  }
+  return count;
+}
+
+/** Keeps a map page in step with the app: sends what changed, serves tiles and forwards events. */
+export class MapBridge {
+  private state: MapState | undefined;
+  private session: PageSession | undefined;
+
+  constructor(private readonly options: MapBridgeOptions) {}
+
+  setState(state: MapState): void {
+    this.state = state;
+    this.sendChanges();
+  }
+
+  reloadTiles(): void {
+    if (this.session) this.sendMessage({ type: "reloadTiles" });
+  }
+
+  receiveMessage(json: string): void {
+    const message: PageMessage = JSON.parse(json);
+    if (message.type === "ready") {
+      // The page also reports this after a reload, when it has lost all state.
+      this.session = { jsonByType: new Map(), positionsByLineId: new Map() };
+      this.sendChanges();
+    } else if (message.type === "requestTile") {
+      void this.sendTile(message.requestId, message.address);
+    } else {
+      this.options.onEvent(message);
+    }
+  }
+
+  private sendChanges(): void {
+    const { state, session } = this;
+    if (!state || !session) return;
+    const sendIfChanged = (message: HostMessage): void => {
+      const json = JSON.stringify(message);
+      if (session.jsonByType.get(message.type) === json) return;
+      session.jsonByType.set(message.type, json);
+      this.options.postMessage(json);
+    };
+    // The viewport goes first, so that the page requests no tile for its initial view.
+    sendIfChanged({ type: "viewport", viewport: state.viewport });
+    sendIfChanged({ type: "settings", settings: state.settings });
+    sendIfChanged({
+      type: "lines",
+      lines: state.lines.map(({ positions, ...style }) => {
+        const keptCount = countKeptPositions(
+          session.positionsByLineId.get(style.id),
+          positions,
+        );
+        return {
+          style,
+          keptCount,
+          addedPolyline: encodePolyline(positions.slice(keptCount)),
+        };
+      }),
+    });
+    session.positionsByLineId = new Map(
+      state.lines.map(({ id, positions }) => [
+        id,
+        { positions, count: positions.length },
+      ]),
+    );
+    sendIfChanged({ type: "markers", markers: state.markers });
+  }
+
+  private async sendTile(
+    requestId: number,
+    address: TileAddress,
+  ): Promise<void> {
+    const { session } = this;
+    const parts = await this.options.loadTile(address).then(
+      (tiles) => tiles.map(fromByteArray),
+      // The page draws a lower zoom instead and requests the tile again later.
+      () => null,
+    );
+    if (session === this.session)
+      this.sendMessage({ type: "tile", requestId, parts });
+  }
+
+  private sendMessage(message: HostMessage): void {
+    this.options.postMessage(JSON.stringify(message));
+  }
+}
