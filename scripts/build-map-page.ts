@@ -12,6 +12,7 @@ async function bundleFile(fileName: string): Promise<string> {
     entryPoints: [path.join(ROOT_DIRECTORY, "map-page", fileName)],
     bundle: true,
     minify: true,
+    lineLimit: 200,
     write: false,
     target: ["safari16", "chrome100"],
     // Leaflet's style sheet names the images of controls that the page does not use.
@@ -40,7 +41,7 @@ const html = `<!doctype html>
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 await writeFile(
   path.join(OUTPUT_DIRECTORY, "map-page.ts"),
-  `export const MAP_PAGE_HTML: string = ${JSON.stringify(html)};
+  `export const MAP_PAGE_HTML: string = ${JSON.stringify(html.split("\n"), null, 2)}.join("\\n");
 /** The Content-Security-Policy source of the page's script. An iframe inherits its parent's policy. */
 export const MAP_PAGE_SCRIPT_HASH: string = ${JSON.stringify(scriptHash)};
 `,

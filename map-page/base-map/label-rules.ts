@@ -14,6 +14,12 @@ const PEAK_ICON = "M0-4.5 5 4H-5Z";
 const LANDMARK_ICON = "M-3 0a3 3 0 1 0 6 0a3 3 0 1 0-6 0";
 const DROP_ICON = "M0-6C2-3 4-1 4 1.5a4 4 0 0 1-8 0C-4-1-2-3 0-6Z";
 
+interface PointRuleOptions extends PointLabelOptions {
+  maxZoom?: number;
+  /** Limits the rule to the points that already show this many zooms further out. */
+  minZoomOffset?: number;
+}
+
 /** Returns the rules that place labels. An earlier rule wins a collision. */
 export function createLabelRules({
   colors,
@@ -33,12 +39,13 @@ export function createLabelRules({
   const createPointRule = (
     layer: PointLayer,
     style: TextStyle,
-    { maxZoom, ...options }: PointLabelOptions & { maxZoom?: number } = {},
+    { maxZoom, minZoomOffset = 0, ...options }: PointRuleOptions = {},
   ): LabelRule => ({
     dataLayer: layer,
     symbolizer: createPointLabel(style, options),
     maxzoom: maxZoom,
-    filter: (tileZoom, { props }) => tileZoom >= Number(props.minZoom),
+    filter: (tileZoom, { props }) =>
+      tileZoom >= Number(props.minZoom) + minZoomOffset,
     sort: (first, second) => Number(first.minZoom) - Number(second.minZoom),
   });
   const createLineRules = (
@@ -54,6 +61,7 @@ export function createLabelRules({
 
   const size = zoom < 15.5 ? 10.5 : 11.5;
   const streetStyle = createStyle("400", size, colors.streetLabel);
+  const parkStyle = createStyle("500", 11.5, colors.parkLabel);
   const waterStyle = createStyle("italic 500", 12, colors.waterLabel);
   const landmarkStyle = createStyle("500", size, colors.landmarkLabel);
   const formatName = (name: string): string => name.toUpperCase();
@@ -73,7 +81,7 @@ export function createLabelRules({
       createStyle("700", 10.5, colors.districtLabel),
       { maxZoom: 15, formatName },
     ),
-    createPointRule("parkName", createStyle("500", 11.5, colors.parkLabel)),
+    createPointRule("parkName", parkStyle),
     createPointRule("waterName", waterStyle),
     createPointRule(
       "neighbourhood",

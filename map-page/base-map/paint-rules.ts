@@ -1,11 +1,13 @@
 import type { AreaLayer, LineLayer } from "@roundway/core/tiles/tile-schema";
 import {
   exp,
+  linear,
   LineSymbolizer,
   PolygonSymbolizer,
   type PaintRule,
 } from "protomaps-leaflet";
 import type { MapColors } from "@/constants/map-colors";
+import { createHillshadeSymbolizer } from "./hillshade";
 
 /** What a set of rules is made for. */
 export interface StyleContext {
@@ -53,8 +55,10 @@ const LINE_WIDTHS: Record<LineLayer, number[]> = {
   steps: [0, 0, 0.8, 2, 3.6, 7],
 };
 
-/** Below this zoom a street is too narrow for a casing. */
-const STREET_CASING_MIN_ZOOM = 13.5;
+const getStreetCasingWidth = linear([
+  [13, 0.6],
+  [17, 1.5],
+]);
 const BUILDING_OUTLINE_MIN_ZOOM = 16.5;
 
 /** Returns the rules that draw areas and lines, from the bottom up. */
@@ -88,12 +92,17 @@ export function createPaintRules({
       }),
     };
   };
-  const casing = { extraWidth: zoom < STREET_CASING_MIN_ZOOM ? 0.8 : 1.2 };
+  const casing = { extraWidth: 1.3 };
+  const streetCasing = { extraWidth: getStreetCasingWidth(zoom) };
   const streets: LineLayer[] = ["service", "pedestrian", "street"];
   const majorRoads: LineLayer[] = ["tertiary", "secondary", "primary"];
 
   return [
     ...LAND_COVER_LAYERS.map((layer) => createFill(layer)),
+    {
+      dataLayer: "hillshade",
+      symbolizer: createHillshadeSymbolizer(colors, zoom),
+    },
     createStroke("stream", colors.areas.water),
     createStroke("river", colors.areas.water),
     createFill("sea"),
@@ -111,7 +120,9 @@ export function createPaintRules({
     createStroke("path", colors.path, { dash: [2.5, 1.8] }),
     createStroke("steps", colors.path, { dash: [1, 1.4] }),
     createStroke("cycleway", colors.cycleway),
-    ...streets.map((layer) => createStroke(layer, colors.streetCasing, casing)),
+    ...streets.map((layer) =>
+      createStroke(layer, colors.streetCasing, streetCasing),
+    ),
     ...majorRoads.map((layer) =>
       createStroke(layer, colors.majorRoadCasing, casing),
     ),

@@ -1,3 +1,4 @@
+import Point from "@mapbox/point-geometry";
 import type { LabelSymbolizer } from "protomaps-leaflet";
 import { drawTextRuns, type TextStyle } from "./label-text";
 
@@ -10,6 +11,8 @@ export interface PointLabelOptions {
 const ICON_UNITS_PER_EM = 11;
 const LINE_HEIGHT_EM = 1.18;
 const PADDING_EM = 0.6;
+/** A name without an icon labels an area, so it can move by these numbers of rows to find room. */
+const ROW_SHIFTS = [0, 1, -1, 2, -2];
 const TARGET_LINE_LENGTH = 16;
 const MAX_NAME_LENGTH = 48;
 const DEDUPLICATION_DISTANCE = 300;
@@ -37,7 +40,7 @@ export function createPointLabel(
   const lineHeight = style.size * LINE_HEIGHT_EM;
   const padding = style.size * PADDING_EM;
   return {
-    place({ scratch }, [[anchor]], { props }) {
+    place({ scratch, index: labelIndex, order }, [[point]], { props }) {
       const name = formatName(String(props.name ?? ""));
       if (name.length > MAX_NAME_LENGTH) return undefined;
       const lines = wrapText(name);
@@ -53,33 +56,35 @@ export function createPointLabel(
         y: (firstRow + index) * lineHeight,
         angleRad: 0,
       }));
-      return [
-        {
-          anchor,
-          bboxes: [
-            {
-              minX: anchor.x - width / 2 - padding,
-              maxX: anchor.x + width / 2 + padding,
-              minY:
-                anchor.y + (Math.min(firstRow, 0) - 0.5) * lineHeight - padding,
-              maxY:
-                anchor.y +
-                (firstRow + lines.length - 0.5) * lineHeight +
-                padding,
-            },
-          ],
-          deduplicationKey: name.toUpperCase(),
-          deduplicationDistance: DEDUPLICATION_DISTANCE,
-          draw(context) {
-            drawTextRuns(context, runs, style);
-            if (!icon) return;
-            const iconScale = style.size / ICON_UNITS_PER_EM;
-            context.scale(iconScale, iconScale);
-            context.stroke(icon);
-            context.fill(icon);
+      const draw = (context: CanvasRenderingContext2D): void => {
+        drawTextRuns(context, runs, style);
+        if (!icon) return;
+        const iconScale = style.size / ICON_UNITS_PER_EM;
+        context.scale(iconScale, iconScale);
+        context.stroke(icon);
+        context.fill(icon);
+      };
+      for (const rowShift of icon ? [0] : ROW_SHIFTS) {
+        const anchor = new Point(point.x, point.y + rowShift * lineHeight);
+        const bbox = {
+          minX: anchor.x - width / 2 - padding,
+          maxX: anchor.x + width / 2 + padding,
+          minY: anchor.y + (Math.min(firstRow, 0) - 0.5) * lineHeight - padding,
+          maxY:
+            anchor.y + (firstRow + lines.length - 0.5) * lineHeight + padding,
+        };
+        if (labelIndex.bboxCollides(bbox, order)) continue;
+        return [
+          {
+            anchor,
+            bboxes: [bbox],
+            draw,
+            deduplicationKey: name.toUpperCase(),
+            deduplicationDistance: DEDUPLICATION_DISTANCE,
           },
-        },
-      ];
+        ];
+      }
+      return undefined;
     },
   };
 }

@@ -1,10 +1,10 @@
 import { getDistanceM, type Bounds } from "@roundway/core/geo/coordinates";
 import { clipPolyline } from "lineclip";
+import { isInsideRing } from "../osm/rings";
 import {
   createRectangle,
-  getSignedAreaM2,
+  isClockwise,
   isClosed,
-  isInsideRing,
   joinLines,
   type Position,
 } from "./geometry";
@@ -19,6 +19,13 @@ function getSeparationM(from: Position, to: Position): number {
     { lng: from[0], lat: from[1] },
     { lng: to[0], lat: to[1] },
   );
+}
+
+function createContainmentTest(
+  ring: Position[],
+): (position: Position) => boolean {
+  const coordinates = Float64Array.from(ring.flat());
+  return ([lng, lat]) => isInsideRing(lng, lat, coordinates);
 }
 
 /** Connects the end of each open chain to the nearest free start within `MAX_GAP_M`. */
@@ -137,21 +144,18 @@ export function assembleSea(
     outerRings.push(createRectangle(bounds));
   }
   for (const ring of chains.filter(isClosed)) {
-    (getSignedAreaM2(ring.flat()) > 0 ? islands : outerRings).push(ring);
+    (isClockwise(ring) ? outerRings : islands).push(ring);
   }
-  return outerRings
-    .map((outerRing) => [
-      outerRing,
-      ...islands.filter((island) => isInsideRing(island[0], outerRing)),
-    ])
-    .filter(([outerRing, ...holes]) => {
-      const coveredSamples = landSamples.filter(
-        (sample) =>
-          isInsideRing(sample, outerRing) &&
-          !holes.some((hole) => isInsideRing(sample, hole)),
-      );
-      return (
-        coveredSamples.length <= landSamples.length * MAX_COVERED_LAND_SHARE
-      );
-    });
+  return outerRings.flatMap((outerRing) => {
+    const isInside = createContainmentTest(outerRing);
+    const holes = islands.filter((island) => isInside(island[0]));
+    const holeTests = holes.map(createContainmentTest);
+    const coveredSamples = landSamples.filter(
+      (sample) =>
+        isInside(sample) && !holeTests.some((isInHole) => isInHole(sample)),
+    );
+    return coveredSamples.length > landSamples.length * MAX_COVERED_LAND_SHARE
+      ? []
+      : [[outerRing, ...holes]];
+  });
 }

@@ -34,7 +34,7 @@ const lookUpLine = createTagLookup<Classification<LineLayer>>([
   ["highway", "motorway", ["motorway", 7]],
   ["highway", "trunk", ["primary", 8]],
   ["highway", "primary", ["primary", 9]],
-  ["highway", "secondary", ["secondary", 11]],
+  ["highway", "secondary", ["secondary", 10]],
   ["highway", "tertiary", ["tertiary", 12]],
   ["highway", "motorway_link", ["ramp", 13]],
   ["highway", "trunk_link primary_link secondary_link", ["street", 13]],
@@ -78,7 +78,7 @@ const lookUpArea = createTagLookup<AreaLayer>([
 ]);
 
 const lookUpPoint = createTagLookup<Classification<PointLayer>>([
-  ["natural", "peak volcano hill", ["peak", 13]],
+  ["natural", "peak volcano hill", ["peak", 14]],
   ["natural", "bay strait water", ["waterName", 14]],
   ["natural", "wood beach", ["parkName", 16]],
   ["leisure", "park garden nature_reserve golf_course", ["parkName", 17]],
@@ -94,7 +94,7 @@ const lookUpPoint = createTagLookup<Classification<PointLayer>>([
 ]);
 
 const lookUpSettlement = createTagLookup<Classification<PointLayer>>([
-  ["place", "city", ["city", 7]],
+  ["place", "city", ["city", 6]],
   ["place", "town", ["town", 9]],
   ["place", "village", ["village", 12]],
   ["place", "hamlet", ["village", 14]],

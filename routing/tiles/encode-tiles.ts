@@ -26,8 +26,8 @@ export interface EncodedTile {
 
 type SourceProperties = TileFeatureProperties & { layer: TileLayer };
 
-/** Tiles are cut in blocks of 8 × 8, so that only one block exists as GeoJSON at a time. */
-const BLOCK_ZOOM_OFFSET = 3;
+/** Tiles are cut in blocks of 4 × 4, so that only one block exists as GeoJSON at a time. */
+const BLOCK_ZOOM_OFFSET = 2;
 /** Geometry continues this share of a tile's width beyond its edge, for line caps and joins. */
 const BUFFER_SHARE = 1 / 64;
 /** Features are merged within the cells of this grid, so that drawing can skip cells out of view. */
@@ -87,6 +87,7 @@ function toGeoJson(
 /** Encodes one tile. Neighbours with equal properties become one feature, which saves bytes and draw calls. */
 function encodeTile(
   features: readonly TileFeature[],
+  shadeLevels: Int8Array | undefined,
   extent: number,
 ): Uint8Array {
   const layers: Record<string, { features: TileFeature[] }> = {};
@@ -109,6 +110,14 @@ function encodeTile(
     }
     for (const ring of feature.geometry) geometry.push(ring);
   }
+  if (shadeLevels) {
+    const tags = { shade: Buffer.from(shadeLevels.buffer).toString("base64") };
+    const diagonal: [number, number][] = [
+      [extent, extent],
+      [0, 0],
+    ];
+    layers.hillshade = { features: [{ type: 2, tags, geometry: [diagonal] }] };
+  }
   return fromGeojsonVt(layers, { version: 2, extent });
 }
 
@@ -116,6 +125,7 @@ function encodeTile(
 export function* encodeTiles(
   store: FeatureStore,
   bounds: Bounds,
+  getShadeLevels: (address: TileAddress) => Int8Array | undefined,
 ): Generator<EncodedTile> {
   const searchFeatures = store.createSearch();
   for (let z = MIN_TILE_ZOOM; z <= MAX_TILE_ZOOM; z++) {
@@ -150,7 +160,14 @@ export function* encodeTiles(
         }
         const tile = tileIndex.getTile(z, address.x, address.y);
         if (tile?.features.length) {
-          yield { address, bytes: encodeTile(tile.features, precision.extent) };
+          yield {
+            address,
+            bytes: encodeTile(
+              tile.features,
+              getShadeLevels(address),
+              precision.extent,
+            ),
+          };
         }
       }
     }

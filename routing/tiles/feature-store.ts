@@ -1,6 +1,8 @@
 import type { Bounds } from "@roundway/core/geo/coordinates";
 import type { TileLayer } from "@roundway/core/tiles/tile-schema";
 import Flatbush from "flatbush";
+import { NumberList } from "../collections/number-list";
+import { getCoordinateBounds } from "../osm/rings";
 import type { Position } from "./geometry";
 
 export interface FeatureAttributes {
@@ -22,24 +24,20 @@ const UNITS_PER_DEGREE = 1e7;
 export class FeatureStore {
   readonly features: StoredFeature[] = [];
   /** For each ring: its number of values, then its interleaved longitudes and latitudes. */
-  private values = new Int32Array(1 << 16);
-  private valueCount = 0;
+  private readonly ringValues = new NumberList(Int32Array);
 
   addFeature(
     { geometryType, layer, minZoom, name }: FeatureAttributes,
     rings: readonly ArrayLike<number>[],
   ): void {
-    const startOffset = this.valueCount;
+    const startOffset = this.ringValues.length;
     for (const ring of rings) {
-      this.reserveValues(ring.length + 1);
-      this.values[this.valueCount++] = ring.length;
+      this.ringValues.push(ring.length);
       for (let index = 0; index < ring.length; index++) {
-        this.values[this.valueCount++] = Math.round(
-          ring[index] * UNITS_PER_DEGREE,
-        );
+        this.ringValues.push(Math.round(ring[index] * UNITS_PER_DEGREE));
       }
     }
-    const endOffset = this.valueCount;
+    const endOffset = this.ringValues.length;
     this.features.push({
       geometryType,
       layer,
@@ -51,14 +49,15 @@ export class FeatureStore {
   }
 
   readRings({ startOffset, endOffset }: StoredFeature): Position[][] {
+    const { values } = this.ringValues;
     const rings: Position[][] = [];
     for (let offset = startOffset; offset < endOffset;) {
-      const ringEnd = this.values[offset] + ++offset;
+      const ringEnd = offset + 1 + values[offset];
       const ring: Position[] = [];
-      for (; offset < ringEnd; offset += 2) {
+      for (offset++; offset < ringEnd; offset += 2) {
         ring.push([
-          this.values[offset] / UNITS_PER_DEGREE,
-          this.values[offset + 1] / UNITS_PER_DEGREE,
+          values[offset] / UNITS_PER_DEGREE,
+          values[offset + 1] / UNITS_PER_DEGREE,
         ]);
       }
       rings.push(ring);
@@ -82,20 +81,12 @@ export class FeatureStore {
   }
 
   private getFeatureBounds({ startOffset }: StoredFeature): Bounds {
-    const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
-    for (let index = 0; index < this.values[startOffset]; index++) {
-      const degrees = this.values[startOffset + 1 + index] / UNITS_PER_DEGREE;
-      const axis = index % 2;
-      bounds[axis] = Math.min(bounds[axis], degrees);
-      bounds[axis + 2] = Math.max(bounds[axis + 2], degrees);
-    }
-    return bounds;
-  }
-
-  private reserveValues(count: number): void {
-    if (this.valueCount + count <= this.values.length) return;
-    const values = new Int32Array(2 * (this.valueCount + count));
-    values.set(this.values);
-    this.values = values;
+    const { values } = this.ringValues;
+    const outerRing = new Float64Array(
+      values.subarray(startOffset + 1, startOffset + 1 + values[startOffset]),
+    );
+    return getCoordinateBounds(outerRing).map(
+      (value) => value / UNITS_PER_DEGREE,
+    ) as Bounds;
   }
 }

@@ -3,6 +3,7 @@ import {
   METERS_PER_DEGREE,
   type Bounds,
 } from "@roundway/core/geo/coordinates";
+import { getSum } from "@roundway/core/math/numbers";
 import polylabel from "polylabel";
 
 export type Position = [lng: number, lat: number];
@@ -31,30 +32,13 @@ export function createRectangle([
   ];
 }
 
-/** Returns the area of a closed ring of interleaved coordinates; counter-clockwise is positive. */
-export function getSignedAreaM2(ring: ArrayLike<number>): number {
-  let doubleArea = 0;
-  for (let index = 2; index < ring.length; index += 2) {
-    doubleArea +=
-      (ring[index - 2] - ring[index]) *
-      (ring[index - 1] + ring[index + 1] - 2 * ring[1]);
-  }
-  return (doubleArea / 2) * METERS_PER_DEGREE ** 2 * getLngScale(ring[1]);
-}
-
-export function isInsideRing(
-  [lng, lat]: Position,
-  ring: readonly Position[],
-): boolean {
-  let isInside = false;
-  for (let index = 1; index < ring.length; index++) {
-    const from = ring[index - 1];
-    const to = ring[index];
-    if (from[1] > lat === to[1] > lat) continue;
-    const fraction = (lat - from[1]) / (to[1] - from[1]);
-    if (lng < from[0] + (to[0] - from[0]) * fraction) isInside = !isInside;
-  }
-  return isInside;
+export function isClockwise(ring: readonly Position[]): boolean {
+  const trapezoids = ring
+    .slice(1)
+    .map(
+      ([lng, lat], index) => (lng - ring[index][0]) * (lat + ring[index][1]),
+    );
+  return getSum(trapezoids) > 0;
 }
 
 /** Returns a position deep inside a polygon. The coarse precision favours the centroid. */

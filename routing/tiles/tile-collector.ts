@@ -1,8 +1,8 @@
+import { padBounds } from "@roundway/core/geo/bounds";
 import type { Bounds } from "@roundway/core/geo/coordinates";
 import {
   getMetersPerPoint,
   PACK_MARGIN_M,
-  padBounds,
 } from "@roundway/core/tiles/tile-grid";
 import {
   MAX_TILE_ZOOM,
@@ -10,7 +10,9 @@ import {
   type AreaLayer,
   type PointLayer,
 } from "@roundway/core/tiles/tile-schema";
+import type { ElevationModel } from "../elevation-model/elevation-model";
 import type { OsmArea, OsmNode, OsmVisitor, OsmWay } from "../osm/osm-visitor";
+import { getRingAreaM2 } from "../osm/rings";
 import { assembleSea } from "./assemble-sea";
 import {
   classifyArea,
@@ -24,10 +26,10 @@ import { FeatureStore } from "./feature-store";
 import {
   createRectangle,
   findLabelPosition,
-  getSignedAreaM2,
   toPositions,
   type Position,
 } from "./geometry";
+import { createHillshade } from "./hillshade";
 import { writeTilePack } from "./write-tile-pack";
 
 const DETAIL_MAP_ZOOM = MAX_TILE_ZOOM + TILE_ZOOM_OFFSET;
@@ -70,7 +72,7 @@ export class TileCollector implements OsmVisitor {
   visitArea({ tags, rings }: OsmArea): void {
     const layer = classifyArea(tags);
     const label = classifyPoint(tags);
-    const areaM2 = Math.abs(getSignedAreaM2(rings[0]));
+    const areaM2 = getRingAreaM2(rings[0]);
     if (areaM2 === 0) return;
     const lat = rings[0][1];
     if (layer) {
@@ -98,7 +100,11 @@ export class TileCollector implements OsmVisitor {
   }
 
   /** Writes the PMTiles archive for the region whose network has `networkBounds`. Call it once. */
-  async writePack(filePath: string, networkBounds: Bounds): Promise<void> {
+  async writePack(
+    filePath: string,
+    networkBounds: Bounds,
+    elevationModel: ElevationModel,
+  ): Promise<void> {
     const bounds = padBounds(networkBounds, PACK_MARGIN_M);
     const sea = assembleSea(this.coastlines, bounds, this.sampleLand());
     this.addPolygon("land", 0, [createRectangle(bounds).flat()]);
@@ -109,7 +115,10 @@ export class TileCollector implements OsmVisitor {
         rings.map((ring) => ring.flat()),
       );
     }
-    await writeTilePack(filePath, encodeTiles(this.store, bounds), bounds);
+    const tiles = encodeTiles(this.store, bounds, (address) =>
+      createHillshade(address, elevationModel, networkBounds),
+    );
+    await writeTilePack(filePath, tiles, bounds);
   }
 
   private addPoint(
