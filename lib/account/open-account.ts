@@ -1,0 +1,34 @@
+import type { Services } from "@/lib/platform/services";
+import { loadCollections, type AccountData } from "./account-data";
+
+/** An account's data, with the controllers that work on it outside React. */
+export interface Account extends AccountData {
+  /** True if erasing the account from this device would lose something. */
+  hasLocalOnlyData(): Promise<boolean>;
+  /** Stops every controller. An expired session does not close its account, so a recording continues. */
+  closeAccount(): Promise<void>;
+}
+
+export async function openAccount(
+  services: Services,
+  data: AccountData,
+): Promise<Account> {
+  await data.coachSettings.ensureLoaded();
+  const requestSync = (): void => data.syncQueue.schedulePass(0);
+  const disposers: (() => void | Promise<void>)[] = [
+    services.subscribeToForeground(requestSync),
+    services.subscribeToReconnect(requestSync),
+    () => data.syncQueue.stopSyncing(),
+  ];
+
+  return {
+    ...data,
+    async hasLocalOnlyData() {
+      await loadCollections(data);
+      return data.syncQueue.store.getState().dirtyCount > 0;
+    },
+    async closeAccount() {
+      for (const dispose of disposers) await dispose();
+    },
+  };
+}

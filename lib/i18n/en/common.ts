@@ -1,0 +1,71 @@
+export const common = {
+  appName: "Roundway",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  continue: "Continue",
+  delete: "Delete",
+  done: "Done",
+  edit: "Edit",
+  loading: "Loading",
+  notNow: "Not now",
+  openSettings: "Open settings",
+  retry: "Try again",
+  save: "Save",
+  share: "Share",
+  undo: "Undo",
+  nameTooLong: "Keep the name to {{max}} characters or fewer.",
+  moreActions: "More actions for {{name}}",
+  tabs: {
+    index: "Build",
+    "my-routes": "Routes",
+    history: "History",
+    plan: "Plan",
+    settings: "Settings",
+  },
+  activity: { label: "Activity", run: "Run", ride: "Ride", walk: "Walk" },
+  unit: {
+    distance: { km: "km", mi: "mi" },
+    length: { km: "m", mi: "ft" },
+    pace: { km: "/km", mi: "/mi" },
+    speed: { km: "km/h", mi: "mph" },
+    weight: { km: "kg", mi: "lb" },
+    hours: "h",
+    minutes: "min",
+  },
+  discardChanges: {
+    title: "Discard your changes?",
+    message: "What you entered hasn't been saved.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
+  numberError: {
+    empty: "Enter a number.",
+    notNumber: "Use digits, such as 12 or 12.5.",
+    ambiguous:
+      "That could be thousands or a decimal. Write it like 1500 or 1.5.",
+  },
+  error: {
+    connection: "Can't reach Roundway. Check your connection and try again.",
+    rateLimited: "Too many tries. Wait a few minutes and try again.",
+    busy: "Roundway is busy. Try again in a moment.",
+    storageFull:
+      "This device's storage is full, so that wasn't saved. Free some space and try again.",
+    openElsewhere:
+      "Roundway is open in another tab. Close that tab to continue here.",
+    unknown: "Something went wrong. Try again.",
+  },
+  storage: {
+    openElsewhere: "Open in another tab",
+    unavailable: "Can't open your data",
+  },
+  crash: {
+    title: "This screen ran into a problem",
+    message: "Your routes and workouts are safe on this device.",
+  },
+  notFound: {
+    title: "Nothing here",
+    message: "This link doesn't lead anywhere in Roundway.",
+    action: "Go to Roundway",
+  },
+} as const;

@@ -1,0 +1,39 @@
+import type { LocationAccess, LocationService } from "../location";
+
+const ACCESS_LEVELS: Record<PermissionState, LocationAccess["level"]> = {
+  prompt: "undetermined",
+  denied: "denied",
+  granted: "whileUsing",
+};
+
+export const browserLocation: LocationService = {
+  async getAccess() {
+    const { state } = await navigator.permissions.query({
+      name: "geolocation",
+    });
+    return { level: ACCESS_LEVELS[state], isPrecise: true };
+  },
+  async requestForegroundAccess() {
+    await new Promise((resolve) =>
+      navigator.geolocation.getCurrentPosition(resolve, resolve),
+    );
+  },
+  requestBackgroundAccess: null,
+  watchPosition(listener) {
+    const watchId = navigator.geolocation.watchPosition(
+      ({ coords, timestamp }) =>
+        listener({
+          lat: coords.latitude,
+          lng: coords.longitude,
+          timeMs: timestamp,
+          accuracyM: coords.accuracy,
+          altM: coords.altitude,
+          speedMps: coords.speed,
+          headingDeg: Number.isFinite(coords.heading) ? coords.heading : null,
+        }),
+      null,
+      { enableHighAccuracy: true },
+    );
+    return () => navigator.geolocation.clearWatch(watchId);
+  },
+};

@@ -1,0 +1,16 @@
+import type { LocationFix } from "@roundway/core/schemas/location-fix";
+
+export interface LocationAccess {
+  level: "undetermined" | "denied" | "whileUsing" | "always";
+  /** False when the user grants only an approximate position. */
+  isPrecise: boolean;
+}
+
+export interface LocationService {
+  getAccess(): Promise<LocationAccess>;
+  requestForegroundAccess(): Promise<void>;
+  /** `null` where the platform reports no position in the background. */
+  requestBackgroundAccess: (() => Promise<void>) | null;
+  /** Reports positions while the app is in the foreground, until the result is called. Requires access. */
+  watchPosition(listener: (fix: LocationFix) => void): () => void;
+}

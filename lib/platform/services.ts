@@ -1,0 +1,32 @@
+import type { LocationService } from "./location";
+import type { PasskeyService } from "./passkeys";
+import type { SharingService } from "./sharing";
+import type { KeyValueStore, SqlConnection, TokenStore } from "./storage";
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  getTimeMs(): number;
+}
+
+export type HapticPattern = "light" | "medium" | "success";
+
+/** Everything that the app needs from its device. A capability that the device lacks is `null`. */
+export interface Services {
+  apiUrl: string;
+  clock: Clock;
+  createUuid(): string;
+  keyValueStore: KeyValueStore;
+  location: LocationService;
+  /** Throws `DatabaseLockedError` while another instance of the app holds the database. */
+  openDatabase(): Promise<SqlConnection>;
+  openSystemSettings: (() => Promise<void>) | null;
+  passkeys: PasskeyService | null;
+  playHaptic: ((pattern: HapticPattern) => void) | null;
+  sharing: SharingService;
+  /** Calls `listener` when the app returns to the foreground. */
+  subscribeToForeground(listener: () => void): Unsubscribe;
+  /** Calls `listener` when the device regains a network connection. */
+  subscribeToReconnect(listener: () => void): Unsubscribe;
+  tokenStore: TokenStore;
+}

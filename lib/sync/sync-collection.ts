@@ -1,0 +1,88 @@
+import type { SyncedRecord } from "@roundway/core/schemas/sync";
+import { ApiError } from "@/lib/api/errors";
+import type { Entry } from "@/lib/storage/entry-storage";
+import type { Collection, UploadResult } from "./collection";
+import type { RemoteResource } from "./remote-resource";
+
+const UPLOAD_BATCH_SIZE = 4;
+/** Statuses that refuse one record, and that repeating the same request does not change. */
+const REJECTION_STATUSES = new Set([400, 404, 409, 413, 422]);
+/** Error codes after which the local copy has no reason to exist. */
+const OBSOLETE_RECORD_CODES = new Set(["deleted", "duplicate_import"]);
+
+async function uploadEntry<Item>(
+  remote: RemoteResource<Item>,
+  sentEntry: Entry<Item>,
+): Promise<UploadResult<Item>> {
+  try {
+    if (sentEntry.record)
+      return {
+        sentEntry,
+        record: await remote.putRecord(sentEntry.record, sentEntry.isOnServer),
+      };
+    await remote.deleteRecord?.(sentEntry.id);
+    return { sentEntry, record: null };
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    if (OBSOLETE_RECORD_CODES.has(error.code))
+      return { sentEntry, record: null };
+    if (REJECTION_STATUSES.has(error.status))
+      return { sentEntry, rejectionCode: error.code };
+    throw error;
+  }
+}
+
+/** Resolves to the errors of single entries. Throws an error that every further request would also meet. */
+async function uploadEntries<Item extends SyncedRecord>(
+  collection: Collection<Item>,
+  remote: RemoteResource<Item>,
+  entries: Entry<Item>[],
+): Promise<unknown[]> {
+  const errors: unknown[] = [];
+  for (let offset = 0; offset < entries.length;) {
+    // The first entry goes alone, so that a weak signal still makes progress within the timeout.
+    const batch = entries.slice(
+      offset,
+      offset + (offset === 0 ? 1 : UPLOAD_BATCH_SIZE),
+    );
+    offset += batch.length;
+    const outcomes = await Promise.allSettled(
+      batch.map((entry) => uploadEntry(remote, entry)),
+    );
+    await collection.applyUploadResults(
+      outcomes.flatMap((outcome) =>
+        outcome.status === "fulfilled" ? [outcome.value] : [],
+      ),
+    );
+    for (const outcome of outcomes) {
+      if (outcome.status === "fulfilled") continue;
+      if (!(
+        outcome.reason instanceof ApiError && outcome.reason.status === 500
+      ))
+        throw outcome.reason;
+      errors.push(outcome.reason);
+    }
+  }
+  return errors;
+}
+
+/** Uploads local changes, then downloads remote ones. Throws if a later attempt has work left. */
+export async function syncCollection<Item extends SyncedRecord>(
+  collection: Collection<Item>,
+  remote: RemoteResource<Item>,
+  includeRejected: boolean,
+): Promise<void> {
+  await collection.ensureLoaded();
+  const entries = collection.store
+    .getState()
+    .dirtyEntries.filter(
+      ({ rejectionCode }) => includeRejected || !rejectionCode,
+    );
+  const errors = await uploadEntries(collection, remote, entries);
+  for (let hasMore = true; hasMore;) {
+    const page = await remote.listChanges(collection.revision);
+    await collection.applyChangePage(page);
+    hasMore = page.hasMore;
+  }
+  if (errors.length > 0) throw errors[0];
+}
