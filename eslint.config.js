@@ -43,6 +43,10 @@ export default defineConfig([
     },
   },
   {
+    files: ["**/*.cjs"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
     files: ["**/*.{ts,tsx}"],
     ignores: ["tests/**", "e2e/**"],
     rules: {

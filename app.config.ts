@@ -1,0 +1,77 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = process.env.APP_ID ?? "app.roundway.mobile";
+const BRAND_COLOR = "#06382A";
+
+if (process.env.EAS_BUILD && !process.env.PUBLIC_URL) {
+  throw new Error(
+    "PUBLIC_URL must name the server that this build connects to",
+  );
+}
+const serverUrl = new URL(process.env.PUBLIC_URL ?? "http://localhost:3000");
+
+const config: ExpoConfig = {
+  name: "Roundway",
+  slug: "roundway",
+  version: "1.0.0",
+  scheme: "roundway",
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/images/icon.png",
+  ios: {
+    bundleIdentifier: APP_ID,
+    // Passkeys, and live-share links that open the app.
+    associatedDomains: [
+      `webcredentials:${serverUrl.hostname}`,
+      `applinks:${serverUrl.hostname}`,
+    ],
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // Tracks stay out of cloud backups; the account restores them.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/adaptive-icon.png",
+      backgroundColor: BRAND_COLOR,
+    },
+    intentFilters: [
+      {
+        action: "VIEW",
+        autoVerify: true,
+        category: ["BROWSABLE", "DEFAULT"],
+        data: [
+          { scheme: "https", host: serverUrl.hostname, pathPrefix: "/watch/" },
+        ],
+      },
+    ],
+  },
+  web: {
+    output: "single",
+    favicon: "./assets/images/favicon.png",
+    themeColor: BRAND_COLOR,
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/images/adaptive-icon.png",
+        imageWidth: 220,
+        backgroundColor: BRAND_COLOR,
+      },
+    ],
+    [
+      "expo-secure-store",
+      { faceIDPermission: false, configureAndroidBackup: false },
+    ],
+    "expo-sqlite",
+    // Health Connect needs API level 26.
+    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
+    ["./plugins/with-async-storage-size.cjs", { sizeMb: 200 }],
+  ],
+  extra: { apiUrl: serverUrl.origin },
+};
+
+export default config;

@@ -1,0 +1,28 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { StorageGate } from "@/components/shell/storage-gate";
+import { TAB_NAMES, TabBar } from "@/components/shell/tab-bar";
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) =>
+        route.name === "index" ? (
+          children
+        ) : (
+          <StorageGate>{children}</StorageGate>
+        )
+      }
+      tabBar={(props) => (
+        <>
+          <TabBar {...props} />
+        </>
+      )}
+    >
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

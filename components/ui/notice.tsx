@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { RADIUS, SPACING } from "@/constants/layout";
+import { usePalette } from "@/hooks/use-app-theme";
+import { AppText } from "./app-text";
+import { Button } from "./button";
+import { Icon, type IconName } from "./icon";
+
+const DEFAULT_ICONS = {
+  accent: "information-outline",
+  warning: "alert-outline",
+  error: "alert-circle-outline",
+} as const;
+
+interface NoticeProps {
+  tone?: keyof typeof DEFAULT_ICONS;
+  icon?: IconName;
+  message: string;
+  action?: { label: string; onPress(): void };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An inline banner. Screen readers announce it when it appears. */
+export function Notice({
+  tone = "accent",
+  icon = DEFAULT_ICONS[tone],
+  message,
+  action,
+  style,
+}: NoticeProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <View
+      role={tone === "accent" ? "status" : "alert"}
+      aria-live="polite"
+      style={[
+        styles.notice,
+        {
+          backgroundColor: palette[`${tone}Surface`],
+          borderColor: `${palette[tone]}55`,
+        },
+        style,
+      ]}
+    >
+      <View style={styles.content}>
+        <Icon name={icon} size={20} color={tone} />
+        <AppText variant="label" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+      {action && <Button {...action} variant="secondary" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+  content: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 180,
+  },
+  message: { fontWeight: "500", lineHeight: 19 },
+});
