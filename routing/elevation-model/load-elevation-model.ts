@@ -1,5 +1,5 @@
 import { isWithinBounds, type Bounds } from "@roundway/core/geo/coordinates";
-import { padBounds } from "@roundway/core/tiles/tile-grid";
+import { padBounds } from "@roundway/core/geo/bounds";
 import { NumberList } from "../collections/number-list";
 import { ImportError } from "../import/import-error";
 import { getCoordinateBounds } from "../osm/rings";

@@ -3,7 +3,7 @@ import {
   isWithinBounds,
   type LatLng,
 } from "@roundway/core/geo/coordinates";
-import { padBounds } from "@roundway/core/tiles/tile-grid";
+import { padBounds } from "@roundway/core/geo/bounds";
 import Flatbush from "flatbush";
 
 /** About 220 m of latitude. */
