@@ -9,6 +9,7 @@ import type { SyncedRecord } from "@roundway/core/schemas/sync";
 import type { z } from "zod";
 import type { Queryable } from "../database/pool";
 import { deleteChunks } from "../tracks/chunks";
+import { reconcileTrackVersion } from "../tracks/track-version";
 import { reserveExternalId } from "./imported-workouts";
 import type { RecordKey, SyncedTable } from "./records";
 import { clearRouteReferences, dropDeletedRouteId } from "./route-references";
@@ -48,15 +49,15 @@ const activities: SyncedResource<Activity> = {
   maxRecordCount: 50_000,
   async prepareWrite(transaction, userId, activity, storedActivity) {
     await reserveExternalId(transaction, userId, activity);
-    // A rewritten track can be shorter. Its other chunks stay until their replacements arrive.
-    if (storedActivity && activity.trackVersion > storedActivity.trackVersion) {
-      await deleteChunks(transaction, {
-        userId,
-        activityId: activity.id,
-        index: activity.trackChunkCount,
-      });
-    }
-    return dropDeletedRouteId(transaction, userId, activity);
+    const record = storedActivity
+      ? await reconcileTrackVersion(
+          transaction,
+          userId,
+          activity,
+          storedActivity,
+        )
+      : activity;
+    return dropDeletedRouteId(transaction, userId, record);
   },
   cascadeDeletion: (transaction, { userId, id }) =>
     deleteChunks(transaction, { userId, activityId: id, index: 0 }),
