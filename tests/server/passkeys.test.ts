@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, expect, it } from "vitest";
 import {
   createApiClient,
-  signIn,
+  createAccount,
   type TestAccount,
 } from "../support/api-client";
 import {
@@ -31,7 +31,7 @@ beforeAll(async () => {
   });
 });
 beforeEach(async () => {
-  account = await signIn(server);
+  account = await createAccount(server);
   ({ authenticator } = await registerPasskey(account, server.url));
 });
 afterAll(() => server.close());
@@ -116,7 +116,7 @@ it("rejects a signature count that does not increase", async () => {
 });
 
 it("rejects a registration with another account's challenge or credential", async () => {
-  const other = await signIn(server);
+  const other = await createAccount(server);
   const attestations = [
     createSoftwareAuthenticator(server.url).createAttestation(
       await requestChallenge(account),

@@ -3,7 +3,7 @@ import { DEFAULT_COACH_SETTINGS } from "@roundway/core/schemas/coach-settings";
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
 import {
   readAllChanges,
-  signIn,
+  createAccount,
   type TestAccount,
 } from "../support/api-client";
 import {
@@ -25,7 +25,7 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 beforeEach(async () => {
-  account = await signIn(server);
+  account = await createAccount(server);
 });
 afterAll(() => server.close());
 
@@ -228,7 +228,7 @@ describe("externalId", () => {
 
     await account.delete(`/activities/${edit.id}`);
     expect((await putRecord("/activities", createImport())).status).toBe(409);
-    account = await signIn(server);
+    account = await createAccount(server);
     expect((await putRecord("/activities", createImport())).status).toBe(200);
   });
 });
@@ -283,6 +283,16 @@ describe("track chunks", () => {
     });
     expect((await account.get(getChunkPath(0))).status).toBe(200);
     expect((await account.get(getChunkPath(1))).status).toBe(404);
+  });
+
+  it("keeps a rewritten track when a device with the older one edits the activity", async () => {
+    const track = { trackVersion: 1, trackChunkCount: 3 };
+    await putRecord("/activities", { ...activity, ...track, updatedAt: LATER });
+    const edit = { ...activity, name: "Tempo", updatedAt: undefined };
+    expect((await putRecord("/activities", edit)).body).toMatchObject({
+      ...track,
+      name: "Tempo",
+    });
   });
 
   it("rejects a chunk above the account's storage limit", async () => {

@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { User } from "@roundway/core/schemas/user";
+import { findOrCreateUser } from "@roundway/server/account/users";
+import { createSession } from "@roundway/server/auth/sessions";
+import type { Queryable } from "@roundway/server/database/pool";
 import type { MailCatcher } from "../../dev/mail/mail-catcher";
 
 export interface ApiReply {
@@ -65,6 +68,16 @@ export async function signIn(
     throw new Error(`Sign-in failed with ${status}: ${JSON.stringify(body)}`);
   }
   return { ...createApiClient(server.url, body.token), ...body };
+}
+
+/** Creates a signed-in account directly in the database, without the delay of an SMTP exchange. */
+export async function createAccount(server: {
+  url: string;
+  database: Queryable;
+}): Promise<TestAccount> {
+  const user = await findOrCreateUser(server.database, generateEmail());
+  const token = await createSession(server.database, user.id);
+  return { ...createApiClient(server.url, token), token, user };
 }
 
 /** Reads all pages of the changes after `since` from the synced resource at `path`. */

@@ -1,0 +1,119 @@
+import { randomUUID } from "node:crypto";
+import { DEFAULT_COACH_SETTINGS } from "@roundway/core/schemas/coach-settings";
+import { createAccount } from "./api-client";
+import {
+  createActivityRecord,
+  createGoalRecord,
+  createPlannedWorkoutRecord,
+  createRouteRecord,
+  createTrackChunk,
+} from "./records";
+import { registerPasskey, requestChallenge } from "./software-authenticator";
+import type { TestServer } from "./test-server";
+
+export interface ExampleRequest {
+  /** Default: the endpoint's pattern. */
+  path?: string;
+  body?: object;
+}
+
+/**
+ * Creates an account with rows in every table, and a valid request on its data for every endpoint.
+ * The isolation and malformed-request tests fail until a new table or endpoint is covered here.
+ */
+export async function createPopulatedAccount(server: TestServer) {
+  const account = await createAccount(server);
+  const { email } = account.user;
+  const route = createRouteRecord({ actualKm: 0.5 });
+  const activity = createActivityRecord({
+    routeId: route.id,
+    externalId: randomUUID(),
+  });
+  const goal = createGoalRecord();
+  const plannedWorkout = createPlannedWorkoutRecord({ routeId: route.id });
+  const { authenticator, reply } = await registerPasskey(account, server.url);
+  const attestation = authenticator.createAttestation(
+    await requestChallenge(account),
+  );
+  await account.post("/auth/code", { email });
+
+  const examples: Record<string, ExampleRequest> = {
+    "GET /healthz": {},
+    "GET /.well-known/apple-app-site-association": {},
+    "GET /.well-known/assetlinks.json": {},
+    "POST /auth/code": { body: { email } },
+    "POST /auth/verify": { body: { email, code: "123456" } },
+    "DELETE /auth/session": {},
+    "POST /auth/passkey/options": {},
+    "POST /auth/passkey/verify": { body: attestation },
+    "GET /auth/passkeys": {},
+    "DELETE /auth/passkeys/:id": { path: `/auth/passkeys/${reply.body.id}` },
+    "GET /me": {},
+    "PATCH /me": { body: { displayName: "Ada", weightKg: 60, units: "mi" } },
+    "DELETE /me": {},
+    "GET /me/export": {},
+  };
+
+  async function storeDocument(pattern: string, path: string, body: object) {
+    await account.put(path, body);
+    examples[`GET ${pattern}`] = { path };
+    examples[`PUT ${pattern}`] = {
+      path,
+      body: { ...body, updatedAt: new Date().toISOString() },
+    };
+  }
+
+  const records = {
+    "/routes": route,
+    "/activities": activity,
+    "/goals": goal,
+    "/planned-workouts": plannedWorkout,
+  };
+  for (const [collection, record] of Object.entries(records)) {
+    const path = `${collection}/${record.id}`;
+    await storeDocument(`${collection}/:id`, path, record);
+    examples[`GET ${collection}`] = { path: `${collection}?since=0` };
+    examples[`DELETE ${collection}/:id`] = { path };
+  }
+  await storeDocument(
+    "/activities/:id/track-chunks/:index",
+    `/activities/${activity.id}/track-chunks/0`,
+    createTrackChunk(2),
+  );
+  await storeDocument("/coach-settings", "/coach-settings", {
+    ...DEFAULT_COACH_SETTINGS,
+    style: "push",
+    updatedAt: route.updatedAt,
+  });
+
+  const endpoints = listEndpoints(server).map(({ method, pattern }) => {
+    const name = `${method} ${pattern}`;
+    if (!examples[name]) {
+      throw new Error(`createPopulatedAccount has no example for ${name}`);
+    }
+    return { name, method, pattern, path: pattern, ...examples[name] };
+  });
+  const privateValues: string[] = [
+    email,
+    ...[account.user, reply.body, ...Object.values(records)].map(
+      ({ id }) => id,
+    ),
+  ];
+  return { account, endpoints, privateValues };
+}
+export type Endpoint = Awaited<
+  ReturnType<typeof createPopulatedAccount>
+>["endpoints"][number];
+
+/** Lists the routes that the server's modules have registered. */
+function listEndpoints(server: TestServer) {
+  return server.modules
+    .flatMap(({ router }) => router.stack)
+    .flatMap(({ route, name }) => {
+      if (!route) throw new Error(`Expected a route, got middleware ${name}`);
+      const methods = new Set(
+        route.stack.map(({ method }) => method.toUpperCase()),
+      );
+      return [...methods].map((method) => ({ method, pattern: route.path }));
+    });
+}
