@@ -6,14 +6,17 @@ import {
 import { getErrorCode } from "@roundway/server/error-code";
 import { StartupError } from "@roundway/server/startup-error";
 
+const LOCAL_DATABASE_URL = "postgres://127.0.0.1:5432/roundway";
 const MAINTENANCE_DATABASE_NAME = "postgres";
 
-/** Returns `DATABASE_URL`, or the `roundway` database of the local server with the OS user's role. */
+/** Returns `DATABASE_URL` or the local server's `roundway` database. The role defaults to the OS user. */
 export function getDatabaseUrl(): string {
-  return (
-    process.env.DATABASE_URL?.trim() ||
-    `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/roundway`
-  );
+  const databaseUrl = process.env.DATABASE_URL?.trim() || LOCAL_DATABASE_URL;
+  if (!URL.canParse(databaseUrl)) return databaseUrl;
+  const url = new URL(databaseUrl);
+  // pg would take the role from $USER, which can be unset.
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  return url.href;
 }
 
 export function replaceDatabaseName(databaseUrl: string, name: string): string {

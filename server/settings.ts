@@ -15,7 +15,10 @@ const fingerprintSchema = z
 const variableSchemas = {
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/ })
-    .describe("a URL such as postgres://user:password@localhost:5432/roundway"),
+    .regex(/^\w+:\/\/[^/]*\/[^/?]/)
+    .describe(
+      "a URL with a database name, such as postgres://user:password@localhost:5432/roundway",
+    ),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, hostname: /./ })
     .describe("a URL such as smtps://user:password@smtp.example.com:465"),

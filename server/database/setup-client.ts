@@ -12,6 +12,9 @@ export const SQL_STATES = {
 };
 
 function describeSetupError(error: Error, client: pg.Client): string {
+  // node-pg-migrate wraps some of PostgreSQL's errors.
+  if (error.cause instanceof Error)
+    return describeSetupError(error.cause, client);
   const { host, port, user, database } = client;
   const code = getErrorCode(error);
   if (isDatabaseUnavailable(error)) {
