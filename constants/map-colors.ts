@@ -1,4 +1,5 @@
 import type { AreaLayer } from "@roundway/core/tiles/tile-schema";
+import { DARK_PALETTE, LIGHT_PALETTE } from "./palette";
 
 const LIGHT_AREAS: Record<AreaLayer, string> = {
   land: "#F1F4EE",
@@ -19,10 +20,11 @@ const LIGHT_AREAS: Record<AreaLayer, string> = {
 };
 
 const LIGHT_MAP_COLORS = {
+  ...LIGHT_PALETTE,
   areas: LIGHT_AREAS,
   /** The grid that shows where no tile exists. */
-  blank: "#EAF0EC",
-  blankGrid: "#DFE7E2",
+  blank: LIGHT_PALETTE.insetSurface,
+  blankGrid: LIGHT_PALETTE.divider,
   /** Red, green, blue and alpha of the steepest slopes, each in [0, 255]. */
   hillLight: [255, 255, 250, 120],
   hillShadow: [38, 66, 62, 62],
@@ -41,7 +43,7 @@ const LIGHT_MAP_COLORS = {
   labelHalo: "#F8FAF6",
   placeLabel: "#2B3731",
   districtLabel: "#5B6A62",
-  streetLabel: "#526058",
+  streetLabel: LIGHT_PALETTE.mutedText,
   parkLabel: "#2A6136",
   waterLabel: "#255C80",
   landmarkLabel: "#6B5A45",
@@ -49,17 +51,12 @@ const LIGHT_MAP_COLORS = {
   markerOutline: "#FFFFFF",
   lineCasing: "#FFFFFF",
   passedLine: "#98A59D",
-  surface: "#FFFFFF",
-  text: "#16211C",
-  mutedText: "#526058",
-  accent: "#006B4F",
-  onAccent: "#FFFFFF",
-  error: "#B42318",
 };
 
 export type MapColors = typeof LIGHT_MAP_COLORS;
 
 const DARK_MAP_COLORS: MapColors = {
+  ...DARK_PALETTE,
   areas: {
     land: "#1A211E",
     residential: "#1B221F",
@@ -77,8 +74,8 @@ const DARK_MAP_COLORS: MapColors = {
     plaza: "#252D29",
     building: "#262F2A",
   },
-  blank: "#101512",
-  blankGrid: "#18201C",
+  blank: DARK_PALETTE.background,
+  blankGrid: DARK_PALETTE.surface,
   hillLight: [190, 225, 205, 24],
   hillShadow: [0, 0, 0, 95],
   buildingOutline: "#323C37",
@@ -96,20 +93,14 @@ const DARK_MAP_COLORS: MapColors = {
   labelHalo: "#131916",
   placeLabel: "#E3EBE6",
   districtLabel: "#A5B3AB",
-  streetLabel: "#B5C2BA",
+  streetLabel: DARK_PALETTE.mutedText,
   parkLabel: "#8FCB9C",
   waterLabel: "#80B4D6",
   landmarkLabel: "#CDBFA6",
   positionDot: "#4D9BFF",
   markerOutline: "#FFFFFF",
-  lineCasing: "#0B100D",
+  lineCasing: DARK_PALETTE.insetSurface,
   passedLine: "#6B7A71",
-  surface: "#202A24",
-  text: "#F4F8F5",
-  mutedText: "#B5C2BA",
-  accent: "#35D39B",
-  onAccent: "#05261A",
-  error: "#FF776D",
 };
 
 export const MAP_COLORS = { light: LIGHT_MAP_COLORS, dark: DARK_MAP_COLORS };

@@ -1,8 +1,10 @@
+import { openMapData, type MapData } from "@/lib/map/open-map-data";
 import type { Services } from "@/lib/platform/services";
 import { loadCollections, type AccountData } from "./account-data";
 
 /** An account's data, with the controllers that work on it outside React. */
 export interface Account extends AccountData {
+  map: MapData;
   /** True if erasing the account from this device would lose something. */
   hasLocalOnlyData(): Promise<boolean>;
   /** Stops every controller. An expired session does not close its account, so a recording continues. */
@@ -15,14 +17,17 @@ export async function openAccount(
 ): Promise<Account> {
   await data.coachSettings.ensureLoaded();
   const requestSync = (): void => data.syncQueue.schedulePass(0);
+  const map = openMapData(services, data);
   const disposers: (() => void | Promise<void>)[] = [
     services.subscribeToForeground(requestSync),
     services.subscribeToReconnect(requestSync),
     () => data.syncQueue.stopSyncing(),
+    map.closeMapData,
   ];
 
   return {
     ...data,
+    map,
     async hasLocalOnlyData() {
       await loadCollections(data);
       return data.syncQueue.store.getState().dirtyCount > 0;

@@ -18,7 +18,7 @@ export interface MapState {
   markers: readonly MapMarker[];
 }
 
-export interface MapBridgeOptions {
+interface MapHost {
   postMessage(json: string): void;
   loadTile(address: TileAddress): Promise<Uint8Array[]>;
   onEvent(event: MapEvent): void;
@@ -56,10 +56,13 @@ function countKeptPositions(
 
 /** Keeps a map page in step with the app: sends what changed, serves tiles and forwards events. */
 export class MapBridge {
+  private host: MapHost | undefined;
   private state: MapState | undefined;
   private session: PageSession | undefined;
 
-  constructor(private readonly options: MapBridgeOptions) {}
+  connectHost(host: MapHost): void {
+    this.host = host;
+  }
 
   setState(state: MapState): void {
     this.state = state;
@@ -79,18 +82,18 @@ export class MapBridge {
     } else if (message.type === "requestTile") {
       void this.sendTile(message.requestId, message.address);
     } else {
-      this.options.onEvent(message);
+      this.host?.onEvent(message);
     }
   }
 
   private sendChanges(): void {
-    const { state, session } = this;
-    if (!state || !session) return;
+    const { host, state, session } = this;
+    if (!host || !state || !session) return;
     const sendIfChanged = (message: HostMessage): void => {
       const json = JSON.stringify(message);
       if (session.jsonByType.get(message.type) === json) return;
       session.jsonByType.set(message.type, json);
-      this.options.postMessage(json);
+      host.postMessage(json);
     };
     // The viewport goes first, so that the page requests no tile for its initial view.
     sendIfChanged({ type: "viewport", viewport: state.viewport });
@@ -122,8 +125,9 @@ export class MapBridge {
     requestId: number,
     address: TileAddress,
   ): Promise<void> {
-    const { session } = this;
-    const parts = await this.options.loadTile(address).then(
+    const { host, session } = this;
+    if (!host) return;
+    const parts = await host.loadTile(address).then(
       (tiles) => tiles.map(fromByteArray),
       // The page draws a lower zoom instead and requests the tile again later.
       () => null,
@@ -133,6 +137,6 @@ export class MapBridge {
   }
 
   private sendMessage(message: HostMessage): void {
-    this.options.postMessage(JSON.stringify(message));
+    this.host?.postMessage(JSON.stringify(message));
   }
 }

@@ -1,4 +1,6 @@
+import type { ComponentType } from "react";
 import type { LocationService } from "./location";
+import type { BundledTilePack, MapFrameProps } from "./map";
 import type { PasskeyService } from "./passkeys";
 import type { SharingService } from "./sharing";
 import type { KeyValueStore, SqlConnection, TokenStore } from "./storage";
@@ -14,10 +16,12 @@ export type HapticPattern = "light" | "medium" | "success";
 /** Everything that the app needs from its device. A capability that the device lacks is `null`. */
 export interface Services {
   apiUrl: string;
+  bundledTilePacks: readonly BundledTilePack[];
   clock: Clock;
   createUuid(): string;
   keyValueStore: KeyValueStore;
   location: LocationService;
+  MapFrame: ComponentType<MapFrameProps>;
   /** Throws `DatabaseLockedError` while another instance of the app holds the database. */
   openDatabase(): Promise<SqlConnection>;
   openSystemSettings: (() => Promise<void>) | null;

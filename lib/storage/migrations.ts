@@ -1,3 +1,5 @@
+import { TILE_CACHE_SCHEMA } from "@/lib/map/tile-cache-schema";
+
 const INITIAL_SCHEMA = `
   CREATE TABLE activities (
     user_id TEXT NOT NULL,
@@ -30,4 +32,6 @@ const INITIAL_SCHEMA = `
  * Element `i` upgrades the device database from version `i` to `i + 1`. A released
  * element never changes. A table with a `user_id` column is erased with that account.
  */
-export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
+export const MIGRATIONS: readonly string[] = [
+  INITIAL_SCHEMA + TILE_CACHE_SCHEMA,
+];

@@ -52,12 +52,14 @@ export function createLabelRules({
     layers: LineLayer[],
     style: TextStyle,
   ): LabelRule[] =>
-    layers.map((layer) => ({
-      dataLayer: layer,
-      symbolizer: createLineLabel(style),
-      minzoom: LINE_LABEL_MIN_ZOOM[layer],
-      filter: (_, { props }) => props.name !== undefined,
-    }));
+    layers
+      .filter((layer) => zoom >= (LINE_LABEL_MIN_ZOOM[layer] ?? Infinity))
+      .map((layer) => ({
+        dataLayer: layer,
+        symbolizer: createLineLabel(style),
+
+        filter: (_, { props }) => props.name !== undefined,
+      }));
 
   const size = zoom < 15.5 ? 10.5 : 11.5;
   const streetStyle = createStyle("400", size, colors.streetLabel);
@@ -76,6 +78,7 @@ export function createLabelRules({
     createPointRule("village", createStyle("500", 12.5, colors.placeLabel), {
       maxZoom: 16,
     }),
+    createPointRule("parkName", parkStyle, { minZoomOffset: 1 }),
     createPointRule(
       "district",
       createStyle("700", 10.5, colors.districtLabel),

@@ -3,6 +3,7 @@ import type { Label, LabelSymbolizer } from "protomaps-leaflet";
 import { drawTextRuns, type TextRun, type TextStyle } from "./label-text";
 
 const REPEAT_DISTANCE = 260;
+const COLLISION_RADIUS_EM = 0.95;
 const SEARCH_STEP = 20;
 const MAX_STRAIGHT_TURN_RAD = 0.06;
 const MAX_TURN_PER_EM_RAD = 0.4;
@@ -69,8 +70,9 @@ function createLabel(
       centerDistance + (offset - width / 2) * (isReversed ? -1 : 1),
     );
   const stepCount = Math.ceil(width / style.size);
-  const samples = Array.from({ length: stepCount + 1 }, (_, step) =>
-    getTextPoint((width * step) / stepCount),
+  // One sample lies beyond each end, since it sets the angle of the outer characters.
+  const samples = Array.from({ length: stepCount + 3 }, (_, step) =>
+    getTextPoint((width * (step - 1)) / stepCount),
   );
   const turnRad = getTotalTurnRad(samples);
   const isCurved = turnRad > MAX_STRAIGHT_TURN_RAD && SEPARABLE_TEXT.test(name);
@@ -78,10 +80,10 @@ function createLabel(
     return undefined;
   }
   const anchor = getTextPoint(width / 2);
-  const radius = style.size * 0.65;
+  const radius = style.size * COLLISION_RADIUS_EM;
   return {
     anchor,
-    bboxes: samples.map(({ x, y }) => ({
+    bboxes: samples.slice(1, -1).map(({ x, y }) => ({
       minX: x - radius,
       minY: y - radius,
       maxX: x + radius,

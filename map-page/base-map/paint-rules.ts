@@ -59,6 +59,7 @@ const getStreetCasingWidth = linear([
   [13, 0.6],
   [17, 1.5],
 ]);
+const BUILDING_MIN_ZOOM = 15.25;
 const BUILDING_OUTLINE_MIN_ZOOM = 16.5;
 
 /** Returns the rules that draw areas and lines, from the bottom up. */
@@ -94,6 +95,8 @@ export function createPaintRules({
   };
   const casing = { extraWidth: 1.3 };
   const streetCasing = { extraWidth: getStreetCasingWidth(zoom) };
+  const buildingOutline =
+    zoom < BUILDING_OUTLINE_MIN_ZOOM ? undefined : colors.buildingOutline;
   const streets: LineLayer[] = ["service", "pedestrian", "street"];
   const majorRoads: LineLayer[] = ["tertiary", "secondary", "primary"];
 
@@ -110,10 +113,9 @@ export function createPaintRules({
     createFill("plaza"),
     createStroke("pier", colors.areas.plaza),
     createStroke("runway", colors.tunnel),
-    createFill(
-      "building",
-      zoom >= BUILDING_OUTLINE_MIN_ZOOM ? colors.buildingOutline : undefined,
-    ),
+    ...(zoom < BUILDING_MIN_ZOOM
+      ? []
+      : [createFill("building", buildingOutline)]),
     createStroke("tunnel", colors.tunnel, { dash: [5, 3] }),
     createStroke("rail", colors.rail),
     createStroke("track", colors.track, { dash: [5, 2] }),

@@ -4,8 +4,10 @@ import { Linking } from "react-native";
 import { commonServices } from "../common-services";
 import type { Services } from "../services";
 import { DATABASE_NAME } from "../storage";
+import { listBundledTilePacks } from "./bundled-tile-packs";
 import { playHaptic } from "./haptics";
 import { nativeLocation } from "./location";
+import { NativeMapFrame } from "./map-frame";
 import { nativeSharing } from "./sharing";
 import { secureTokenStore } from "./token-store";
 
@@ -13,7 +15,9 @@ export function createNativeServices(): Services {
   return {
     ...commonServices,
     apiUrl: Constants.expoConfig?.extra?.apiUrl,
+    bundledTilePacks: listBundledTilePacks(),
     location: nativeLocation,
+    MapFrame: NativeMapFrame,
     openDatabase: () => openDatabaseAsync(DATABASE_NAME),
     openSystemSettings: () => Linking.openSettings(),
     playHaptic,
