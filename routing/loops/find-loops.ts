@@ -1,0 +1,39 @@
+import {
+  addCircleLoops,
+  addLoopsThrough,
+  growStartTrees,
+  growWaypointTrees,
+} from "./circle-loops";
+import { addEnumeratedLoops } from "./enumerate-loops";
+import type { Loop, LoopSearch } from "./loop-search";
+import { selectOptions } from "./select-options";
+
+const MAX_REPEATED_SHARE = 0.145;
+/** Where no true loop fits, a loop at the end of a long approach still beats an out-and-back. */
+const FALLBACK_MAX_REPEATED_SHARE = 0.35;
+const MAX_ENUMERATED_NODE_COUNT = 150;
+const MAX_FIRST_WAYPOINT_COUNT = 2;
+
+function addInitialCandidates(search: LoopSearch): void {
+  const trees = growStartTrees(search);
+  const { outbound, inbound } = trees;
+  if (search.requiredNodes.length === 0) addCircleLoops(search, trees);
+  const reachableNodes = search.requiredNodes.filter(
+    (node) => outbound.lengthsM[node] + inbound.lengthsM[node] < Infinity,
+  );
+  for (const node of reachableNodes) addLoopsThrough(search, trees, node, -1);
+  for (const node of reachableNodes.slice(0, MAX_FIRST_WAYPOINT_COUNT)) {
+    addCircleLoops(search, growWaypointTrees(search, trees, node));
+  }
+  if (search.network.nodeCount <= MAX_ENUMERATED_NODE_COUNT)
+    addEnumeratedLoops(search);
+}
+
+/** Returns up to five different loops, best first. */
+export function findLoops(search: LoopSearch): Loop[] {
+  addInitialCandidates(search);
+  const loops = selectOptions(search, MAX_REPEATED_SHARE);
+  return loops.length > 0
+    ? loops
+    : selectOptions(search, FALLBACK_MAX_REPEATED_SHARE);
+}

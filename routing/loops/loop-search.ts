@@ -1,0 +1,115 @@
+import type { RandomSource } from "@roundway/core/math/random";
+import { getTurn } from "../graph/heading";
+import { PathTree } from "../network/path-tree";
+import type { SearchNetwork } from "../network/search-network";
+import type { Corridor } from "../planar/corridor";
+import { estimateScore, getFaultScore } from "./loop-score";
+
+export interface Loop {
+  links: number[];
+  lengthM: number;
+  /** Covers everything but the repeated share and the overlap with other options. */
+  baseScore: number;
+  /** Counts only repeated links until the loop has a `corridor`, and parallel ways from then on. */
+  repeatedShare: number;
+  corridor: Corridor | null;
+  /** The measured share that lies on each selected option, as far as it is known. */
+  overlapShares: number[];
+}
+
+/**
+ * The state that the steps of one search share. The network's first anchor is the start.
+ * If it has further anchors, each loop must pass one of them.
+ */
+export class LoopSearch {
+  readonly start: number;
+  readonly requiredNodes: number[];
+  /** Every distinct loop found so far. */
+  readonly candidates: Loop[] = [];
+  /** Two trees that any step may overwrite. */
+  readonly scratchTrees: [PathTree, PathTree];
+  private readonly candidateKeys = new Set<number>();
+  private readonly chainVisits: Int32Array;
+  private readonly nodeVisits: Int32Array;
+  private visit = 0;
+
+  constructor(
+    readonly network: SearchNetwork,
+    readonly targetM: number,
+    /** Added to each bearing of the circle rule. */
+    readonly rotationDeg: number,
+    readonly random: RandomSource,
+    private readonly deadline: number,
+  ) {
+    [this.start, ...this.requiredNodes] = network.anchorNodes;
+    this.scratchTrees = [new PathTree(network), new PathTree(network)];
+    this.chainVisits = new Int32Array(network.chainLengthsM.length);
+    this.nodeVisits = new Int32Array(network.nodeCount);
+  }
+
+  isPastDeadline(): boolean {
+    return Date.now() >= this.deadline;
+  }
+
+  /** Measures a closed walk and adds it, unless it is known or misses the required nodes. */
+  addCandidate(links: number[]): Loop | null {
+    const { chainVisits, nodeVisits, requiredNodes } = this;
+    const {
+      chainLengthsM,
+      linkCosts,
+      linkAreasM2,
+      linkHeads,
+      linkHeadings,
+      turnCosts,
+    } = this.network;
+    const visit = ++this.visit;
+    let lengthM = 0;
+    let cost = 0;
+    let areaM2 = 0;
+    let repeatedM = 0;
+    let uturnCount = 0;
+    let selfCrossingCount = 0;
+    let key = 0;
+    for (let index = 0; index < links.length; index++) {
+      const link = links[index];
+      const chain = link >> 1;
+      lengthM += chainLengthsM[chain];
+      cost += linkCosts[link];
+      areaM2 += linkAreasM2[link];
+      key = (key + hashChain(chain)) & 0x3fffffff;
+      if (index > 0) {
+        const backLink = links[index - 1] ^ 1;
+        cost += turnCosts[getTurn(linkHeadings[backLink], linkHeadings[link])];
+        if (link === backLink) uturnCount++;
+      }
+      if (chainVisits[chain] === visit) repeatedM += chainLengthsM[chain];
+      else if (nodeVisits[linkHeads[link]] === visit) selfCrossingCount++;
+      chainVisits[chain] = nodeVisits[linkHeads[link]] = visit;
+    }
+    if (this.candidateKeys.has(key) || cost === Infinity) return null;
+    if (
+      requiredNodes.length > 0 &&
+      !requiredNodes.some((node) => nodeVisits[node] === visit)
+    )
+      return null;
+    const loop: Loop = {
+      links,
+      lengthM,
+      baseScore:
+        estimateScore(lengthM, cost, areaM2, this.targetM) +
+        getFaultScore(uturnCount, selfCrossingCount),
+      repeatedShare: repeatedM / lengthM,
+      corridor: null,
+      overlapShares: [],
+    };
+    this.candidateKeys.add(key);
+    this.candidates.push(loop);
+    return loop;
+  }
+}
+
+/** The sum of these hashes identifies a loop in either direction. */
+function hashChain(chain: number): number {
+  const hash = Math.imul(chain + 1, 0x9e3779b1);
+  return Math.imul(hash ^ (hash >>> 15), 0x85ebca6b) >>> 2;
+}

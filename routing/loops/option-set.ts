@@ -1,0 +1,141 @@
+import { getLinkPoints } from "../network/search-network";
+import { Corridor } from "../planar/corridor";
+import {
+  getDistanceError,
+  getOverlapScore,
+  MAX_DISTANCE_ERROR,
+  MAX_OVERLAP_SHARE,
+  REPEAT_WEIGHT,
+  SAME_STREET_DISTANCE_M,
+} from "./loop-score";
+import type { Loop, LoopSearch } from "./loop-search";
+
+/** Ranks every invalid loop behind every valid one, and by its distance from validity. */
+const INVALID_SCORE = 1000;
+const VIOLATION_WEIGHT = 40;
+
+export interface RatedLoop {
+  loop: Loop;
+  score: number;
+  isValid: boolean;
+}
+
+/** The loops that have been selected, and the rating of a candidate as the next one. */
+export class OptionSet {
+  readonly loops: Loop[] = [];
+  /** Bit `i` is set on the chains of `loops[i]`. */
+  private readonly chainMasks: Uint8Array;
+
+  constructor(
+    readonly search: LoopSearch,
+    private readonly maxRepeatedShare: number,
+  ) {
+    this.chainMasks = new Uint8Array(search.network.chainLengthsM.length);
+  }
+
+  addLoop(loop: Loop): void {
+    for (const link of loop.links)
+      this.chainMasks[link >> 1] |= 1 << this.loops.length;
+    this.loops.push(loop);
+  }
+
+  /** Rates `candidates` without measuring any further geometry, best first. */
+  rankLoops(candidates: readonly Loop[]): RatedLoop[] {
+    return candidates
+      .map((loop) => this.rateLoop(loop))
+      .sort((a, b) => a.score - b.score);
+  }
+
+  /**
+   * Returns the best of `candidates` and `incumbent`. A rating by links is a lower bound
+   * of the rating by geometry, so only the first few candidates have to be measured.
+   */
+  findBestLoop(
+    candidates: readonly Loop[],
+    incumbent: RatedLoop | null = null,
+  ): RatedLoop | null {
+    let best = incumbent;
+    for (const { loop, score } of this.rankLoops(candidates)) {
+      if (best && score >= best.score) break;
+      const rated = this.measureLoop(loop);
+      if (!best || rated.score < best.score) best = rated;
+    }
+    return best;
+  }
+
+  /** Rates `loop` by its geometry, which also finds repeats and overlaps on parallel ways. */
+  measureLoop(loop: Loop): RatedLoop {
+    const corridor = this.getCorridor(loop);
+    for (const option of this.loops.slice(loop.overlapShares.length)) {
+      const optionCorridor = this.getCorridor(option);
+      const share = corridor.getOverlapShare(optionCorridor);
+      // The options are sorted later, so a share near the limit must hold in both directions.
+      loop.overlapShares.push(
+        share > MAX_OVERLAP_SHARE / 2
+          ? Math.max(share, optionCorridor.getOverlapShare(corridor))
+          : share,
+      );
+    }
+    return this.rateLoop(loop);
+  }
+
+  private getCorridor(loop: Loop): Corridor {
+    if (!loop.corridor) {
+      const { network } = this.search;
+      loop.corridor = new Corridor(
+        getLinkPoints(network, loop.links),
+        SAME_STREET_DISTANCE_M,
+      );
+      loop.repeatedShare = Math.max(
+        loop.repeatedShare,
+        loop.corridor.getRepeatedShare(),
+      );
+    }
+    return loop.corridor;
+  }
+
+  private getOverlapShare({ links, lengthM, overlapShares }: Loop): number {
+    const { chainLengthsM } = this.search.network;
+    let maxShare = 0;
+    for (const share of overlapShares) maxShare = Math.max(maxShare, share);
+    for (
+      let option = overlapShares.length;
+      option < this.loops.length;
+      option++
+    ) {
+      let sharedM = 0;
+      for (const link of links) {
+        if (this.chainMasks[link >> 1] & (1 << option))
+          sharedM += chainLengthsM[link >> 1];
+      }
+      maxShare = Math.max(maxShare, sharedM / lengthM);
+    }
+    return maxShare;
+  }
+
+  private rateLoop(loop: Loop): RatedLoop {
+    const overlapShare = this.getOverlapShare(loop);
+    const violation =
+      Math.max(
+        0,
+        getDistanceError(loop.lengthM, this.search.targetM) -
+          MAX_DISTANCE_ERROR,
+      ) +
+      Math.max(0, loop.repeatedShare - this.maxRepeatedShare) +
+      Math.max(0, overlapShare - MAX_OVERLAP_SHARE);
+    const isValid = violation === 0;
+    const score = getOwnScore(loop) + getOverlapScore(overlapShare);
+    return {
+      loop,
+      isValid,
+      score: isValid
+        ? score
+        : score + INVALID_SCORE + VIOLATION_WEIGHT * violation,
+    };
+  }
+}
+
+/** Scores a loop regardless of the other options. */
+export function getOwnScore({ baseScore, repeatedShare }: Loop): number {
+  return baseScore + REPEAT_WEIGHT * repeatedShare;
+}
