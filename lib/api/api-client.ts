@@ -28,7 +28,7 @@ export interface ApiClient {
 /** A body that is not JSON came from a proxy or a captive portal, not from the server. */
 function parseReply(text: string): unknown {
   try {
-    return text === "" ? undefined : JSON.parse(text);
+    return JSON.parse(text);
   } catch (cause) {
     throw new ConnectionError("The reply body is not JSON", { cause });
   }
@@ -75,6 +75,7 @@ export function createApiClient(
       { method, headers, body: JSON.stringify(options.body) },
       options.signal,
     );
+    if (status === 204) return undefined as Reply;
     if (status < 300) return parseReply(text) as Reply;
 
     const reply = apiErrorBodySchema.safeParse(parseReply(text));

@@ -11,6 +11,7 @@ export function getSignInErrorMessage(error: unknown): string {
     case "mail_failed":
       return i18n.t("account.signIn.mailFailed");
     case "invalid_passkey":
+    case "unknown_passkey":
       return i18n.t("account.signIn.passkeyError");
     default:
       return getErrorMessage(error);

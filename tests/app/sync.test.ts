@@ -1,0 +1,168 @@
+import { afterAll, afterEach, beforeAll, expect, test, vi } from "vitest";
+import { deleteRoute, saveActivityWithTrack } from "@/lib/account/records";
+import { createApiClient, REQUEST_TIMEOUT_MS } from "@/lib/api/api-client";
+import { ConnectionError } from "@/lib/api/errors";
+import {
+  createActivityRecord,
+  createRouteRecord,
+  createTrackChunk,
+} from "../support/records";
+import { openTestDevice } from "../support/test-device";
+import { startTestServer, type TestServer } from "../support/test-server";
+
+const realFetch = fetch;
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+afterEach(() => {
+  vi.unstubAllGlobals();
+  vi.useRealTimers();
+});
+
+/** Opens a device that syncs only on request. */
+async function openDevice(options?: Parameters<typeof openTestDevice>[1]) {
+  const device = await openTestDevice(server, options);
+  await device.account.syncQueue.stopSyncing();
+  return device;
+}
+
+function interceptRequests(
+  getReply: (request: string) => Promise<Response | void> | Response | void,
+) {
+  vi.stubGlobal(
+    "fetch",
+    async (url: string, init: RequestInit) =>
+      (await getReply(`${init.method} ${new URL(url).pathname}`)) ??
+      realFetch(url, init),
+  );
+}
+
+test.each([
+  [422, "limit_reached"],
+  [500, undefined],
+])(
+  "a record that gets status %d blocks no other and stays on the device",
+  async (status, rejectionCode) => {
+    const { account, client } = await openDevice();
+    const routes = [createRouteRecord(), createRouteRecord()];
+    await account.routes.saveRecords(routes);
+    interceptRequests((request) => {
+      if (request.endsWith(routes[0].id))
+        return Response.json(
+          { error: { code: "limit_reached", message: "" } },
+          { status },
+        );
+    });
+    await account.syncQueue.syncNow();
+    const { dirtyEntries } = account.routes.store.getState();
+    expect(
+      dirtyEntries.map((entry) => [entry.id, entry.rejectionCode]),
+    ).toEqual([[routes[0].id, rejectionCode]]);
+
+    vi.unstubAllGlobals();
+    await account.syncQueue.syncNow({ includeRejected: true });
+    expect((await client.get("/routes")).body.items).toHaveLength(2);
+  },
+);
+
+test("an edit made during its record's upload is uploaded too", async () => {
+  const { account, client } = await openDevice();
+  const route = createRouteRecord();
+  await account.routes.saveRecord(route);
+  interceptRequests((request) =>
+    request.startsWith("PUT /routes")
+      ? account.routes.saveRecord({ ...route, name: "Edited" })
+      : undefined,
+  );
+  await account.syncQueue.syncNow();
+  vi.unstubAllGlobals();
+  expect(account.routes.getRecord(route.id)?.name).toBe("Edited");
+  await account.syncQueue.syncNow();
+  expect((await client.get(`/routes/${route.id}`)).body.name).toBe("Edited");
+});
+
+test("an edit wins over the version it replaces on a device whose clock is behind", async () => {
+  const { account, client } = await openDevice({
+    services: { clock: { getTimeMs: () => Date.UTC(2001, 0) } },
+  });
+  const route = createRouteRecord();
+  await client.put(`/routes/${route.id}`, route);
+  await account.syncQueue.syncNow();
+  await account.routes.saveRecord({ ...route, name: "Edited" });
+  await account.syncQueue.syncNow();
+  expect((await client.get(`/routes/${route.id}`)).body.name).toBe("Edited");
+});
+
+test("an interrupted track upload resumes at the missing chunk", async () => {
+  const { account } = await openDevice();
+  await saveActivityWithTrack(
+    account,
+    createActivityRecord(),
+    createTrackChunk(900).points,
+  );
+  const chunkIndexes: number[] = [];
+  interceptRequests((request) => {
+    if (!request.includes("track-chunks")) return;
+    if (chunkIndexes.push(Number(request.split("/").at(-1))) === 2)
+      throw new TypeError("Network request failed");
+  });
+  await account.syncQueue.syncNow();
+  expect(account.syncQueue.store.getState().dirtyCount).toBe(1);
+  await account.syncQueue.syncNow();
+  expect(chunkIndexes).toEqual([0, 1, 1, 2]);
+});
+
+test("deleting a route keeps its activity and clears routeId on the device and the server", async () => {
+  const { account, client } = await openDevice();
+  const route = createRouteRecord();
+  const activity = createActivityRecord({ routeId: route.id });
+  await account.routes.saveRecord(route);
+  await saveActivityWithTrack(account, activity, []);
+  await account.syncQueue.syncNow();
+  await deleteRoute(account, route.id);
+  expect(account.activities.getRecord(activity.id)?.routeId).toBeNull();
+  await account.syncQueue.syncNow();
+  expect(
+    (await client.get(`/activities/${activity.id}`)).body.routeId,
+  ).toBeNull();
+});
+
+test("a save that storage refuses rejects and is not shown as saved", async () => {
+  const { account, services } = await openDevice();
+  vi.spyOn(services.keyValueStore, "setItem").mockRejectedValueOnce(
+    new Error("database or disk is full"),
+  );
+  await expect(account.routes.saveRecord(createRouteRecord())).rejects.toThrow(
+    "full",
+  );
+  expect(account.routes.store.getState().records).toEqual([]);
+});
+
+test.each([200, 401])(
+  "a captive portal's page with status %d neither confirms a change nor signs out",
+  async (status) => {
+    const { account, runtime } = await openDevice();
+    await account.routes.deleteRecord(createRouteRecord().id);
+    interceptRequests(
+      () => new Response("<html>Accept the terms</html>", { status }),
+    );
+    await account.syncQueue.syncNow();
+    expect(account.syncQueue.store.getState().dirtyCount).toBe(1);
+    expect(runtime.session.store.getState().status).toBe("signedIn");
+  },
+);
+
+test("a request without a reply fails after the timeout", async () => {
+  vi.useFakeTimers();
+  vi.stubGlobal(
+    "fetch",
+    (_url: string, { signal }: RequestInit) =>
+      new Promise((_, reject) => signal!.addEventListener("abort", reject)),
+  );
+  const handleError = vi.fn();
+  createApiClient(server.url).requestJson("GET", "/healthz").catch(handleError);
+  await vi.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS - 1);
+  expect(handleError).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(1);
+  expect(handleError).toHaveBeenCalledWith(expect.any(ConnectionError));
+});

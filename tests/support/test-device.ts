@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import initSqlJs from "sql.js";
+import type { Services } from "@/lib/platform/services";
+import type {
+  KeyValueStore,
+  SqlConnection,
+  SqlValue,
+} from "@/lib/platform/storage";
+import { createRuntime } from "@/lib/runtime";
+import { signIn } from "./api-client";
+import type { TestServer } from "./test-server";
+
+export function createMemoryKeyValueStore(): KeyValueStore {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+  };
+}
+
+/** Opens real SQLite in memory. */
+export async function openMemoryConnection(): Promise<SqlConnection> {
+  const database = new (await initSqlJs()).Database();
+  return {
+    execAsync: async (sql) => void database.exec(sql),
+    runAsync: async (sql, parameters) => database.run(sql, parameters),
+    async getAllAsync<Row>(sql: string, parameters: SqlValue[]) {
+      const [{ columns = [], values = [] } = {}] = database.exec(
+        sql,
+        parameters,
+      );
+      return values.map(
+        (row) =>
+          Object.fromEntries(
+            columns.map((name, index) => [name, row[index]]),
+          ) as Row,
+      );
+    },
+  };
+}
+
+/** Creates one device's services. A second `createRuntime` on them is an app restart. */
+export async function createTestServices(
+  overrides: Partial<Services> = {},
+): Promise<Services> {
+  const connection = await openMemoryConnection();
+  const tokens = createMemoryKeyValueStore();
+  return {
+    apiUrl: "",
+    bundledTilePacks: [],
+    clock: { getTimeMs: () => Date.now() },
+    createUuid: randomUUID,
+    keyValueStore: createMemoryKeyValueStore(),
+    openDatabase: async () => connection,
+    openSystemSettings: null,
+    passkeys: null,
+    playHaptic: null,
+    subscribeToForeground: () => () => {},
+    subscribeToReconnect: () => () => {},
+    tokenStore: {
+      readToken: tokens.getItem,
+      writeToken: tokens.setItem,
+      deleteToken: tokens.removeItem,
+    },
+    ...overrides,
+  } as Services;
+}
+
+/** Starts the app's runtime on a new device and signs in to `email`, or to a new account. */
+export async function openTestDevice(
+  server: TestServer,
+  options: { email?: string; services?: Partial<Services> } = {},
+) {
+  const services = await createTestServices({
+    apiUrl: server.url,
+    ...options.services,
+  });
+  const runtime = createRuntime(services);
+  const client = await signIn(server, options.email);
+  await runtime.session.signIn(client);
+  return {
+    services,
+    runtime,
+    client,
+    account: runtime.session.store.getState().account!,
+  };
+}
