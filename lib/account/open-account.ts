@@ -1,9 +1,14 @@
 import { openMapData, type MapData } from "@/lib/map/open-map-data";
 import type { Services } from "@/lib/platform/services";
+import {
+  loadRouteBuilder,
+  type RouteBuilder,
+} from "@/lib/route-builder/route-builder";
 import { loadCollections, type AccountData } from "./account-data";
 
 /** An account's data, with the controllers that work on it outside React. */
 export interface Account extends AccountData {
+  routeBuilder: RouteBuilder;
   map: MapData;
   /** True if erasing the account from this device would lose something. */
   hasLocalOnlyData(): Promise<boolean>;
@@ -16,6 +21,7 @@ export async function openAccount(
   data: AccountData,
 ): Promise<Account> {
   await data.coachSettings.ensureLoaded();
+  const routeBuilder = await loadRouteBuilder(data.keyValueStore);
   const requestSync = (): void => data.syncQueue.schedulePass(0);
   const map = openMapData(services, data);
   const disposers: (() => void | Promise<void>)[] = [
@@ -27,6 +33,7 @@ export async function openAccount(
 
   return {
     ...data,
+    routeBuilder,
     map,
     async hasLocalOnlyData() {
       await loadCollections(data);
