@@ -1,7 +1,7 @@
 import type { TrackPoint } from "../schemas/track";
 
 /** A shorter step during an auto-pause is position noise. */
-const MIN_SLOW_STEP_M = 20;
+const MIN_SLOW_STEP_M = 15;
 
 /**
  * Movement below the auto-pause speed adds distance but no moving time, which would read

@@ -44,6 +44,13 @@ export const INITIAL_ANNOUNCER: AnnouncerState = {
   climbIndex: 0,
 };
 
+export function hasAnnouncedTurn({
+  earlyIndex,
+  finalIndex,
+}: AnnouncerState): boolean {
+  return earlyIndex >= 0 || finalIndex >= 0;
+}
+
 export function findNextTurnIndex(
   { turnIndex }: AnnouncerState,
   { turns }: Course,

@@ -72,6 +72,7 @@ export function findShortcut(
     expectedM: progressM,
     deviationWeight: SHORTCUT_DEVIATION_WEIGHT,
     headingDeg: motion.headingDeg,
+    maxCostM: ON_ROUTE_M + SHORTCUT_DEVIATION_WEIGHT * course.line.lengthM,
   });
   return isBetterMatch(match, active)
     ? createHypothesis(course, match, motion, isReturning)

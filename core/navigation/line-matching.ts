@@ -17,6 +17,8 @@ export interface MatchWindow {
   /** The cost of each metre between a match and `expectedM`. */
   deviationWeight: number;
   headingDeg: number | null;
+  /** Shortens a wide search. If every point costs more, the match has an infinite offset. */
+  maxCostM?: number;
 }
 
 export interface LineMatch {
@@ -25,6 +27,10 @@ export interface LineMatch {
   offsetM: number;
   /** `offsetM` plus the cost of moving against the line. */
   errorM: number;
+}
+
+export function isAgainstLine({ offsetM, errorM }: LineMatch): boolean {
+  return errorM - offsetM > OPPOSITE_HEADING_COST_M / 2;
 }
 
 /** Finds the point within `window` that best explains `position`, by offset, heading and expected progress. */
@@ -44,11 +50,12 @@ export function matchPosition(
     headingDeg === null ? 0 : Math.cos(headingDeg * RADIANS_PER_DEGREE);
 
   const best = { progressM: fromM, offsetM: Infinity, errorM: Infinity };
-  let bestCost = Infinity;
+  let bestCost = window.maxCostM ?? Infinity;
   let index = findSegmentIndex(line, fromM);
   while (index < positions.length - 1 && distancesM[index] <= toM) {
     const start = positions[index];
     const startM = distancesM[index];
+    if (deviationWeight * (startM - expectedM) > bestCost) break;
     const end = positions[++index];
     const endM = distancesM[index];
     const segmentM = endM - startM || Infinity;
@@ -82,6 +89,23 @@ export function matchPosition(
     }
   }
   return best;
+}
+
+/** Returns the distance from `position` to the nearest point of `line`, or `limitM` if that is less. */
+export function getLineDistanceM(
+  line: MeasuredLine,
+  position: LatLng,
+  limitM: number,
+): number {
+  const window = {
+    fromM: 0,
+    toM: line.lengthM,
+    expectedM: 0,
+    deviationWeight: 0,
+    headingDeg: null,
+    maxCostM: limitM,
+  };
+  return Math.min(limitM, matchPosition(line, position, window).offsetM);
 }
 
 /** Finds each separate section of `line` that passes within `radiusM` of `position`, in order. */

@@ -9,6 +9,7 @@ import type { Route } from "../schemas/route";
 import type { PromptContent } from "../workout/prompts";
 import {
   announceProgress,
+  hasAnnouncedTurn,
   INITIAL_ANNOUNCER,
   type AnnouncerState,
 } from "./announcer";
@@ -30,11 +31,15 @@ import {
   type Alternative,
   type Hypothesis,
 } from "./hypotheses";
+import { getLineDistanceM, isAgainstLine } from "./line-matching";
 import { createMotion, updateMotion, type Motion } from "./motion";
 import { findRejoin } from "./rejoin";
 
 const OFF_ROUTE_FIX_COUNT = 3;
+const MAX_CLEARANCE_M = 500;
 const ARRIVAL_M = 15;
+/** Someone who meets the line away from its start and leaves within this progress only crossed it. */
+const MAX_CROSSING_M = 100;
 const WRONG_WAY_M = 80;
 /** The progress that ends the wrong-way status. */
 const RECOVERY_M = 20;
@@ -59,6 +64,10 @@ export interface NavigatorState {
   announcer: AnnouncerState;
   /** The highest progress while on route; the lowest while going the wrong way. */
   extremeProgressM: number;
+  /** Leaving the line before this progress resumes the approach, without "Off route". */
+  armingProgressM: number;
+  /** A lower bound of the distance to the whole line, which saves searches while far from it. */
+  clearanceM: number;
   offRouteFixCount: number;
   rejoinPromptCount: number;
   nextRejoinPromptMs: number;
@@ -97,6 +106,8 @@ export function createNavigator(
     alternatives: [],
     announcer: INITIAL_ANNOUNCER,
     extremeProgressM: 0,
+    armingProgressM: 0,
+    clearanceM: 0,
     offRouteFixCount: 0,
     rejoinPromptCount: 0,
     nextRejoinPromptMs: 0,
@@ -150,6 +161,8 @@ function joinRoute(
   );
   if (!active) return;
   enterRoute(draft, active);
+  draft.armingProgressM =
+    isFirstFix || draft.courses.includes(active.course) ? 0 : MAX_CROSSING_M;
   draft.alternatives = others.map((other) => createAlternative(other));
 }
 
@@ -215,8 +228,9 @@ function updateStatus(draft: NavigatorState, prompts: PromptContent[]): void {
   // Someone whom an alternative explains is on the line, and is about to get new guidance.
   if (draft.alternatives.some(({ supportM }) => supportM > 0)) return;
   if (draft.offRouteFixCount >= OFF_ROUTE_FIX_COUNT) {
-    prompts.push({ kind: "offRoute" });
-    draft.status = "offRoute";
+    const isArmed = draft.extremeProgressM >= draft.armingProgressM;
+    if (isArmed) prompts.push({ kind: "offRoute" });
+    draft.status = isArmed ? "offRoute" : "approaching";
   } else if (status === "wrongWay") {
     draft.extremeProgressM = Math.min(draft.extremeProgressM, active.progressM);
   } else if (active.progressM <= draft.extremeProgressM - WRONG_WAY_M) {
@@ -234,7 +248,11 @@ function followRoute(draft: NavigatorState, prompts: PromptContent[]): void {
       getProfileValue(course, course.cumulativeClimbsM, draft.extremeProgressM);
     draft.extremeProgressM = progressM;
   }
-  if (offsetM > OFF_ROUTE_M) return;
+  if (progressM >= draft.armingProgressM) draft.armingProgressM = 0;
+  // Left and right are meaningless until the athlete faces along the line.
+  const isMisoriented =
+    !hasAnnouncedTurn(draft.announcer) && isAgainstLine(draft.active);
+  if (offsetM > OFF_ROUTE_M || isMisoriented) return;
   draft.announcer = announceProgress(
     draft.announcer,
     course,
@@ -261,6 +279,22 @@ export function navigateFix(
 
   const motion = previous ? updateMotion(previous, fix) : createMotion(fix);
   const draft: NavigatorState = { ...state, motion };
+  draft.clearanceM -= motion.stepM;
+  if (
+    draft.clearanceM <= OFF_ROUTE_M &&
+    (state.status === "approaching" || state.status === "offRoute")
+  ) {
+    draft.clearanceM = getLineDistanceM(
+      state.active.course.line,
+      fix,
+      MAX_CLEARANCE_M,
+    );
+  }
+  if (draft.clearanceM > OFF_ROUTE_M) {
+    guideToLine(draft, motion, prompts);
+    return { state: draft, prompts };
+  }
+
   if (state.status === "approaching" || !previous) {
     joinRoute(draft, motion, !previous);
   } else {

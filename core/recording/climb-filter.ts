@@ -5,7 +5,7 @@ import type { NoiseEstimate } from "./noise";
 const SMOOTHING_SAMPLE_COUNT = 3;
 const MIN_HYSTERESIS_M = 3;
 const MAX_HYSTERESIS_M = 20;
-const HYSTERESIS_M_PER_NOISE_M = 10;
+const HYSTERESIS_M_PER_NOISE_M = 25;
 
 /** Sums climb from device altitudes: a mean every 25 m, 3-point smoothing, then hysteresis. */
 export interface ClimbFilter {

@@ -7,7 +7,7 @@ import type { Sample } from "./sample";
 import {
   findDepartureIndex,
   findStopIndex,
-  MAX_DEPARTURE_M,
+  isBeyondNoise,
   MIN_MOVING_SPEED_MPS,
   SAMPLE_WINDOW_SEC,
 } from "./stop-detection";
@@ -168,7 +168,7 @@ function continueStop(
 
   if (departureIndex < 0) {
     draft.motion = getStopMotion(draft);
-    if (getDistanceM(track.fix, sample.fix) < MAX_DEPARTURE_M) return track;
+    if (!isBeyondNoise(track.fix, sample.fix, noise)) return track;
     // Movement below the speed limit keeps its distance.
     draft.recentSamples = [sample];
     return appendSample(track, sample, movingSec, noise, true);

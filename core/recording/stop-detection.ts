@@ -1,5 +1,6 @@
 import { getDistanceM, type LatLng } from "../geo/coordinates";
 import { clamp } from "../math/numbers";
+import type { LocationFix } from "../schemas/location-fix";
 import { getIntervalSec } from "./fix-filter";
 import type { NoiseEstimate } from "./noise";
 import type { Sample } from "./sample";
@@ -10,8 +11,12 @@ const MAX_STOP_SEC = 40;
 /** Noisy fixes need a longer window before their scatter falls below the speed limit. */
 const STOP_SEC_PER_NOISE_M = 16;
 const MIN_DEPARTURE_M = 5;
-export const MAX_DEPARTURE_M = 30;
+const MAX_DEPARTURE_M = 30;
 const DEPARTURE_M_PER_NOISE_M = 14;
+/** A departure must still be moving outwards after this time, which a position jump is not. */
+const DEPARTURE_CONFIRMATION_SEC = 2;
+const MIN_SLOW_STEP_M = 20;
+const SLOW_STEP_DEPARTURE_RATIO = 1.5;
 /** The span of samples that both searches need. */
 export const SAMPLE_WINDOW_SEC = MAX_DEPARTURE_M / MIN_MOVING_SPEED_MPS;
 
@@ -21,6 +26,14 @@ function getRadialSpeedMps(center: LatLng, from: Sample, to: Sample): number {
     (getDistanceM(center, to.fix) - getDistanceM(center, from.fix)) /
     getIntervalSec(from.fix, to.fix)
   );
+}
+
+/** Returns the index of the last sample that is at least `ageSec` older than the latest, or -1. */
+function findIndexByAge(samples: readonly Sample[], ageSec: number): number {
+  let index = samples.length - 1;
+  const timeMs = samples[index].fix.timeMs - ageSec * 1000;
+  while (index >= 0 && samples[index].fix.timeMs > timeMs) index--;
+  return index;
 }
 
 /** Returns the index of the sample at which movement ended, or -1 while it continues. */
@@ -35,10 +48,7 @@ export function findStopIndex(
     MIN_STOP_SEC,
     MAX_STOP_SEC,
   );
-  const windowStartMs = latest.timeMs - stopSec * 1000;
-  let stopIndex = lastIndex;
-  while (stopIndex >= 0 && samples[stopIndex].fix.timeMs > windowStartMs)
-    stopIndex--;
+  let stopIndex = findIndexByAge(samples, stopSec);
   if (stopIndex < 0) return -1;
 
   // Each sample is checked, because a U-turn also has no net displacement.
@@ -60,6 +70,45 @@ export function findStopIndex(
     : -1;
 }
 
+function getDepartureM(fix: LocationFix, noise: NoiseEstimate): number {
+  return clamp(
+    Math.max(fix.accuracyM, DEPARTURE_M_PER_NOISE_M * noise.positionM),
+    MIN_DEPARTURE_M,
+    MAX_DEPARTURE_M,
+  );
+}
+
+/** Checks whether `fix` is further from `stopPosition` than noise explains, at whatever speed. */
+export function isBeyondNoise(
+  stopPosition: LatLng,
+  fix: LocationFix,
+  noise: NoiseEstimate,
+): boolean {
+  return (
+    getDistanceM(stopPosition, fix) >=
+    Math.max(
+      MIN_SLOW_STEP_M,
+      SLOW_STEP_DEPARTURE_RATIO * getDepartureM(fix, noise),
+    )
+  );
+}
+
+function isMovingOutwards(
+  samples: readonly Sample[],
+  stopPosition: LatLng,
+): boolean {
+  const index = findIndexByAge(samples, DEPARTURE_CONFIRMATION_SEC);
+  return (
+    index >= 0 &&
+    getDistanceM(stopPosition, samples[index].fix) >= MIN_DEPARTURE_M &&
+    getRadialSpeedMps(
+      stopPosition,
+      samples[index],
+      samples[samples.length - 1],
+    ) >= MIN_MOVING_SPEED_MPS
+  );
+}
+
 /** Returns the index of the sample at which movement away from `stopPosition` began, or -1. */
 export function findDepartureIndex(
   samples: readonly Sample[],
@@ -68,12 +117,12 @@ export function findDepartureIndex(
 ): number {
   const lastIndex = samples.length - 1;
   const latest = samples[lastIndex].fix;
-  const departureM = clamp(
-    Math.max(latest.accuracyM, DEPARTURE_M_PER_NOISE_M * noise.positionM),
-    MIN_DEPARTURE_M,
-    MAX_DEPARTURE_M,
-  );
-  if (getDistanceM(stopPosition, latest) < departureM) return -1;
+  const departureM = getDepartureM(latest, noise);
+  const hasLeft =
+    getDistanceM(stopPosition, latest) >= departureM &&
+    (isMovingOutwards(samples, stopPosition) ||
+      isBeyondNoise(stopPosition, latest, noise));
+  if (!hasLeft) return -1;
 
   let index = lastIndex - 1;
   while (index >= 0 && getDistanceM(samples[index].fix, latest) < departureM)

@@ -28,7 +28,7 @@ const WORKOUT_NOUN =
 const COMMAND_PATTERNS: [VoiceCommand, string][] = [
   [
     "requestDistance",
-    "how (?:far|much (?:further|farther|longer|more|is left|left)|many (?:k|km|kilomet\\w+|miles))|distance|remaining|(?:whats|is|long) left|there yet",
+    "how (?:far|much (?:further|farther|longer|more|is left|left)|many (?:k|km|kilomet\\w+|miles))|distance|remaining|(?:whats|is|long) left|(?:long|much) to go|there yet",
   ],
   [
     "takeMeBack",
@@ -36,7 +36,7 @@ const COMMAND_PATTERNS: [VoiceCommand, string][] = [
   ],
   [
     "requestStatus",
-    "status|stats|statistics|update|progress|pace|speed|heart rate|how (?:am i|im|fast|long|are we)|hows it going|(?:my|the|what) time",
+    "status|stats|statistics|update|progress|pace|speed|heart rate|how (?:am i|im|fast|long|are we)|hows it going|(?:my|whats the|what is the) time",
   ],
   [
     "resume",
@@ -65,6 +65,8 @@ const AGREEMENT = compilePattern(
   "yes|yeah|yep|yup|sure|ok|okay|confirm(?:ed)?|correct|do it",
 );
 
+const STOP = compilePattern("stop");
+
 function normalizeTranscript(transcript: string): string {
   return transcript
     .normalize("NFKD")
@@ -88,7 +90,8 @@ export function parseFinishAnswer(transcript: string): boolean | null {
   const text = normalizeTranscript(transcript);
   if (NEGATION.test(text) || REFUSAL.test(text)) return false;
   const command = parseVoiceCommand(transcript);
-  return command === "finish" || (command === null && AGREEMENT.test(text))
-    ? true
-    : null;
+  // "Yes, stop" agrees, although "stop" alone pauses.
+  const isAgreement =
+    AGREEMENT.test(text) && (command === null || STOP.test(text));
+  return command === "finish" || isAgreement ? true : null;
 }

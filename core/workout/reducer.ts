@@ -125,6 +125,14 @@ function resumeWorkout(state: WorkoutState, timeMs: number): WorkoutState {
   };
 }
 
+/** Returns the last time before `recoveryTimeMs` at which the workout is known to have run. */
+function getCrashTimeMs(state: WorkoutState, recoveryTimeMs: number): number {
+  const reportTimesMs = [state.lastReportedFix, state.latestHeartRate]
+    .map((report) => report?.timeMs ?? 0)
+    .filter((timeMs) => timeMs <= recoveryTimeMs);
+  return Math.max(getLastActiveMs(state.recorder), ...reportTimesMs);
+}
+
 export function reduceWorkout(
   state: WorkoutState,
   event: WorkoutEvent,
@@ -155,7 +163,7 @@ export function reduceWorkout(
       );
     case "recover":
       return {
-        state: pauseWorkout(state, getLastActiveMs(state.recorder)),
+        state: pauseWorkout(state, getCrashTimeMs(state, event.timeMs)),
         prompts: [],
       };
     case "takeMeBack": {
