@@ -83,10 +83,16 @@ export function matchPosition(
       best.progressM = progressM;
       best.offsetM = offsetM;
       best.errorM = errorM;
-    } else if (progressM + offsetM - bestCost > distancesM[index + 1]) {
-      // By the triangle inequality, no point within `offsetM - bestCost` along the line is better.
-      index = findSegmentIndex(line, progressM + offsetM - bestCost);
+      continue;
     }
+    // By the triangle inequality, the offset falls by at most one metre per metre along the line.
+    const nextCandidateM =
+      progressM +
+      offsetM +
+      deviationWeight * Math.max(0, progressM - expectedM) -
+      bestCost;
+    if (nextCandidateM > distancesM[index + 1])
+      index = findSegmentIndex(line, nextCandidateM);
   }
   return best;
 }

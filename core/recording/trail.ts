@@ -3,7 +3,9 @@ import { simplifyLines } from "../geo/simplify-lines";
 import { getSum } from "../math/numbers";
 import type { TrackNode } from "./track";
 
-const TRAIL_SPACING_M = 8;
+const MIN_SPACING_M = 8;
+/** The spacing grows with the distance, so that a long workout rarely needs simplifying. */
+const SPACING_DISTANCE_SHARE = 1 / 3000;
 const MAX_TRAIL_POINT_COUNT = 1500;
 
 /** A bounded copy of the track for the live map, with one line per segment. */
@@ -17,8 +19,12 @@ export const EMPTY_TRAIL: Trail = { lines: [], lastNode: null };
 export function extendTrail(trail: Trail, track: TrackNode | null): Trail {
   if (!track) return trail;
   const { lastNode } = trail;
+  const spacingM = Math.max(
+    MIN_SPACING_M,
+    SPACING_DISTANCE_SHARE * track.distanceM,
+  );
   const isSameSegment = lastNode?.segmentIndex === track.segmentIndex;
-  if (isSameSegment && track.distanceM - lastNode.distanceM < TRAIL_SPACING_M)
+  if (isSameSegment && track.distanceM - lastNode.distanceM < spacingM)
     return trail;
 
   const lines = trail.lines.slice();
