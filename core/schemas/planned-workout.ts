@@ -21,5 +21,7 @@ export const plannedWorkoutSchema = syncedRecordSchema.extend({
   /** Minutes before `time`; `null` for no reminder. */
   reminderMin: defaultToNull(z.int().min(0).max(MAX_REMINDER_MIN)),
   done: z.boolean(),
+  /** The activity that was matched to the workout. It remains if the user then clears `done`. */
+  activityId: defaultToNull(idSchema),
 });
 export type PlannedWorkout = z.infer<typeof plannedWorkoutSchema>;

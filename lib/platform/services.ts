@@ -1,6 +1,9 @@
+import type { CalendarPreferences } from "@/lib/i18n/date-formatter";
 import type { ComponentType } from "react";
+import type { HealthStore } from "./health-store";
 import type { LocationService } from "./location";
 import type { BundledTilePack, MapFrameProps } from "./map";
+import type { NotificationService } from "./notifications";
 import type { PasskeyService } from "./passkeys";
 import type { SharingService } from "./sharing";
 import type { KeyValueStore, SqlConnection, TokenStore } from "./storage";
@@ -19,9 +22,12 @@ export interface Services {
   bundledTilePacks: readonly BundledTilePack[];
   clock: Clock;
   createUuid(): string;
+  getCalendarPreferences(): CalendarPreferences;
+  healthStore: HealthStore | null;
   keyValueStore: KeyValueStore;
   location: LocationService;
   MapFrame: ComponentType<MapFrameProps>;
+  notifications: NotificationService | null;
   /** Throws `DatabaseLockedError` while another instance of the app holds the database. */
   openDatabase(): Promise<SqlConnection>;
   openSystemSettings: (() => Promise<void>) | null;

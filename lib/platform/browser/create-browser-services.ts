@@ -1,8 +1,10 @@
 import { commonServices } from "../common-services";
 import type { Services } from "../services";
+import { getCalendarPreferences } from "./calendar";
 import { openBrowserDatabase } from "./database";
 import { browserLocation } from "./location";
 import { BrowserMapFrame } from "./map-frame";
+import { createBrowserNotifications } from "./notifications";
 import { browserSharing } from "./sharing";
 import { browserTokenStore } from "./token-store";
 
@@ -11,8 +13,11 @@ export function createBrowserServices(): Services {
     ...commonServices,
     apiUrl: window.location.origin,
     bundledTilePacks: [],
+    getCalendarPreferences,
+    healthStore: null,
     location: browserLocation,
     MapFrame: BrowserMapFrame,
+    notifications: createBrowserNotifications(),
     openDatabase: openBrowserDatabase,
     openSystemSettings: null,
     playHaptic: null,

@@ -5,9 +5,12 @@ import { commonServices } from "../common-services";
 import type { Services } from "../services";
 import { DATABASE_NAME } from "../storage";
 import { listBundledTilePacks } from "./bundled-tile-packs";
+import { getCalendarPreferences } from "./calendar";
 import { playHaptic } from "./haptics";
+import { nativeHealthStore } from "./health-store";
 import { nativeLocation } from "./location";
 import { NativeMapFrame } from "./map-frame";
+import { createNativeNotifications } from "./notifications";
 import { nativeSharing } from "./sharing";
 import { secureTokenStore } from "./token-store";
 
@@ -16,8 +19,11 @@ export function createNativeServices(): Services {
     ...commonServices,
     apiUrl: Constants.expoConfig?.extra?.apiUrl,
     bundledTilePacks: listBundledTilePacks(),
+    getCalendarPreferences,
+    healthStore: nativeHealthStore,
     location: nativeLocation,
     MapFrame: NativeMapFrame,
+    notifications: createNativeNotifications(),
     openDatabase: () => openDatabaseAsync(DATABASE_NAME),
     openSystemSettings: () => Linking.openSettings(),
     playHaptic,

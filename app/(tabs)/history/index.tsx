@@ -1,0 +1,1 @@
+export { SectionScrollView as default } from "@/components/shell/section-layout";

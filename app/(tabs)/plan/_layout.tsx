@@ -1,0 +1,13 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { SectionLayout } from "@/components/shell/section-layout";
+
+export default function PlanLayout(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SectionLayout
+      title={t("common.tabs.plan")}
+      sections={t("training.sections.plan", { returnObjects: true })}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { createReminderTimer } from "@/lib/platform/browser/reminder-timer";
+import type {
+  NotificationAccess,
+  NotificationService,
+} from "@/lib/platform/notifications";
+import type { Clock } from "@/lib/platform/services";
+
+export interface DeliveredNotification {
+  /** The clock's time at delivery. */
+  timeMs: number;
+  title: string;
+  body: string;
+  reportTap?(): void;
+}
+
+interface FakeNotificationState {
+  access: NotificationAccess;
+  /** What the user answers to the permission prompt. */
+  promptAnswer: "granted" | "denied";
+  delivered: DeliveredNotification[];
+}
+
+export interface FakeNotifications {
+  service: NotificationService;
+  store: StoreApi<FakeNotificationState>;
+}
+
+/** Collects notifications in `store` when `clock` reaches their time. */
+export function createFakeNotifications(clock: Clock): FakeNotifications {
+  const store = createStore<FakeNotificationState>(() => ({
+    access: "undetermined",
+    promptAnswer: "granted",
+    delivered: [],
+  }));
+
+  function deliverNotification(
+    notification: Omit<DeliveredNotification, "timeMs">,
+  ): void {
+    const { access, delivered } = store.getState();
+    if (access === "granted")
+      store.setState({
+        delivered: [
+          ...delivered,
+          { ...notification, timeMs: clock.getTimeMs() },
+        ],
+      });
+  }
+
+  return {
+    store,
+    service: {
+      ...createReminderTimer(clock, ({ title, body }, reportTap) =>
+        deliverNotification({ title, body, reportTap }),
+      ),
+      canDeliverWhileClosed: false,
+      getAccess: async () => store.getState().access,
+      requestAccess: async () =>
+        store.setState(({ access, promptAnswer }) => ({
+          access: access === "undetermined" ? promptAnswer : access,
+        })),
+      postTurnPrompt: async (title) => deliverNotification({ title, body: "" }),
+      clearTurnPrompt: async () => {},
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import {
+  countDays,
+  isInPeriod,
+  shiftPeriod,
+  type LocalDate,
+  type Period,
+  type Weekday,
+} from "@roundway/core/stats/calendar";
+import { i18n } from "./i18n";
+
+/** The device's regional settings. */
+export interface CalendarPreferences {
+  languageTag: string;
+  firstWeekday: Weekday;
+  uses24HourClock: boolean;
+}
+
+/** For a device in another language: English names in the day-first order that most regions use. */
+const FALLBACK_LOCALE = "en-GB";
+
+const DATE_STYLES = {
+  weekdayInitial: { weekday: "narrow" },
+  weekday: { weekday: "short" },
+  day: { day: "numeric" },
+  dayMonth: { day: "numeric", month: "short" },
+  weekdayDayMonth: { weekday: "short", day: "numeric", month: "short" },
+  dayMonthYear: { day: "numeric", month: "short", year: "numeric" },
+  full: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
+  month: { month: "short" },
+  monthYear: { month: "long", year: "numeric" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATE_STYLES;
+
+const NEARBY_DAY_NAMES = ["yesterday", "today", "tomorrow"] as const;
+
+export interface DateFormatter extends CalendarPreferences {
+  formatDate(date: LocalDate, style: DateStyle): string;
+  /** `time` is HH:MM. */
+  formatTime(time: string): string;
+  /** "Yesterday", "Today", "Tomorrow" or the date, with its year if that is not the current one. */
+  formatRelativeDate(date: LocalDate, today: LocalDate): string;
+  formatPeriod(period: Period): string;
+  /** "This week", "Last month" and the like, or `null` for a period further away. */
+  getPeriodName(period: Period, today: LocalDate): string | null;
+}
+
+export function createDateFormatter(
+  preferences: CalendarPreferences,
+): DateFormatter {
+  const { languageTag, uses24HourClock } = preferences;
+  const locale = languageTag.startsWith(i18n.language)
+    ? languageTag
+    : FALLBACK_LOCALE;
+  const formats: Partial<Record<DateStyle | "time", Intl.DateTimeFormat>> = {};
+  // Dates and times are wall-clock values. Reading and printing them as UTC keeps the device's zone out.
+  const createFormat = (
+    options: Intl.DateTimeFormatOptions,
+  ): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
+  const formatDate: DateFormatter["formatDate"] = (date, style) =>
+    (formats[style] ??= createFormat(DATE_STYLES[style])).format(
+      Date.parse(date),
+    );
+
+  return {
+    ...preferences,
+    formatDate,
+    formatTime: (time) =>
+      uses24HourClock
+        ? time
+        : (formats.time ??= createFormat({
+            hour: "numeric",
+            minute: "2-digit",
+            hourCycle: "h12",
+          })).format(Date.parse(`1970-01-01T${time}:00Z`)),
+    formatRelativeDate(date, today) {
+      const name = NEARBY_DAY_NAMES[countDays(today, date)];
+      if (name) return i18n.t(`training.calendar.${name}`);
+      return formatDate(
+        date,
+        date.slice(0, 4) === today.slice(0, 4)
+          ? "weekdayDayMonth"
+          : "dayMonthYear",
+      );
+    },
+    formatPeriod: ({ kind, firstDate, lastDate }) =>
+      kind === "month"
+        ? formatDate(firstDate, "monthYear")
+        : `${formatDate(firstDate, "dayMonth")} – ${formatDate(lastDate, "dayMonthYear")}`,
+    getPeriodName(period, today) {
+      const relation = (["next", "current", "previous"] as const).find(
+        (_, index) => isInPeriod(today, shiftPeriod(period, index - 1)),
+      );
+      return relation
+        ? i18n.t(`training.calendar.${relation}.${period.kind}`)
+        : null;
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { healthKitStore as nativeHealthStore } from "./health-kit";

@@ -1,0 +1,100 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { i18n } from "@/lib/i18n/i18n";
+import { memoizeTask } from "@/lib/storage/task-queue";
+import type { NotificationService } from "../notifications";
+
+const REMINDER_CHANNEL_ID = "reminders";
+const TURN_CHANNEL_ID = "turns";
+const TURN_PROMPT_ID = "turn-prompt";
+
+/** Android 13 shows its permission prompt only after a channel exists. */
+const ensureChannels = memoizeTask(async () => {
+  if (Platform.OS !== "android") return;
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
+    name: i18n.t("health.notifications.reminderChannel"),
+    importance,
+  });
+  // A sound would talk over the spoken prompt; the vibration is what a watch mirrors.
+  await Notifications.setNotificationChannelAsync(TURN_CHANNEL_ID, {
+    name: i18n.t("health.notifications.turnChannel"),
+    importance,
+    sound: null,
+    enableVibrate: true,
+    showBadge: false,
+  });
+});
+
+export function createNativeNotifications(): NotificationService {
+  // Without a handler, a notification that arrives while the app is open is dropped.
+  Notifications.setNotificationHandler({
+    async handleNotification({ request }) {
+      const isReminder = request.identifier !== TURN_PROMPT_ID;
+      return {
+        shouldShowBanner: isReminder,
+        shouldShowList: true,
+        shouldPlaySound: isReminder,
+        shouldSetBadge: false,
+      };
+    },
+  });
+
+  return {
+    canDeliverWhileClosed: true,
+    async getAccess() {
+      const { granted, canAskAgain } =
+        await Notifications.getPermissionsAsync();
+      return granted ? "granted" : canAskAgain ? "undetermined" : "denied";
+    },
+    async requestAccess() {
+      await ensureChannels();
+      await Notifications.requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      });
+    },
+    async scheduleReminder({ id, timeMs, title, body, date }) {
+      await ensureChannels();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true, data: { date } },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: timeMs,
+          channelId: REMINDER_CHANNEL_ID,
+        },
+      });
+    },
+    cancelReminder: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    async listReminderIds() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests
+        .map(({ identifier }) => identifier)
+        .filter((id) => id !== TURN_PROMPT_ID);
+    },
+    subscribeToReminderTaps(listener) {
+      const handleResponse = (
+        response: Notifications.NotificationResponse | null,
+      ): void => {
+        const date = response?.notification.request.content.data?.date;
+        if (typeof date !== "string") return;
+        Notifications.clearLastNotificationResponse();
+        listener(date);
+      };
+      handleResponse(Notifications.getLastNotificationResponse());
+      const subscription =
+        Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+    async postTurnPrompt(text) {
+      await ensureChannels();
+      await Notifications.scheduleNotificationAsync({
+        identifier: TURN_PROMPT_ID,
+        content: { title: text, sound: false },
+        trigger: { channelId: TURN_CHANNEL_ID },
+      });
+    },
+    clearTurnPrompt: () =>
+      Notifications.dismissNotificationAsync(TURN_PROMPT_ID),
+  };
+}
