@@ -36,6 +36,18 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/images/adaptive-icon.png",
       backgroundColor: BRAND_COLOR,
     },
+    permissions: [
+      // Reminders at the planned minute.
+      "android.permission.SCHEDULE_EXACT_ALARM",
+      // Health import: workouts, their totals and tracks, beyond the last 30 days.
+      "android.permission.health.READ_EXERCISE",
+      "android.permission.health.READ_DISTANCE",
+      "android.permission.health.READ_ELEVATION_GAINED",
+      "android.permission.health.READ_EXERCISE_ROUTES",
+      "android.permission.health.READ_HEALTH_DATA_HISTORY",
+      // The watch's heart rate.
+      "android.permission.health.READ_HEART_RATE",
+    ],
     intentFilters: [
       {
         action: "VIEW",
@@ -67,6 +79,22 @@ const config: ExpoConfig = {
       { faceIDPermission: false, configureAndroidBackup: false },
     ],
     "expo-sqlite",
+    [
+      "expo-notifications",
+      { icon: "./assets/images/notification-icon.png", color: BRAND_COLOR },
+    ],
+    [
+      "@kingstinct/react-native-healthkit",
+      {
+        NSHealthShareUsageDescription:
+          "Roundway imports your runs, rides and walks, and shows your watch's heart rate.",
+        // App Store validation requires this key, because the library links the write API.
+        NSHealthUpdateUsageDescription:
+          "Roundway never changes your health data.",
+        background: false,
+      },
+    ],
+    "react-native-health-connect",
     // Health Connect needs API level 26.
     ["expo-build-properties", { android: { minSdkVersion: 26 } }],
     ["./plugins/with-async-storage-size.cjs", { sizeMb: 200 }],

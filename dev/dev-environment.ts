@@ -1,5 +1,10 @@
 import { createBrowserServices } from "@/lib/platform/browser/create-browser-services";
 import { createRuntime, type Runtime } from "@/lib/runtime";
+import { createFakeHealth, type FakeHealth } from "./fakes/fake-health-store";
+import {
+  createFakeNotifications,
+  type FakeNotifications,
+} from "./fakes/fake-notifications";
 import { createSimulatedGps, type SimulatedGps } from "./fakes/simulated-gps";
 import { signInWithCaughtCode } from "./test-logins";
 
@@ -7,6 +12,8 @@ import { signInWithCaughtCode } from "./test-logins";
 export interface DevEnvironment {
   runtime: Runtime;
   gps: SimulatedGps;
+  health: FakeHealth;
+  notifications: FakeNotifications;
   signIn(email: string): Promise<void>;
 }
 
@@ -19,14 +26,20 @@ declare global {
 export function createDevEnvironment(): DevEnvironment {
   const browserServices = createBrowserServices();
   const gps = createSimulatedGps();
+  const health = createFakeHealth(browserServices.clock);
+  const notifications = createFakeNotifications(browserServices.clock);
   const runtime = createRuntime({
     ...browserServices,
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? browserServices.apiUrl,
+    healthStore: health.healthStore,
     location: gps.location,
+    notifications: notifications.service,
   });
   return {
     runtime,
     gps,
+    health,
+    notifications,
     signIn: (email) => signInWithCaughtCode(runtime, email),
   };
 }

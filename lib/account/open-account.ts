@@ -1,13 +1,24 @@
+import {
+  openHealthController,
+  type HealthController,
+} from "@/lib/health/health-controller";
 import { openMapData, type MapData } from "@/lib/map/open-map-data";
+import {
+  openNotificationController,
+  type NotificationController,
+} from "@/lib/notifications/notification-controller";
 import type { Services } from "@/lib/platform/services";
 import {
   loadRouteBuilder,
   type RouteBuilder,
 } from "@/lib/route-builder/route-builder";
+import { trackWorkoutCompletion } from "@/lib/schedule/track-completion";
 import { loadCollections, type AccountData } from "./account-data";
 
 /** An account's data, with the controllers that work on it outside React. */
 export interface Account extends AccountData {
+  health: HealthController;
+  notifications: NotificationController;
   routeBuilder: RouteBuilder;
   map: MapData;
   /** True if erasing the account from this device would lose something. */
@@ -21,18 +32,25 @@ export async function openAccount(
   data: AccountData,
 ): Promise<Account> {
   await data.coachSettings.ensureLoaded();
+  const health = await openHealthController(services, data);
+  const notifications = await openNotificationController(services, data);
   const routeBuilder = await loadRouteBuilder(data.keyValueStore);
   const requestSync = (): void => data.syncQueue.schedulePass(0);
   const map = openMapData(services, data);
   const disposers: (() => void | Promise<void>)[] = [
     services.subscribeToForeground(requestSync),
     services.subscribeToReconnect(requestSync),
+    () => health.stopImporting(),
+    () => notifications.stopReminding(),
+    trackWorkoutCompletion(data),
     () => data.syncQueue.stopSyncing(),
     map.closeMapData,
   ];
 
   return {
     ...data,
+    health,
+    notifications,
     routeBuilder,
     map,
     async hasLocalOnlyData() {

@@ -1,3 +1,4 @@
+import { SEEN_WORKOUTS_SCHEMA } from "@/lib/health/seen-workouts";
 import { TILE_CACHE_SCHEMA } from "@/lib/map/tile-cache-schema";
 
 const INITIAL_SCHEMA = `
@@ -33,5 +34,5 @@ const INITIAL_SCHEMA = `
  * element never changes. A table with a `user_id` column is erased with that account.
  */
 export const MIGRATIONS: readonly string[] = [
-  INITIAL_SCHEMA + TILE_CACHE_SCHEMA,
+  INITIAL_SCHEMA + TILE_CACHE_SCHEMA + SEEN_WORKOUTS_SCHEMA,
 ];
