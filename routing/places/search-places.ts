@@ -1,0 +1,36 @@
+import { isWithinBounds, type LatLng } from "@roundway/core/geo/coordinates";
+import { MAX_TARGET_KM } from "@roundway/core/schemas/build-request";
+import type { Place } from "@roundway/core/schemas/place";
+import { padBounds } from "@roundway/core/tiles/tile-grid";
+import type { Region } from "../regions/load-region";
+import { normalizeText } from "./match-text";
+import { compareScores, MAX_RESULT_COUNT } from "./place-index";
+
+/**
+ * Ranks the places of the regions around `position` by text match, notability and
+ * distance. A blank `query` matches every place.
+ */
+export function searchPlaces(
+  regions: readonly Region[],
+  query: string,
+  position?: LatLng,
+): Place[] {
+  const normalizedQuery = normalizeText(query);
+  if (normalizedQuery === "" && query.trim() !== "") return [];
+  const matches = regions
+    .filter(
+      ({ summary }) =>
+        !position ||
+        isWithinBounds(
+          position,
+          padBounds(summary.bounds, MAX_TARGET_KM * 1000),
+        ),
+    )
+    .flatMap(({ places }) => places.findBestRecords(normalizedQuery, position))
+    .sort(compareScores);
+  // Overlapping regions hold the same place under the same id.
+  const recordsById = new Map(matches.map(({ record }) => [record.id, record]));
+  return [...recordsById.values()]
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({ id, name, kind, lat, lng }) => ({ id, name, kind, lat, lng }));
+}

@@ -1,0 +1,86 @@
+import { availableParallelism } from "node:os";
+import { extname } from "node:path";
+import type { Route } from "@roundway/core/schemas/route";
+import { Piscina } from "piscina";
+import { ApiError } from "../http/api-error";
+import type {
+  QueuedTask,
+  RouteTask,
+  TaskResult,
+  WorkerRegion,
+} from "./route-task";
+
+const RETRY_AFTER_SEC = 2;
+const QUEUED_TASKS_PER_THREAD = 64;
+
+const DEFAULT_LIMITS = {
+  threadCount: availableParallelism(),
+  maxQueuedTaskCount: QUEUED_TASKS_PER_THREAD * availableParallelism(),
+  /** This long after a task is submitted, its search returns the loops found so far. */
+  deadlineMs: 6000,
+  /** Replaces a worker that overruns the deadline. The app waits for 10 s. */
+  timeoutMs: 9000,
+};
+
+export interface RoutePool {
+  /** @throws ApiError 422 if there is no such route, or 503 if the pool cannot start or finish `task` in time. */
+  runTask(task: RouteTask): Promise<Route[]>;
+  close(): Promise<void>;
+}
+
+class ServerBusyError extends ApiError {
+  constructor(message: string) {
+    super(503, "server_busy", message);
+    this.headers["Retry-After"] = String(RETRY_AFTER_SEC);
+  }
+}
+
+/** Starts workers that share the graphs of `regions`, and waits until one is warm. */
+export async function startRoutePool(
+  regions: readonly WorkerRegion[],
+  limits: Partial<typeof DEFAULT_LIMITS> = {},
+): Promise<RoutePool> {
+  const { threadCount, maxQueuedTaskCount, deadlineMs, timeoutMs } = {
+    ...DEFAULT_LIMITS,
+    ...limits,
+  };
+  // The worker is this file's sibling both in the source tree and in the bundle.
+  const extension = extname(import.meta.filename);
+  const pool = new Piscina<QueuedTask | null, TaskResult>({
+    filename: new URL(`route-worker${extension}`, import.meta.url).href,
+    name: "runTask",
+    execArgv: extension === ".ts" ? ["--import", "tsx"] : [],
+    workerData: regions.map(({ summary, graphBuffer }) => ({
+      summary,
+      graphBuffer,
+    })),
+    minThreads: regions.length > 0 ? threadCount : 0,
+    maxThreads: threadCount,
+    stricterFIFO: true,
+  });
+  if (regions.length > 0) await pool.run(null, { name: "confirmReady" });
+
+  async function runTask(task: RouteTask): Promise<Route[]> {
+    if (pool.queueSize >= maxQueuedTaskCount) {
+      throw new ServerBusyError("The route queue is full");
+    }
+    const signal = AbortSignal.timeout(timeoutMs);
+    const result = await pool
+      .run({ task, deadline: Date.now() + deadlineMs }, { signal })
+      .catch((error: unknown): TaskResult => {
+        if (!signal.aborted) throw error;
+        return { status: "expired" };
+      });
+    if (result.status === "expired") {
+      throw new ServerBusyError(
+        `No worker completed the request within ${deadlineMs} ms`,
+      );
+    }
+    if (result.status === "failed") {
+      throw new ApiError(422, result.code, result.message, result.details);
+    }
+    return result.routes;
+  }
+
+  return { runTask, close: () => pool.destroy() };
+}

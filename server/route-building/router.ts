@@ -1,0 +1,41 @@
+import { buildRequestSchema } from "@roundway/core/schemas/build-request";
+import { routeSchema } from "@roundway/core/schemas/route";
+import type { Region } from "@roundway/routing/regions/load-region";
+import { Router } from "express";
+import { requireSession } from "../auth/require-session";
+import { parseInput } from "../http/validation";
+import type { ServerContext, ServerModule } from "../module";
+import { createBuildTask, createReverseTask } from "./create-tasks";
+import { startRoutePool } from "./route-pool";
+
+export async function createRouteBuildingModule(
+  { database }: ServerContext,
+  regions: readonly Region[],
+): Promise<ServerModule> {
+  const pool = await startRoutePool(regions);
+  const router = Router();
+
+  router.post(
+    "/routes/build",
+    requireSession(database),
+    async (request, response) => {
+      const buildRequest = parseInput(buildRequestSchema, request.body);
+      const routes = await pool.runTask(createBuildTask(regions, buildRequest));
+      response.json({ routes });
+    },
+  );
+
+  router.post(
+    "/routes/reverse",
+    requireSession(database),
+    async (request, response) => {
+      const route = parseInput(routeSchema, request.body);
+      const [reversedRoute] = await pool.runTask(
+        createReverseTask(regions, route),
+      );
+      response.json(reversedRoute);
+    },
+  );
+
+  return { router, close: pool.close };
+}
