@@ -30,14 +30,19 @@ export class GeometryStore {
     return true;
   }
 
-  /** Returns a way's node indices, with `MISSING_NODE` for each absent node; none for an absent way. */
+  /** Returns a way's node indices, with `MISSING_NODE` for each absent node or for an absent way. */
   getWayNodes(id: number): number[] {
     const index = this.wayIds.indexOf(id);
-    if (index < 0) return [];
+    if (index < 0) return [MISSING_NODE];
     const ends = this.wayEnds.values;
     return [
       ...this.wayNodes.values.subarray(ends[index - 1] ?? 0, ends[index]),
     ];
+  }
+
+  /** Returns the index of each of `nodeIds`, or `MISSING_NODE`. */
+  findNodes(nodeIds: readonly number[]): number[] {
+    return nodeIds.map((nodeId) => this.nodeIds.indexOf(nodeId));
   }
 
   getPosition(node: number): LatLng {

@@ -10,17 +10,19 @@ import {
 } from "./geometry-store";
 import type { OsmArea, OsmVisitor, OsmWay } from "./osm-visitor";
 import {
-  readPbfElements,
+  PbfFile,
   type PbfNode,
   type PbfRelation,
   type PbfWay,
-} from "./pbf-elements";
+} from "./pbf-file";
 
 interface ReadOptions {
-  /** Nodes outside these bounds count as missing and take no memory. */
+  /** Ways are cut at these bounds, and areas that cross them stay whole. Nothing else outside takes memory. */
   bounds?: Bounds;
   onProgress?: ProgressListener;
 }
+
+type AreaDefinition = Omit<OsmArea, "rings"> & { wayIds: number[] };
 
 /** Streams an `.osm.pbf` file to `visitors`. */
 export async function readOsmExtract(
@@ -28,7 +30,9 @@ export async function readOsmExtract(
   visitors: readonly OsmVisitor[],
   { bounds, onProgress }: ReadOptions = {},
 ): Promise<void> {
+  const file = new PbfFile(filePath, onProgress);
   const store = new GeometryStore();
+  const croppedAreas: AreaDefinition[] = [];
   let hasReadWay = false;
 
   function emitWay(way: OsmWay): void {
@@ -37,6 +41,22 @@ export async function readOsmExtract(
 
   function emitArea(area: OsmArea): void {
     for (const visitor of visitors) visitor.visitArea?.(area);
+  }
+
+  function assembleArea(
+    { wayIds, ...area }: AreaDefinition,
+    geometry: GeometryStore,
+  ): void {
+    const chains = wayIds.flatMap((wayId) =>
+      splitAtMissingNodes(geometry.getWayNodes(wayId)),
+    );
+    for (const rings of assemblePolygons(chains, geometry))
+      emitArea({ ...area, rings });
+  }
+
+  function readArea(area: AreaDefinition): void {
+    if (bounds && isPartlyStored(area, store)) croppedAreas.push(area);
+    else assembleArea(area, store);
   }
 
   function readNode({ id, lat, lon: lng, tags }: PbfNode): void {
@@ -53,7 +73,7 @@ export async function readOsmExtract(
 
   function readWay({ id, refs, tags }: PbfWay): void {
     hasReadWay = true;
-    const nodes = refs.map((nodeId) => store.nodeIds.indexOf(nodeId));
+    const nodes = store.findNodes(refs);
     const runs = splitAtMissingNodes(nodes);
     if (runs.length === 0 || !store.addWay(id, nodes) || !tags) return;
     const isArea = isClosed(refs) && hasAreaTags(tags);
@@ -68,9 +88,7 @@ export async function readOsmExtract(
       const nodeIds = run.map((node) => store.nodeIds.getId(node));
       emitWay({ id, tags, nodeIds, coordinates: store.getCoordinates(run) });
     }
-    for (const rings of isArea ? assemblePolygons(runs, store) : []) {
-      emitArea({ id, source: "way", tags, rings });
-    }
+    if (isArea) readArea({ id, source: "way", tags, wayIds: [id] });
   }
 
   function readRelation({ id, members, tags }: PbfRelation): void {
@@ -79,21 +97,55 @@ export async function readOsmExtract(
       tags.type === "multipolygon" ||
       (tags.type === "boundary" && tags.leisure !== undefined);
     if (!isArea) return;
-    const chains = members
+    const wayIds = members
       .filter(({ type }) => type === "way")
-      .flatMap(({ ref }) => splitAtMissingNodes(store.getWayNodes(ref)));
-    for (const rings of assemblePolygons(chains, store)) {
-      emitArea({ id, source: "relation", tags, rings });
-    }
+      .map(({ ref }) => ref);
+    readArea({ id, source: "relation", tags, wayIds: [...new Set(wayIds)] });
   }
 
-  await readPbfElements(
-    filePath,
-    (element) => {
-      if (element.type === "node") readNode(element);
-      else if (element.type === "way") readWay(element);
-      else if (element.type === "relation") readRelation(element);
-    },
-    (fraction) => onProgress?.("Reading the extract", fraction),
+  await file.readElements("Reading the extract", {
+    node: readNode,
+    way: readWay,
+    relation: readRelation,
+  });
+  if (croppedAreas.length === 0) return;
+  const wholeWays = await readWholeWays(
+    file,
+    new Set(croppedAreas.flatMap(({ wayIds }) => wayIds)),
   );
+  for (const area of croppedAreas) assembleArea(area, wholeWays);
+}
+
+function isPartlyStored(
+  { wayIds }: AreaDefinition,
+  store: GeometryStore,
+): boolean {
+  const nodes = wayIds.flatMap((wayId) => store.getWayNodes(wayId));
+  return (
+    nodes.includes(MISSING_NODE) && nodes.some((node) => node !== MISSING_NODE)
+  );
+}
+
+/** Reads `wayIds` again with all their nodes, so that a lake or wood keeps its shape at the edge of the box. */
+async function readWholeWays(
+  file: PbfFile,
+  wayIds: ReadonlySet<number>,
+): Promise<GeometryStore> {
+  const ways: PbfWay[] = [];
+  const nodeIds = new IdIndex();
+  await file.readElements("Finding areas at the edge", {
+    way(way) {
+      if (!wayIds.has(way.id)) return;
+      ways.push(way);
+      for (const nodeId of way.refs) nodeIds.add(nodeId);
+    },
+  });
+  const store = new GeometryStore();
+  await file.readElements("Completing areas at the edge", {
+    node({ id, lat, lon }) {
+      if (nodeIds.indexOf(id) >= 0) store.addNode(id, lat, lon);
+    },
+  });
+  for (const { id, refs } of ways) store.addWay(id, store.findNodes(refs));
+  return store;
 }
