@@ -21,13 +21,13 @@ export interface ElevationGrid extends GridLayout {
   elevationsM: Float32Array;
 }
 
-/** Returns the area within one step of a sample. */
+/** Returns the area within half a step of a sample. */
 export function getGridExtent(grid: GridLayout): Bounds {
   return [
-    grid.west - grid.lngStepDeg,
-    grid.north - grid.rowCount * grid.latStepDeg,
-    grid.west + grid.columnCount * grid.lngStepDeg,
-    grid.north + grid.latStepDeg,
+    grid.west - grid.lngStepDeg / 2,
+    grid.north - (grid.rowCount - 0.5) * grid.latStepDeg,
+    grid.west + (grid.columnCount - 0.5) * grid.lngStepDeg,
+    grid.north + grid.latStepDeg / 2,
   ];
 }
 

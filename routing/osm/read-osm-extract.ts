@@ -1,4 +1,5 @@
 import { isWithinBounds, type Bounds } from "@roundway/core/geo/coordinates";
+import { IdIndex } from "../collections/id-index";
 import { ImportError } from "../import/import-error";
 import type { ProgressListener } from "../import/progress";
 import { hasAreaTags } from "./area-tags";
