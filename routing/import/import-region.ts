@@ -136,7 +136,7 @@ async function writeRegion(
 
   onProgress?.("Writing map tiles");
   const tilePackPath = join(directory, REGION_FILE_NAMES.tilePack);
-  await tileCollector.writePack(tilePackPath, network.bounds);
+  await tileCollector.writePack(tilePackPath, network.bounds, elevationModel);
   await writeManifest(directory, {
     name,
     bounds: network.bounds,

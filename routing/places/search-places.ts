@@ -1,7 +1,7 @@
 import { isWithinBounds, type LatLng } from "@roundway/core/geo/coordinates";
 import { MAX_TARGET_KM } from "@roundway/core/schemas/build-request";
 import type { Place } from "@roundway/core/schemas/place";
-import { padBounds } from "@roundway/core/tiles/tile-grid";
+import { padBounds } from "@roundway/core/geo/bounds";
 import type { Region } from "../regions/load-region";
 import { normalizeText } from "./match-text";
 import { compareScores, MAX_RESULT_COUNT } from "./place-index";
