@@ -30,7 +30,7 @@ export async function loadElevationModel(
   demType: DemType,
   coordinates: Float64Array,
 ): Promise<ElevationModel> {
-  const grids = new Map<number, ElevationGrid>();
+  const grids: { grid: ElevationGrid; bounds: Bounds; tileKey: number }[] = [];
   const missingTiles: string[] = [];
   for (const [tileKey, tileCoordinates] of groupByTile(coordinates)) {
     const bounds = padBounds(
@@ -42,7 +42,7 @@ export async function loadElevationModel(
     if (grid) {
       fillVoids(grid);
       if (demType === "surface") filterSurface(grid);
-      grids.set(tileKey, grid);
+      grids.push({ grid, bounds, tileKey });
     }
     const gap = describeGap(tileCoordinates.toArray(), sources, grid);
     if (gap) missingTiles.push(gap);
@@ -54,13 +54,15 @@ export async function loadElevationModel(
   }
   return {
     getElevationM(lat, lng) {
-      // A segment can cut the corner of a tile that holds none of the network's vertices.
-      const grid =
-        grids.get(getTileKey(lat, lng)) ??
-        [...grids.values()].find((other) =>
-          isWithinBounds({ lat, lng }, getGridExtent(other)),
-        );
-      return grid ? sampleGrid(grid, lat, lng) : NaN;
+      const ownTileKey = getTileKey(lat, lng);
+      let elevationM = NaN;
+      // A neighbour's margin serves a segment that cuts the corner of a tile without vertices.
+      for (const { grid, bounds, tileKey } of grids) {
+        if (!isWithinBounds({ lat, lng }, bounds)) continue;
+        elevationM = sampleGrid(grid, lat, lng);
+        if (tileKey === ownTileKey) break;
+      }
+      return elevationM;
     },
   };
 }
