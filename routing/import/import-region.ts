@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto";
 import { existsSync, statSync } from "node:fs";
 import {
   mkdir,
@@ -20,6 +19,7 @@ import { readOsmExtract } from "../osm/read-osm-extract";
 import { PlaceCollector } from "../places/place-collector";
 import { buildCoverage } from "../regions/coverage";
 import {
+  getTilePackVersion,
   readManifest,
   REGION_FILE_NAMES,
   writeManifest,
@@ -28,8 +28,6 @@ import { TileCollector } from "../tiles/tile-collector";
 import { createFileLocator, type FileLocator } from "./file-locator";
 import { ImportError, withImportError } from "./import-error";
 import type { ProgressListener } from "./progress";
-
-const TILE_PACK_VERSION_LENGTH = 16;
 
 export interface ImportOptions {
   regionsDirectory: string;
@@ -141,9 +139,6 @@ async function writeRegion(
     name,
     bounds: network.bounds,
     start: network.start,
-    tilePackVersion: createHash("sha256")
-      .update(await readFile(tilePackPath))
-      .digest("hex")
-      .slice(0, TILE_PACK_VERSION_LENGTH),
+    tilePackVersion: getTilePackVersion(await readFile(tilePackPath)),
   });
 }

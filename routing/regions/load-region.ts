@@ -6,7 +6,12 @@ import { openGraph } from "../graph/graph-file";
 import { withImportError } from "../import/import-error";
 import { PlaceIndex } from "../places/place-index";
 import type { Coverage } from "./coverage";
-import { listRegionIds, readManifest, REGION_FILE_NAMES } from "./region-files";
+import {
+  getTilePackVersion,
+  listRegionIds,
+  readManifest,
+  REGION_FILE_NAMES,
+} from "./region-files";
 
 /** A region in memory. A later import can replace its files without affecting it. */
 export interface Region {
@@ -37,6 +42,9 @@ export async function loadRegion(
           readFile(join(regionsDirectory, id, REGION_FILE_NAMES[file])),
         ),
       );
+      if (getTilePackVersion(tilePack) !== summary.tilePackVersion) {
+        throw new Error("the tile pack does not match the manifest");
+      }
       const graphBuffer = new SharedArrayBuffer(graph.length);
       graph.copy(new Uint8Array(graphBuffer));
       // Checks the header at start-up rather than in the first request.

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
@@ -21,6 +22,7 @@ export const REGION_FILE_NAMES = {
 
 /** Covers the manifest, coverage and places. The graph has a version in its own header. */
 const FORMAT_VERSION = 1;
+const TILE_PACK_VERSION_LENGTH = 16;
 
 /** An id names a directory and appears in URLs. */
 export const regionIdSchema = z
@@ -39,6 +41,13 @@ const manifestSchema = z.object({
   start: latLngSchema,
   tilePackVersion: z.string(),
 });
+
+export function getTilePackVersion(tilePack: Uint8Array): string {
+  return createHash("sha256")
+    .update(tilePack)
+    .digest("hex")
+    .slice(0, TILE_PACK_VERSION_LENGTH);
+}
 
 export async function listRegionIds(
   regionsDirectory: string,

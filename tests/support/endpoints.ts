@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { DEFAULT_COACH_SETTINGS } from "@roundway/core/schemas/coach-settings";
+import {
+  SAMPLE_REGION_ID,
+  SAMPLE_START,
+} from "../../dev/sample-region/sample-region";
 import { createAccount } from "./api-client";
 import {
   createActivityRecord,
@@ -52,6 +56,17 @@ export async function createPopulatedAccount(server: TestServer) {
     "PATCH /me": { body: { displayName: "Ada", weightKg: 60, units: "mi" } },
     "DELETE /me": {},
     "GET /me/export": {},
+    "GET /regions": {},
+    "GET /regions/:id/tiles.pmtiles": {
+      path: `/regions/${SAMPLE_REGION_ID}/tiles.pmtiles`,
+    },
+    "GET /places": {
+      path: `/places?q=park&lat=${SAMPLE_START.lat}&lng=${SAMPLE_START.lng}`,
+    },
+    "POST /routes/build": {
+      body: { ...SAMPLE_START, mode: "auto", activity: "run", targetKm: 1 },
+    },
+    "POST /routes/reverse": { body: createRouteRecord({ actualKm: 0.5 }) },
   };
 
   async function storeDocument(pattern: string, path: string, body: object) {
