@@ -10,6 +10,13 @@ if (process.env.EAS_BUILD && !process.env.PUBLIC_URL) {
 }
 const serverUrl = new URL(process.env.PUBLIC_URL ?? "http://localhost:3000");
 
+const LOCATION_PURPOSE =
+  "Roundway starts each loop where you stand, guides you along it and records your workout.";
+const BACKGROUND_LOCATION_PURPOSE =
+  "Roundway keeps guiding and recording during a workout while the screen is off. This uses more battery.";
+const MICROPHONE_PURPOSE =
+  "Roundway listens for a command such as “pause” when you tap the microphone.";
+
 const config: ExpoConfig = {
   name: "Roundway",
   slug: "roundway",
@@ -25,6 +32,8 @@ const config: ExpoConfig = {
       `webcredentials:${serverUrl.hostname}`,
       `applinks:${serverUrl.hostname}`,
     ],
+    // Speaks prompts while the screen is locked.
+    infoPlist: { UIBackgroundModes: ["audio"] },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -37,6 +46,10 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     permissions: [
+      // expo-task-manager delivers background fixes in persisted jobs, which Android refuses without this.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      // Shows the notification of a workout that is being recorded.
+      "android.permission.POST_NOTIFICATIONS",
       // Reminders at the planned minute.
       "android.permission.SCHEDULE_EXACT_ALARM",
       // Health import: workouts, their totals and tracks, beyond the last 30 days.
@@ -95,6 +108,36 @@ const config: ExpoConfig = {
       },
     ],
     "react-native-health-connect",
+    // Records and guides with the screen off, in a foreground service on Android.
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
+        locationAlwaysPermission: BACKGROUND_LOCATION_PURPOSE,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: "./assets/images/notification-icon.png",
+      },
+    ],
+    // Ducks music under prompts. Android needs no media service, since the location service keeps the app running.
+    [
+      "expo-audio",
+      {
+        microphonePermission: MICROPHONE_PURPOSE,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    // Push-to-talk voice commands.
+    [
+      "expo-speech-recognition",
+      {
+        microphonePermission: MICROPHONE_PURPOSE,
+        speechRecognitionPermission:
+          "Roundway turns your spoken commands into actions, on this phone where it can.",
+      },
+    ],
     // Health Connect needs API level 26.
     ["expo-build-properties", { android: { minSdkVersion: 26 } }],
     ["./plugins/with-async-storage-size.cjs", { sizeMb: 200 }],

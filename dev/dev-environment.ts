@@ -1,19 +1,30 @@
 import { createBrowserServices } from "@/lib/platform/browser/create-browser-services";
 import { createRuntime, type Runtime } from "@/lib/runtime";
+import { defineTrackingTask } from "@/lib/workout/tracking-task";
+import { createDevClock, type DevClock } from "./fakes/dev-clock";
 import { createFakeHealth, type FakeHealth } from "./fakes/fake-health-store";
 import {
   createFakeNotifications,
   type FakeNotifications,
 } from "./fakes/fake-notifications";
-import { createSimulatedGps, type SimulatedGps } from "./fakes/simulated-gps";
+import { SimulatedGps } from "./fakes/simulated-gps";
+import {
+  createSimulatedMicrophone,
+  createTranscribedSpeech,
+  type SimulatedMicrophone,
+} from "./fakes/simulated-speech";
+import { createTranscript, type Transcript } from "./fakes/transcript";
 import { signInWithCaughtCode } from "./test-logins";
 
 /** The app's runtime and the fakes inside it. The panel controls them, and browser tests do through `window.roundwayDev`. */
 export interface DevEnvironment {
   runtime: Runtime;
+  clock: DevClock;
   gps: SimulatedGps;
   health: FakeHealth;
   notifications: FakeNotifications;
+  microphone: SimulatedMicrophone;
+  transcript: Transcript;
   signIn(email: string): Promise<void>;
 }
 
@@ -25,21 +36,41 @@ declare global {
 
 export function createDevEnvironment(): DevEnvironment {
   const browserServices = createBrowserServices();
-  const gps = createSimulatedGps();
-  const health = createFakeHealth(browserServices.clock);
-  const notifications = createFakeNotifications(browserServices.clock);
+  const clock = createDevClock();
+  const transcript = createTranscript(clock);
+  const health = createFakeHealth(clock);
+  const notifications = createFakeNotifications(clock);
+  const microphone = createSimulatedMicrophone(transcript);
+  const gps: SimulatedGps = new SimulatedGps(
+    clock,
+    browserServices.location,
+    () =>
+      runtime.session.store.getState().account?.workout.store.getState()
+        .state ?? null,
+  );
   const runtime = createRuntime({
     ...browserServices,
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? browserServices.apiUrl,
+    clock,
     healthStore: health.healthStore,
-    location: gps.location,
+    location: gps,
     notifications: notifications.service,
+    speechOutput: createTranscribedSpeech(
+      browserServices.speechOutput,
+      transcript,
+      () => gps.store.getState().speedUp === 1,
+    ),
+    speechRecognizer: microphone,
   });
+  defineTrackingTask(runtime);
   return {
     runtime,
+    clock,
     gps,
     health,
     notifications,
+    microphone,
+    transcript,
     signIn: (email) => signInWithCaughtCode(runtime, email),
   };
 }

@@ -13,10 +13,14 @@ import {
   type RouteBuilder,
 } from "@/lib/route-builder/route-builder";
 import { trackWorkoutCompletion } from "@/lib/schedule/track-completion";
+import {
+  openWorkoutModule,
+  type WorkoutModule,
+} from "@/lib/workout/workout-module";
 import { loadCollections, type AccountData } from "./account-data";
 
 /** An account's data, with the controllers that work on it outside React. */
-export interface Account extends AccountData {
+export interface Account extends AccountData, WorkoutModule {
   health: HealthController;
   notifications: NotificationController;
   routeBuilder: RouteBuilder;
@@ -37,6 +41,11 @@ export async function openAccount(
   const routeBuilder = await loadRouteBuilder(data.keyValueStore);
   const requestSync = (): void => data.syncQueue.schedulePass(0);
   const map = openMapData(services, data);
+  const { closeWorkoutModule, ...workoutModule } = await openWorkoutModule(
+    services,
+    data,
+  );
+  const { workout } = workoutModule;
   const disposers: (() => void | Promise<void>)[] = [
     services.subscribeToForeground(requestSync),
     services.subscribeToReconnect(requestSync),
@@ -45,6 +54,7 @@ export async function openAccount(
     trackWorkoutCompletion(data),
     () => data.syncQueue.stopSyncing(),
     map.closeMapData,
+    closeWorkoutModule,
   ];
 
   return {
@@ -52,10 +62,15 @@ export async function openAccount(
     health,
     notifications,
     routeBuilder,
+    ...workoutModule,
     map,
     async hasLocalOnlyData() {
       await loadCollections(data);
-      return data.syncQueue.store.getState().dirtyCount > 0;
+      await workout.ensureRestored();
+      return (
+        workout.store.getState().state !== null ||
+        data.syncQueue.store.getState().dirtyCount > 0
+      );
     },
     async closeAccount() {
       for (const dispose of disposers) await dispose();

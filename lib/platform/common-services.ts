@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 import * as Passkeys from "react-native-passkeys";
+import { keepScreenOn } from "./keep-screen-on";
 import type { PasskeyService } from "./passkeys";
 import type { Services } from "./services";
 
@@ -23,6 +24,7 @@ const passkeyService: PasskeyService = {
 export const commonServices = {
   clock: { getTimeMs: () => Date.now() },
   createUuid: randomUUID,
+  keepScreenOn,
   keyValueStore: AsyncStorage,
   passkeys: Passkeys.isSupported() ? passkeyService : null,
   subscribeToForeground(listener) {

@@ -6,6 +6,7 @@ import type { BundledTilePack, MapFrameProps } from "./map";
 import type { NotificationService } from "./notifications";
 import type { PasskeyService } from "./passkeys";
 import type { SharingService } from "./sharing";
+import type { SpeechOutput, SpeechRecognizer } from "./speech";
 import type { KeyValueStore, SqlConnection, TokenStore } from "./storage";
 
 export type Unsubscribe = () => void;
@@ -24,6 +25,8 @@ export interface Services {
   createUuid(): string;
   getCalendarPreferences(): CalendarPreferences;
   healthStore: HealthStore | null;
+  /** Keeps the screen on until the result is called. */
+  keepScreenOn(): Unsubscribe;
   keyValueStore: KeyValueStore;
   location: LocationService;
   MapFrame: ComponentType<MapFrameProps>;
@@ -34,6 +37,8 @@ export interface Services {
   passkeys: PasskeyService | null;
   playHaptic: ((pattern: HapticPattern) => void) | null;
   sharing: SharingService;
+  speechOutput: SpeechOutput | null;
+  speechRecognizer: SpeechRecognizer | null;
   /** Calls `listener` when the app returns to the foreground. */
   subscribeToForeground(listener: () => void): Unsubscribe;
   /** Calls `listener` when the device regains a network connection. */

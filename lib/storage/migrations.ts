@@ -1,5 +1,6 @@
 import { SEEN_WORKOUTS_SCHEMA } from "@/lib/health/seen-workouts";
 import { TILE_CACHE_SCHEMA } from "@/lib/map/tile-cache-schema";
+import { WORKOUT_JOURNAL_SCHEMA } from "@/lib/workout/journal-schema";
 
 const INITIAL_SCHEMA = `
   CREATE TABLE activities (
@@ -34,5 +35,8 @@ const INITIAL_SCHEMA = `
  * element never changes. A table with a `user_id` column is erased with that account.
  */
 export const MIGRATIONS: readonly string[] = [
-  INITIAL_SCHEMA + TILE_CACHE_SCHEMA + SEEN_WORKOUTS_SCHEMA,
+  INITIAL_SCHEMA +
+    TILE_CACHE_SCHEMA +
+    SEEN_WORKOUTS_SCHEMA +
+    WORKOUT_JOURNAL_SCHEMA,
 ];

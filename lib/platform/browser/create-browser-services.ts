@@ -6,6 +6,10 @@ import { browserLocation } from "./location";
 import { BrowserMapFrame } from "./map-frame";
 import { createBrowserNotifications } from "./notifications";
 import { browserSharing } from "./sharing";
+import {
+  createBrowserSpeechOutput,
+  createBrowserSpeechRecognizer,
+} from "./speech";
 import { browserTokenStore } from "./token-store";
 
 export function createBrowserServices(): Services {
@@ -22,6 +26,8 @@ export function createBrowserServices(): Services {
     openSystemSettings: null,
     playHaptic: null,
     sharing: browserSharing,
+    speechOutput: createBrowserSpeechOutput(),
+    speechRecognizer: createBrowserSpeechRecognizer(),
     tokenStore: browserTokenStore,
   };
 }

@@ -1,10 +1,17 @@
-import type { LocationAccess, LocationService } from "../location";
+import type {
+  LocationAccess,
+  LocationService,
+  TrackingHandler,
+} from "../location";
 
 const ACCESS_LEVELS: Record<PermissionState, LocationAccess["level"]> = {
   prompt: "undetermined",
   denied: "denied",
   granted: "whileUsing",
 };
+
+let trackingHandler: TrackingHandler | null = null;
+let stopTrackingWatch: (() => void) | null = null;
 
 export const browserLocation: LocationService = {
   async getAccess() {
@@ -35,5 +42,19 @@ export const browserLocation: LocationService = {
       { enableHighAccuracy: true },
     );
     return () => navigator.geolocation.clearWatch(watchId);
+  },
+  setTrackingHandler(handler) {
+    trackingHandler = handler;
+  },
+  async startTracking() {
+    if ((await browserLocation.getAccess()).level === "denied")
+      throw new Error("startTracking requires the geolocation permission");
+    stopTrackingWatch ??= browserLocation.watchPosition(
+      (fix) => void trackingHandler?.([fix]),
+    );
+  },
+  async stopTracking() {
+    stopTrackingWatch?.();
+    stopTrackingWatch = null;
   },
 };

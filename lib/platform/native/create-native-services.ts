@@ -12,6 +12,8 @@ import { nativeLocation } from "./location";
 import { NativeMapFrame } from "./map-frame";
 import { createNativeNotifications } from "./notifications";
 import { nativeSharing } from "./sharing";
+import { createNativeSpeechOutput } from "./speech-output";
+import { nativeSpeechRecognizer } from "./speech-recognizer";
 import { secureTokenStore } from "./token-store";
 
 export function createNativeServices(): Services {
@@ -28,6 +30,8 @@ export function createNativeServices(): Services {
     openSystemSettings: () => Linking.openSettings(),
     playHaptic,
     sharing: nativeSharing,
+    speechOutput: createNativeSpeechOutput(),
+    speechRecognizer: nativeSpeechRecognizer,
     tokenStore: secureTokenStore,
   };
 }

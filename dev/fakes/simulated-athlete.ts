@@ -1,0 +1,74 @@
+import { offsetPosition, type LatLng } from "@roundway/core/geo/coordinates";
+import type { MeasuredLine } from "@roundway/core/geo/measured-line";
+import type { ActivityType } from "@roundway/core/schemas/fields";
+import type { LocationFix } from "@roundway/core/schemas/location-fix";
+import type { WorkoutState } from "@roundway/core/workout/reducer";
+import {
+  getGuidance,
+  getWorkoutStatus,
+} from "@roundway/core/workout/selectors";
+import { MovementSimulator } from "../simulation/movement-simulator";
+
+export interface MotionControls {
+  motion: "follow" | "leave" | "stop";
+  /** `null` selects a typical pace for the activity. */
+  paceSecPerKm: number | null;
+}
+
+const TYPICAL_PACES_SEC_PER_KM: Record<ActivityType, number> = {
+  run: 340,
+  ride: 160,
+  walk: 700,
+};
+const OFF_ROUTE_OFFSET_M = 50;
+const WANDER_STEP_M = 25;
+const WANDER_STEP_COUNT = 180;
+
+/** Returns a closed, winding line through `origin`. */
+function createWanderLoop(origin: LatLng): LatLng[] {
+  const positions = [origin];
+  for (let index = 1; index < WANDER_STEP_COUNT; index++) {
+    const share = index / WANDER_STEP_COUNT;
+    const bearingDeg = 360 * share + 50 * Math.sin(10 * Math.PI * share);
+    positions.push(
+      offsetPosition(positions[index - 1], bearingDeg, WANDER_STEP_M),
+    );
+  }
+  return [...positions, origin];
+}
+
+/** Follows a workout's guidance, or wanders if the workout has no route. */
+export class SimulatedAthlete {
+  private simulator: MovementSimulator | null = null;
+  private guidanceLine: MeasuredLine | undefined;
+
+  constructor(private readonly origin: LatLng) {}
+
+  /** Returns the fix one second later. The first call returns the initial position. */
+  takeStep(
+    state: WorkoutState,
+    { motion, paceSecPerKm }: MotionControls,
+  ): LocationFix {
+    const guidance = getGuidance(state);
+    const isFirstStep = !this.simulator;
+    if (!this.simulator || guidance?.line !== this.guidanceLine) {
+      this.guidanceLine = guidance?.line;
+      this.simulator = new MovementSimulator({
+        positions: guidance?.line.positions ?? createWanderLoop(this.origin),
+        startTimeMs: 0,
+        speedMps: 0,
+      });
+      this.simulator.distanceM = guidance?.progressM ?? 0;
+    }
+    const { simulator } = this;
+    if (!guidance && simulator.isAtEnd) simulator.distanceM = 0;
+    const isStanding =
+      motion === "stop" || getWorkoutStatus(state) === "paused";
+    simulator.speedMps = isStanding
+      ? 0
+      : 1000 / (paceSecPerKm ?? TYPICAL_PACES_SEC_PER_KM[state.start.activity]);
+    if (motion !== "stop")
+      simulator.lateralOffsetM = motion === "leave" ? OFF_ROUTE_OFFSET_M : 0;
+    return isFirstStep ? simulator.getFix() : simulator.advance(1)[0];
+  }
+}

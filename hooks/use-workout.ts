@@ -1,0 +1,45 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useStore } from "zustand";
+import type { WorkoutPreferences } from "@/lib/workout/preferences";
+import type {
+  WorkoutCommand,
+  WorkoutSnapshot,
+} from "@/lib/workout/workout-controller";
+import { showErrorToast, showToast } from "@/lib/feedback/toast";
+import { i18n } from "@/lib/i18n/i18n";
+import { useAccount } from "./use-account";
+
+/** Replays the journal. Until this succeeds, an empty snapshot does not mean that no workout exists. */
+export function useWorkoutRestoration(): UseQueryResult<boolean> {
+  const { userId, workout } = useAccount();
+  return useQuery({
+    queryKey: ["workout-restoration", userId],
+    queryFn: () => workout.ensureRestored().then(() => true),
+  });
+}
+
+export function useWorkoutSnapshot(): WorkoutSnapshot {
+  useWorkoutRestoration();
+  return useStore(useAccount().workout.store);
+}
+
+export function showTrackingError(error: unknown): void {
+  console.warn(error);
+  showToast({ message: i18n.t("workout.trackingFailed") });
+}
+
+export function useWorkoutCommand(): (command: WorkoutCommand) => void {
+  const { workout } = useAccount();
+  return (command) => void workout.runCommand(command).catch(showTrackingError);
+}
+
+export function useWorkoutPreferences(): [
+  preferences: WorkoutPreferences,
+  updatePreferences: (patch: Partial<WorkoutPreferences>) => void,
+] {
+  const { store, updateValues } = useAccount().workoutPreferences;
+  return [
+    useStore(store),
+    (patch) => void updateValues(patch).catch(showErrorToast),
+  ];
+}

@@ -1,0 +1,21 @@
+export interface SpeechOutput {
+  /** Activates the audio session. With `shouldDuckMusic`, other apps play more quietly until `releaseAudio`. */
+  acquireAudio(shouldDuckMusic: boolean): Promise<void>;
+  releaseAudio(): Promise<void>;
+  /** Settles when the utterance ends. A speech engine that hangs never settles it. */
+  speakText(text: string): Promise<void>;
+  stopSpeaking(): Promise<void>;
+}
+
+export type RecognitionFailure =
+  "cancelled" | "denied" | "offline" | "unavailable";
+
+/** `transcripts` are the alternatives for one utterance, best first; silence gives none. */
+export type RecognitionResult =
+  { transcripts: string[] } | { failure: RecognitionFailure };
+
+export interface SpeechRecognizer {
+  /** Requests permission if necessary, and listens for one utterance. */
+  recognizeUtterance(expectedPhrases: string[]): Promise<RecognitionResult>;
+  cancelRecognition(): void;
+}

@@ -1,0 +1,45 @@
+import type { CoachSettings } from "@roundway/core/schemas/coach-settings";
+import type { ActivityType } from "@roundway/core/schemas/fields";
+import type { Route } from "@roundway/core/schemas/route";
+import type { WorkoutSettings } from "@roundway/core/workout/events";
+import type { AccountData } from "@/lib/account/account-data";
+import { getCoachSettings, getUser } from "@/lib/account/records";
+
+/** The settings that stay on this device. */
+export const DEFAULT_WORKOUT_PREFERENCES = {
+  isVoiceEnabled: true,
+  shouldDuckMusic: true,
+  isAutoPauseEnabled: true,
+  shouldKeepScreenOn: true,
+  hasSeenBatteryNote: false,
+  hasSeenMicrophoneNote: false,
+};
+export type WorkoutPreferences = typeof DEFAULT_WORKOUT_PREFERENCES;
+
+export interface WorkoutPlan {
+  route: Route | null;
+  activity: ActivityType;
+  /** Overrides the coach's target for this workout. */
+  targetPaceSecPerKm?: number | null;
+}
+
+export const TARGET_PACE_FIELDS = {
+  run: "targetPaceSecPerKm",
+  ride: "rideTargetPaceSecPerKm",
+  walk: "walkTargetPaceSecPerKm",
+} as const satisfies Record<ActivityType, keyof CoachSettings>;
+
+export function getWorkoutSettings(
+  data: AccountData,
+  { isAutoPauseEnabled }: WorkoutPreferences,
+  { activity, targetPaceSecPerKm }: WorkoutPlan,
+): WorkoutSettings {
+  const coach = getCoachSettings(data);
+  return {
+    units: getUser(data).units,
+    autoPause: isAutoPauseEnabled,
+    coach: targetPaceSecPerKm
+      ? { ...coach, [TARGET_PACE_FIELDS[activity]]: targetPaceSecPerKm }
+      : coach,
+  };
+}

@@ -1,0 +1,117 @@
+import { VOICE_COMMAND_PHRASES } from "@roundway/core/voice/commands";
+import {
+  IDLE_VOICE_DIALOG,
+  interpretSpeech,
+  isAwaitingConfirmation,
+  type VoiceDialog,
+} from "@roundway/core/voice/dialog";
+import type { Prompt } from "@roundway/core/workout/prompts";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Clock } from "@/lib/platform/services";
+import type {
+  RecognitionFailure,
+  SpeechRecognizer,
+} from "@/lib/platform/speech";
+import type { Announcer } from "./announcer";
+import type { WorkoutCommand, WorkoutController } from "./workout-controller";
+
+export interface VoiceState {
+  /** `replying` lasts while a command runs, or a question that needs an answer is spoken. */
+  phase: "idle" | "listening" | "replying";
+  /** The reply to the last utterance, for display. */
+  replyText: string | null;
+  failure: Exclude<RecognitionFailure, "cancelled"> | null;
+}
+
+const IDLE_STATE: VoiceState = {
+  phase: "idle",
+  replyText: null,
+  failure: null,
+};
+/** Wind or music can keep a recogniser listening, and no turn is announced until it stops. */
+const LISTENING_TIMEOUT_MS = 12_000;
+
+/** Push-to-talk control of the workout. */
+export class VoiceControl {
+  readonly store: StoreApi<VoiceState> = createStore(() => IDLE_STATE);
+  private isCancelled = false;
+
+  constructor(
+    private readonly recognizer: SpeechRecognizer,
+    private readonly clock: Clock,
+    private readonly workout: WorkoutController,
+    private readonly announcer: Announcer,
+  ) {}
+
+  /** Listens for one command, and for the answer if the command needs confirmation. */
+  async listenForCommand(): Promise<void> {
+    if (this.store.getState().phase !== "idle") return;
+    this.isCancelled = false;
+    this.clearReply();
+    try {
+      let dialog = await this.handleUtterance(IDLE_VOICE_DIALOG);
+      while (isAwaitingConfirmation(dialog, this.clock.getTimeMs())) {
+        await this.announcer.queue.waitUntilIdle();
+        dialog = await this.handleUtterance(dialog);
+      }
+    } catch (error) {
+      console.warn(error);
+      this.store.setState({ failure: "unavailable" });
+    }
+    this.store.setState({ phase: "idle" });
+  }
+
+  cancelListening(): void {
+    this.isCancelled = true;
+    if (this.store.getState().phase === "listening")
+      this.recognizer.cancelRecognition();
+  }
+
+  clearReply(): void {
+    this.store.setState({ replyText: null, failure: null });
+  }
+
+  private async handleUtterance(dialog: VoiceDialog): Promise<VoiceDialog> {
+    this.store.setState({ phase: "listening" });
+    const timer = setTimeout(
+      () => this.cancelListening(),
+      LISTENING_TIMEOUT_MS,
+    );
+    const result = await this.announcer.queue
+      .suspendDuring(async () =>
+        this.isCancelled
+          ? { failure: "cancelled" as const }
+          : this.recognizer.recognizeUtterance(VOICE_COMMAND_PHRASES),
+      )
+      .finally(() => clearTimeout(timer));
+    this.store.setState({ phase: "replying", replyText: null });
+    if ("failure" in result) {
+      if (result.failure !== "cancelled")
+        this.store.setState({ failure: result.failure });
+      return IDLE_VOICE_DIALOG;
+    }
+
+    const transition = interpretSpeech(
+      dialog,
+      result.transcripts,
+      this.clock.getTimeMs(),
+    );
+    this.announcer.announcePrompts(transition.prompts);
+    this.showReply(transition.prompts);
+    if (transition.event)
+      await this.runCommand(transition.event.type as WorkoutCommand);
+    return transition.dialog;
+  }
+
+  private async runCommand(command: WorkoutCommand): Promise<void> {
+    const unsubscribe = this.workout.subscribeToEvents(({ event, prompts }) => {
+      if (event.type === command) this.showReply(prompts);
+    });
+    await this.workout.runCommand(command).finally(unsubscribe);
+  }
+
+  private showReply(prompts: readonly Prompt[]): void {
+    const [utterance] = this.announcer.createUtterances(prompts);
+    if (utterance) this.store.setState({ replyText: utterance.text });
+  }
+}
