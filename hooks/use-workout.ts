@@ -1,12 +1,14 @@
+import type { CoachSettings } from "@roundway/core/schemas/coach-settings";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useStore } from "zustand";
+import { getCoachSettings } from "@/lib/account/records";
+import { showErrorToast, showToast } from "@/lib/feedback/toast";
+import { i18n } from "@/lib/i18n/i18n";
 import type { WorkoutPreferences } from "@/lib/workout/preferences";
 import type {
   WorkoutCommand,
   WorkoutSnapshot,
 } from "@/lib/workout/workout-controller";
-import { showErrorToast, showToast } from "@/lib/feedback/toast";
-import { i18n } from "@/lib/i18n/i18n";
 import { useAccount } from "./use-account";
 
 /** Replays the journal. Until this succeeds, an empty snapshot does not mean that no workout exists. */
@@ -31,6 +33,11 @@ export function showTrackingError(error: unknown): void {
 export function useWorkoutCommand(): (command: WorkoutCommand) => void {
   const { workout } = useAccount();
   return (command) => void workout.runCommand(command).catch(showTrackingError);
+}
+
+export function useCoachSettings(): CoachSettings {
+  const account = useAccount();
+  return useStore(account.coachSettings.store, () => getCoachSettings(account));
 }
 
 export function useWorkoutPreferences(): [

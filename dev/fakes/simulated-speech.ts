@@ -12,6 +12,7 @@ export function createTranscribedSpeech(
   isRealTime: () => boolean,
 ): SpeechOutput {
   return {
+    canDuckMusic: true,
     acquireAudio: async () => {},
     releaseAudio: async () => {},
     stopSpeaking: async () => browserOutput?.stopSpeaking(),

@@ -1,4 +1,5 @@
 export interface SpeechOutput {
+  canDuckMusic: boolean;
   /** Activates the audio session. With `shouldDuckMusic`, other apps play more quietly until `releaseAudio`. */
   acquireAudio(shouldDuckMusic: boolean): Promise<void>;
   releaseAudio(): Promise<void>;

@@ -20,7 +20,7 @@ export interface VoiceState {
   phase: "idle" | "listening" | "replying";
   /** The reply to the last utterance, for display. */
   replyText: string | null;
-  failure: Exclude<RecognitionFailure, "cancelled"> | null;
+  failure: Exclude<RecognitionFailure, "cancelled"> | "unsupported" | null;
 }
 
 const IDLE_STATE: VoiceState = {
@@ -37,7 +37,7 @@ export class VoiceControl {
   private isCancelled = false;
 
   constructor(
-    private readonly recognizer: SpeechRecognizer,
+    private readonly recognizer: SpeechRecognizer | null,
     private readonly clock: Clock,
     private readonly workout: WorkoutController,
     private readonly announcer: Announcer,
@@ -46,13 +46,15 @@ export class VoiceControl {
   /** Listens for one command, and for the answer if the command needs confirmation. */
   async listenForCommand(): Promise<void> {
     if (this.store.getState().phase !== "idle") return;
+    const { recognizer } = this;
+    if (!recognizer) return this.store.setState({ failure: "unsupported" });
     this.isCancelled = false;
     this.clearReply();
     try {
-      let dialog = await this.handleUtterance(IDLE_VOICE_DIALOG);
+      let dialog = await this.handleUtterance(recognizer, IDLE_VOICE_DIALOG);
       while (isAwaitingConfirmation(dialog, this.clock.getTimeMs())) {
         await this.announcer.queue.waitUntilIdle();
-        dialog = await this.handleUtterance(dialog);
+        dialog = await this.handleUtterance(recognizer, dialog);
       }
     } catch (error) {
       console.warn(error);
@@ -64,14 +66,17 @@ export class VoiceControl {
   cancelListening(): void {
     this.isCancelled = true;
     if (this.store.getState().phase === "listening")
-      this.recognizer.cancelRecognition();
+      this.recognizer?.cancelRecognition();
   }
 
   clearReply(): void {
     this.store.setState({ replyText: null, failure: null });
   }
 
-  private async handleUtterance(dialog: VoiceDialog): Promise<VoiceDialog> {
+  private async handleUtterance(
+    recognizer: SpeechRecognizer,
+    dialog: VoiceDialog,
+  ): Promise<VoiceDialog> {
     this.store.setState({ phase: "listening" });
     const timer = setTimeout(
       () => this.cancelListening(),
@@ -81,7 +86,7 @@ export class VoiceControl {
       .suspendDuring(async () =>
         this.isCancelled
           ? { failure: "cancelled" as const }
-          : this.recognizer.recognizeUtterance(VOICE_COMMAND_PHRASES),
+          : recognizer.recognizeUtterance(VOICE_COMMAND_PHRASES),
       )
       .finally(() => clearTimeout(timer));
     this.store.setState({ phase: "replying", replyText: null });

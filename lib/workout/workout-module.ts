@@ -20,8 +20,7 @@ export interface WorkoutModule {
   /** The workout that the user has chosen and not yet started. */
   workoutDraft: StoredSettings<{ plan: WorkoutPlan | null }>;
   announcer: Announcer;
-  /** `null` on a device without speech recognition. */
-  voiceControl: VoiceControl | null;
+  voiceControl: VoiceControl;
 }
 
 const HAPTIC_PATTERNS: Partial<
@@ -52,20 +51,19 @@ export async function openWorkoutModule(
   const preferences = workoutPreferences.store;
   const workout = new WorkoutController(services, data, preferences);
   const announcer = new Announcer(services, workout.store, preferences);
-  const voiceControl =
-    services.speechRecognizer &&
-    new VoiceControl(
-      services.speechRecognizer,
-      services.clock,
-      workout,
-      announcer,
-    );
+  const voiceControl = new VoiceControl(
+    services.speechRecognizer,
+    services.clock,
+    workout,
+    announcer,
+  );
 
   const subscriptions = [
     workout.subscribeToEvents(({ event, prompts }) => {
       announcer.queue.checkTimeout();
+      if (event.type === "start") voiceControl.clearReply();
       if (event.type === "finish") {
-        voiceControl?.cancelListening();
+        voiceControl.cancelListening();
         announcer.queue.cancelUtterances();
       }
       announcer.announcePrompts(prompts);
@@ -88,7 +86,7 @@ export async function openWorkoutModule(
     voiceControl,
     closeWorkoutModule() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      voiceControl?.cancelListening();
+      voiceControl.cancelListening();
       announcer.queue.cancelUtterances();
       return workout.closeController();
     },

@@ -34,7 +34,8 @@ export const workout = {
     off: "Location is off",
   },
   ready: {
-    title: "Get ready",
+    free: "No route: go wherever you like.",
+    freeWithCoach: "Go wherever you like. Your coach is set to {{target}}.",
     start: { run: "Start run", ride: "Start ride", walk: "Start walk" },
     waitHint:
       "Open sky helps. You can start now; distance counts once GPS finds you.",
@@ -48,14 +49,14 @@ export const workout = {
     batteryMessage:
       "Roundway keeps recording and guiding with the screen off, and your phone shows that it is doing so. This drains the battery faster, so charge up before a long one. GPS stops when you finish.",
     batteryConfirm: "Got it, start",
-    voice: "Voice",
     coachOff: "Off",
   },
   status: {
     recording: "Recording",
     autoPaused: "Auto-paused",
     paused: "Paused",
-    finished: "Saving",
+    finished: "Finished",
+    saving: "Saving",
     remaining: "{{distance}} to go",
     progress: "Route progress",
   },
@@ -67,6 +68,7 @@ export const workout = {
     arrived: "Route complete",
     arrivedHint: "Hold Finish to save, or keep going",
     waiting: "Waiting for your position",
+    now: "Now",
     then: "Then",
     rejoin: {
       ahead: "The route is {{distance}} ahead",
@@ -86,12 +88,14 @@ export const workout = {
     unlock: "Hold to unlock",
     speak: "Speak",
     speakLabel: "Speak a command",
+    stopListening: "Stop listening",
+    mute: "Mute voice",
+    unmute: "Unmute voice",
     minimize: "Minimise workout",
     recenter: "Centre on my position",
     options: "Workout options",
     takeMeBack: "Take me back",
     takeMeBackHint: "The shorter way along the loop to the start",
-    coach: "Coach",
   },
   finish: {
     title: "Finish this workout?",
@@ -104,8 +108,8 @@ export const workout = {
     noteMessage:
       "Tap the microphone, then say “pause”, “resume”, “status”, “how far”, “take me back” or “finish”. Roundway listens only after a tap. Your device's speech service may process what you say online.",
     listening: "Listening… Try “status”, “how far” or “pause”.",
-    unsupported: "Voice commands aren't available on this device.",
     failure: {
+      unsupported: "Voice commands aren't available on this device.",
       denied:
         "Allow the microphone and speech recognition to use voice commands.",
       offline:
@@ -129,7 +133,7 @@ export const workout = {
     message:
       "Roundway was closed at {{distance}} and {{duration}}. Carry on, or finish and save it.",
   },
-  bar: { open: "Open workout" },
+  bar: { open: "Open workout", notStored: "Not stored yet" },
   summary: {
     mapLabel: "Map of this workout",
     title: "{{dayPart}} {{activity}}",
@@ -186,6 +190,7 @@ export const workout = {
     voiceUnavailable: "This browser has no speech output.",
     ducking: "Lower music for voice",
     duckingHint: "Music dips during a prompt and never stops",
+    duckingUnavailable: "Only the phone app can lower other apps' music.",
     autoPause: "Auto-pause",
     autoPauseHint: "Stops the timer when you stop on a run or walk",
     keepScreenOn: "Keep screen on",

@@ -7,6 +7,7 @@ export function createBrowserSpeechOutput(): SpeechOutput | null {
   if (!("speechSynthesis" in window)) return null;
   return {
     // A page has no control over the audio of other apps.
+    canDuckMusic: false,
     acquireAudio: async () => {},
     releaseAudio: async () => {},
     speakText,

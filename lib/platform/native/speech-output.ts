@@ -54,6 +54,7 @@ export function createNativeSpeechOutput(): SpeechOutput {
   }
 
   return {
+    canDuckMusic: true,
     acquireAudio: (shouldDuckMusic) =>
       enqueueTask(() => playSilence(shouldDuckMusic)).then(waitForLeadIn),
     releaseAudio: () =>
