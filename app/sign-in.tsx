@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Logo } from "@/components/ui/logo";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
+import { WorkoutBar } from "@/components/workout/workout-bar";
 import { SPACING } from "@/constants/layout";
 import { AccountContext } from "@/hooks/use-account";
 import { getUser } from "@/lib/account/records";
@@ -23,6 +24,7 @@ export default function SignInScreen(): ReactNode {
   return (
     <Screen kind="stack">
       <View style={[styles.content, !isCodeSent && styles.centered]}>
+        <WorkoutBar isCard />
         {!isCodeSent && <LoopIllustration />}
         <View style={styles.brand}>
           <Logo size={52} />

@@ -40,6 +40,10 @@ export function createDevEnvironment(): DevEnvironment {
   const transcript = createTranscript(clock);
   const health = createFakeHealth(clock);
   const notifications = createFakeNotifications(clock);
+  notifications.store.subscribe(({ delivered }, previous) => {
+    for (const { title, body } of delivered.slice(previous.delivered.length))
+      transcript.addEntry("notification", body ? `${title}: ${body}` : title);
+  });
   const microphone = createSimulatedMicrophone(transcript);
   const gps: SimulatedGps = new SimulatedGps(
     clock,

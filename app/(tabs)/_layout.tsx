@@ -2,6 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { StorageGate } from "@/components/shell/storage-gate";
 import { TAB_NAMES, TabBar } from "@/components/shell/tab-bar";
+import { WorkoutBar } from "@/components/workout/workout-bar";
 
 export default function TabsLayout(): ReactNode {
   return (
@@ -16,6 +17,7 @@ export default function TabsLayout(): ReactNode {
       }
       tabBar={(props) => (
         <>
+          <WorkoutBar />
           <TabBar {...props} />
         </>
       )}

@@ -5,6 +5,7 @@ import { AccountSection } from "@/components/settings/account-section";
 import { PermissionsSection } from "@/components/settings/permissions-section";
 import { ProfileSection } from "@/components/settings/profile-section";
 import { SignOutSection } from "@/components/settings/sign-out-section";
+import { WorkoutSection } from "@/components/settings/workout-section";
 import { AppText } from "@/components/ui/app-text";
 import { Screen } from "@/components/ui/screen";
 
@@ -13,6 +14,7 @@ export default function SettingsScreen(): ReactNode {
   return (
     <Screen kind="tab" title={t("common.tabs.settings")}>
       <ProfileSection />
+      <WorkoutSection />
       <PermissionsSection />
       <AccountSection />
       <SignOutSection />

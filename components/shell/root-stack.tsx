@@ -14,7 +14,7 @@ const ACCOUNT_SCREENS = [
 ];
 
 /** The screens that outlast an expired sign-in, so that a recording can be finished. */
-const WORKOUT_SCREENS: string[] = [];
+const WORKOUT_SCREENS = ["workout", "summary"];
 
 /** The screens that a new user can open before onboarding. */
 const WATCHER_SCREENS: string[] = [];

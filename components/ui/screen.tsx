@@ -19,6 +19,8 @@ interface ScreenProps {
   /** Without a title the screen has no header. */
   title?: string;
   headerActions?: ReactNode;
+  /** Replaces the back button's navigation. */
+  onBack?(): void;
   /** Pass false when `children` scroll by themselves, and give them `SCROLL_CONTENT_STYLE`. */
   isScrollable?: boolean;
   /** Stays below the content and above the keyboard. */
@@ -38,6 +40,7 @@ export function Screen({
   kind,
   title,
   headerActions,
+  onBack = navigateBack,
   isScrollable = true,
   footer,
   children,
@@ -61,7 +64,7 @@ export function Screen({
               variant="plain"
               icon="arrow-left"
               label={t("common.back")}
-              onPress={navigateBack}
+              onPress={onBack}
             />
           )}
           <AppText

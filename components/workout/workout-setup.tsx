@@ -27,6 +27,7 @@ import {
 } from "@/hooks/use-workout";
 import { useWorkoutExit } from "@/hooks/use-workout-exit";
 import { requestConfirmation } from "@/lib/feedback/confirmation";
+import { formatTargetPace } from "@/lib/forms/pace-input";
 import { createQuantity } from "@/lib/i18n/formatter";
 import type { MapMarker } from "@/lib/map/map-scene";
 import { navigateBack } from "@/lib/navigation/navigate-back";
@@ -102,7 +103,7 @@ function PlanMetrics({
   const coach = useCoachSettings();
   const paceSecPerKm =
     targetPaceSecPerKm ?? getTargetPaceSecPerKm(coach, activity);
-  const target = formatter.formatPaceOrSpeed(activity, 1000 / paceSecPerKm);
+  const target = formatTargetPace(paceSecPerKm, activity, formatter.units);
   if (!route) {
     return (
       <AppText variant="hint" color="mutedText">

@@ -11,7 +11,7 @@ import { MovementSimulator } from "../simulation/movement-simulator";
 
 export interface MotionControls {
   motion: "follow" | "leave" | "stop";
-  /** `null` selects a typical pace for the activity. */
+  /** `null` selects a pace that varies around a typical one for the activity. */
   paceSecPerKm: number | null;
 }
 
@@ -23,6 +23,12 @@ const TYPICAL_PACES_SEC_PER_KM: Record<ActivityType, number> = {
 const OFF_ROUTE_OFFSET_M = 50;
 const WANDER_STEP_M = 25;
 const WANDER_STEP_COUNT = 180;
+
+function getNaturalPace(activity: ActivityType, distanceM: number): number {
+  const variation =
+    0.06 * Math.sin(distanceM / 620) + 0.025 * Math.sin(distanceM / 110);
+  return TYPICAL_PACES_SEC_PER_KM[activity] * (1 + variation);
+}
 
 /** Returns a closed, winding line through `origin`. */
 function createWanderLoop(origin: LatLng): LatLng[] {
@@ -66,7 +72,9 @@ export class SimulatedAthlete {
       motion === "stop" || getWorkoutStatus(state) === "paused";
     simulator.speedMps = isStanding
       ? 0
-      : 1000 / (paceSecPerKm ?? TYPICAL_PACES_SEC_PER_KM[state.start.activity]);
+      : 1000 /
+        (paceSecPerKm ??
+          getNaturalPace(state.start.activity, simulator.distanceM));
     if (motion !== "stop")
       simulator.lateralOffsetM = motion === "leave" ? OFF_ROUTE_OFFSET_M : 0;
     return isFirstStep ? simulator.getFix() : simulator.advance(1)[0];

@@ -4,8 +4,11 @@ import { ThemeProvider } from "react-native-paper";
 import { useStore } from "zustand";
 import { DARK_THEME } from "@/constants/theme";
 import type { DevEnvironment } from "../dev-environment";
+import { ClockControls, GpsControls } from "./gps-controls";
 import { LoginControls } from "./login-controls";
 import { PanelButton } from "./panel-button";
+import { LatestTranscriptEntry, TranscriptView } from "./transcript-view";
+import { VoiceControls } from "./voice-controls";
 
 /** Takes its own row above the app, so it covers no control. */
 export function DevPanel(environment: DevEnvironment): ReactNode {
@@ -24,8 +27,22 @@ export function DevPanel(environment: DevEnvironment): ReactNode {
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
           />
-          {isSignedOut && <LoginControls {...environment} />}
+          {isSignedOut ? (
+            <LoginControls {...environment} />
+          ) : (
+            !isExpanded && <LatestTranscriptEntry {...environment} />
+          )}
         </View>
+        {isExpanded && (
+          <>
+            <View style={styles.row}>
+              <GpsControls {...environment} />
+              <VoiceControls {...environment} />
+              <ClockControls {...environment} />
+            </View>
+            <TranscriptView {...environment} />
+          </>
+        )}
       </View>
     </ThemeProvider>
   );

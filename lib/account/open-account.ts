@@ -13,6 +13,7 @@ import {
   type RouteBuilder,
 } from "@/lib/route-builder/route-builder";
 import { trackWorkoutCompletion } from "@/lib/schedule/track-completion";
+import { connectWatch } from "@/lib/workout/watch-link";
 import {
   openWorkoutModule,
   type WorkoutModule,
@@ -49,6 +50,7 @@ export async function openAccount(
   const disposers: (() => void | Promise<void>)[] = [
     services.subscribeToForeground(requestSync),
     services.subscribeToReconnect(requestSync),
+    connectWatch(workoutModule, health, notifications),
     () => health.stopImporting(),
     () => notifications.stopReminding(),
     trackWorkoutCompletion(data),

@@ -136,14 +136,9 @@ export const workout = {
   bar: { open: "Open workout", notStored: "Not stored yet" },
   summary: {
     mapLabel: "Map of this workout",
-    title: "{{dayPart}} {{activity}}",
-    dayPart: {
-      morning: "Morning",
-      afternoon: "Afternoon",
-      evening: "Evening",
-      night: "Night",
-    },
+    title: "Summary",
     splits: "Splits",
+    allSplits: "Show all {{count}} splits",
     splitLabel: "Split {{split}}: {{value}}",
     elevation: "Elevation",
     elevationShort: "Elev",
@@ -162,7 +157,6 @@ export const workout = {
     openHistory: "Open History",
   },
   coach: {
-    title: "Coach",
     enabled: "Coach me",
     enabledHint: "Hear your pace against your target as you go",
     voiceOff: "Voice guidance is off, so the coach stays silent.",
