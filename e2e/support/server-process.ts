@@ -1,10 +1,11 @@
 // Runs one Playwright worker's server in a process of its own, until the parent disconnects.
+import { getSampleRegionsDirectory } from "../../tests/support/sample-region";
 import { startTestServer } from "../../tests/support/test-server";
 
 const [webDirectory, regionsDirectory] = process.argv.slice(2);
 const server = await startTestServer({
   webDirectory,
-  ...(regionsDirectory && { regionsDirectory }),
+  regionsDirectory: regionsDirectory || (await getSampleRegionsDirectory()),
 });
 process.once(
   "disconnect",
