@@ -1,4 +1,9 @@
-import { getDistanceM, interpolatePosition, type LatLng } from "./coordinates";
+import {
+  getBearingDeg,
+  getDistanceM,
+  interpolatePosition,
+  type LatLng,
+} from "./coordinates";
 
 /** A line with the distance from its start to each vertex. */
 export interface MeasuredLine {
@@ -41,6 +46,14 @@ export function getPositionAt(line: MeasuredLine, distanceM: number): LatLng {
     line.positions[index],
     line.positions[index + 1],
     Math.min(1, Math.max(0, fraction)),
+  );
+}
+
+/** Returns the direction of the line at `distanceM` from its start. */
+export function getBearingAt(line: MeasuredLine, distanceM: number): number {
+  return getBearingDeg(
+    getPositionAt(line, distanceM - 1),
+    getPositionAt(line, distanceM + 1),
   );
 }
 

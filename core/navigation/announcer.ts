@@ -21,6 +21,8 @@ const MIN_EARLY_NOMINAL_SHARE = 0.9;
 const MIN_FINAL_NOMINAL_SHARE = 0.5;
 const DISTANCE_STEP_M = 10;
 const MAX_CHAIN_LENGTH = 4;
+/** Position error can put a turn this far behind although it is still ahead. */
+const TURN_TOLERANCE_M = 15;
 const MAX_CLIMB_NOTICE_DELAY_M = 25;
 
 /** Tracks which turns and climbs of a course have been spoken. */
@@ -51,18 +53,36 @@ export function hasAnnouncedTurn({
   return earlyIndex >= 0 || finalIndex >= 0;
 }
 
+/** A turn that no prompt has mentioned, as after a signal gap, stays next until it is clearly behind. */
 export function findNextTurnIndex(
-  { turnIndex }: AnnouncerState,
+  { turnIndex, chainedIndex }: AnnouncerState,
   { turns }: Course,
   progressM: number,
 ): number {
   let index = turnIndex;
   while (
     index < turns.length - 1 &&
-    turns[index].distanceFromStartM < progressM
+    turns[index].distanceFromStartM +
+      (index > chainedIndex ? TURN_TOLERANCE_M : 0) <
+      progressM
   )
     index++;
   return index;
+}
+
+/** Creates the state for someone who enters the line from its side, to whom a turn at that point does not apply. */
+export function createEntryAnnouncer(
+  course: Course,
+  progressM: number,
+): AnnouncerState {
+  return {
+    ...INITIAL_ANNOUNCER,
+    turnIndex: findNextTurnIndex(
+      INITIAL_ANNOUNCER,
+      course,
+      progressM + 2 * TURN_TOLERANCE_M,
+    ),
+  };
 }
 
 /** Returns the turn at `turnIndex` and those that follow too closely for a prompt of their own. */

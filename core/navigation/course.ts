@@ -41,7 +41,7 @@ const MAX_LOOP_OPENING_M = 50;
 /** Polyline rounding shifts distances along the line by less than this. */
 const MAX_TURN_SHIFT_M = 30;
 const TURN_SHIFT_WEIGHT = 0.05;
-const TURN_BASELINE_M = 15;
+const TURN_BASELINE_M = 25;
 const MIN_TURN_DEG = 45;
 const MIN_UTURN_DEG = 160;
 
@@ -121,21 +121,37 @@ export function isClosedLoop({ line }: Course): boolean {
   );
 }
 
-/** Returns the turn from a loop's last leg into its first, for which the route has no maneuver. */
-function findClosingTurns(line: MeasuredLine): Turn[] {
-  const start = line.positions[0];
+/** Returns the turn from `headingDeg` onto `line` at `progressM`, or `null` if the line goes straight on. */
+export function findEntryTurn(
+  line: MeasuredLine,
+  progressM: number,
+  headingDeg: number,
+): Turn | null {
   const angleDeg = getAngleDeltaDeg(
-    getBearingDeg(getPositionAt(line, line.lengthM - TURN_BASELINE_M), start),
-    getBearingDeg(start, getPositionAt(line, TURN_BASELINE_M)),
+    headingDeg,
+    getBearingDeg(
+      getPositionAt(line, progressM),
+      getPositionAt(line, progressM + TURN_BASELINE_M),
+    ),
   );
-  if (Math.abs(angleDeg) < MIN_TURN_DEG) return [];
+  if (Math.abs(angleDeg) < MIN_TURN_DEG) return null;
   const side = angleDeg > 0 ? "right" : "left";
-  return [
-    {
-      action: Math.abs(angleDeg) >= MIN_UTURN_DEG ? "uturn" : side,
-      distanceFromStartM: line.lengthM,
-    },
-  ];
+  return {
+    action: Math.abs(angleDeg) >= MIN_UTURN_DEG ? "uturn" : side,
+    distanceFromStartM: progressM,
+  };
+}
+
+/** Returns the turn from a loop's last leg into its first, for which the route has no maneuver. */
+function findClosingTurn(line: MeasuredLine): Turn | null {
+  return findEntryTurn(
+    line,
+    0,
+    getBearingDeg(
+      getPositionAt(line, line.lengthM - TURN_BASELINE_M),
+      line.positions[0],
+    ),
+  );
 }
 
 /** Returns the course that follows `loop` from `fromM` to its end, then from its start to `toM`. */
@@ -150,9 +166,13 @@ export function rotateCourse(loop: Course, fromM: number, toM: number): Course {
       ...turn,
       distanceFromStartM: turn.distanceFromStartM + shiftM,
     }));
+  const closingTurn = findClosingTurn(loop.line);
   const turns = [
-    ...shiftTurns([...loop.turns, ...findClosingTurns(loop.line)], -fromM),
-    ...shiftTurns(loop.turns, line.lengthM - toM),
+    ...shiftTurns(loop.turns, -fromM),
+    ...shiftTurns(
+      closingTurn ? [closingTurn, ...loop.turns] : loop.turns,
+      line.lengthM - toM,
+    ),
   ].filter(
     ({ distanceFromStartM }) =>
       distanceFromStartM > 0 && distanceFromStartM < line.lengthM,

@@ -1,7 +1,7 @@
 import type { MeasuredLine } from "../geo/measured-line";
 import { findNextTurnIndex, getTurnChain } from "./announcer";
 import type { Turn } from "./course";
-import type { NavigationStatus, NavigatorState } from "./navigator";
+import type { NavigationStatus, NavigatorState } from "./navigator-state";
 import { findRejoin, type Rejoin } from "./rejoin";
 
 export interface NextTurn {

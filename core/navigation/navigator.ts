@@ -1,25 +1,17 @@
-import { getAngleDeltaDeg, getBearingDeg } from "../geo/coordinates";
-import { getPositionAt } from "../geo/measured-line";
-import type { RouteElevation } from "../recording/sample";
+import { getBearingAt } from "../geo/measured-line";
 import { DEFAULT_FLAT_PACE_SEC_PER_KM } from "../routes/estimate-duration";
-import { reverseRoute } from "../routes/reverse-route";
-import type { ActivityType } from "../schemas/fields";
 import type { LocationFix } from "../schemas/location-fix";
-import type { Route } from "../schemas/route";
 import type { PromptContent } from "../workout/prompts";
 import {
   announceProgress,
+  createEntryAnnouncer,
   hasAnnouncedTurn,
-  INITIAL_ANNOUNCER,
-  type AnnouncerState,
 } from "./announcer";
-import { createCourse, getProfileValue } from "./course";
+import { findEntryTurn, getProfileValue } from "./course";
 import {
-  findReturnHypothesis,
   findShortcut,
   getRemainingM,
   listStartHypotheses,
-  type RouteCourses,
 } from "./course-selection";
 import {
   addAlternative,
@@ -28,11 +20,14 @@ import {
   createAlternative,
   OFF_ROUTE_M,
   ON_ROUTE_M,
-  type Alternative,
-  type Hypothesis,
 } from "./hypotheses";
 import { getLineDistanceM, isAgainstLine } from "./line-matching";
 import { createMotion, updateMotion, type Motion } from "./motion";
+import {
+  enterRoute,
+  type NavigatorState,
+  type NavigatorTransition,
+} from "./navigator-state";
 import { findRejoin } from "./rejoin";
 
 const OFF_ROUTE_FIX_COUNT = 3;
@@ -45,87 +40,10 @@ const WRONG_WAY_M = 80;
 const RECOVERY_M = 20;
 /** Guidance to the line is given on leaving it, and repeated after each of these delays. */
 const REJOIN_REPEAT_DELAYS_SEC = [30, 60, 120];
-/** The distance after which someone who ignores "Turn around" is guided onward again. */
-const IGNORED_RETURN_M = 150;
 /** An earlier fix is a late duplicate, unless the previous timestamp was wrong by more than this. */
 const MAX_FIX_DELAY_MS = 600_000;
 
-export type NavigationStatus =
-  "approaching" | "onRoute" | "offRoute" | "wrongWay" | "arrived";
-
-export interface NavigatorState {
-  activity: ActivityType;
-  courses: RouteCourses;
-  startedAtMs: number;
-  status: NavigationStatus;
-  motion: Motion | null;
-  active: Hypothesis;
-  alternatives: readonly Alternative[];
-  announcer: AnnouncerState;
-  /** The highest progress while on route; the lowest while going the wrong way. */
-  extremeProgressM: number;
-  /** Leaving the line before this progress resumes the approach, without "Off route". */
-  armingProgressM: number;
-  /** A lower bound of the distance to the whole line, which saves searches while far from it. */
-  clearanceM: number;
-  offRouteFixCount: number;
-  rejoinPromptCount: number;
-  nextRejoinPromptMs: number;
-  /** The route's climb over all sections that were followed. */
-  climbM: number;
-}
-
-export interface NavigatorTransition {
-  state: NavigatorState;
-  prompts: PromptContent[];
-}
-
-/** Returns `null` for a route whose line has no length. */
-export function createNavigator(
-  route: Route,
-  activity: ActivityType,
-  timeMs: number,
-): NavigatorState | null {
-  const course = createCourse(route, false);
-  if (!(course.line.lengthM > 0)) return null;
-  const reversed = reverseRoute(route);
-  return {
-    activity,
-    courses: reversed ? [course, createCourse(reversed, true)] : [course],
-    startedAtMs: timeMs,
-    status: "approaching",
-    motion: null,
-    active: {
-      course,
-      progressM: 0,
-      offsetM: Infinity,
-      errorM: Infinity,
-      matchedOdometerM: 0,
-      isReturning: false,
-    },
-    alternatives: [],
-    announcer: INITIAL_ANNOUNCER,
-    extremeProgressM: 0,
-    armingProgressM: 0,
-    clearanceM: 0,
-    offRouteFixCount: 0,
-    rejoinPromptCount: 0,
-    nextRejoinPromptMs: 0,
-    climbM: 0,
-  };
-}
-
-// The functions that take a `draft` modify a copy that their exported caller owns.
-
-function enterRoute(draft: NavigatorState, active: Hypothesis): void {
-  draft.status = "onRoute";
-  draft.active = active;
-  draft.announcer = INITIAL_ANNOUNCER;
-  draft.extremeProgressM = active.progressM;
-  draft.offRouteFixCount = 0;
-  draft.rejoinPromptCount = 0;
-  draft.nextRejoinPromptMs = 0;
-}
+// The functions that take a `draft` modify a copy that `navigateFix` owns.
 
 function guideToLine(
   draft: NavigatorState,
@@ -146,10 +64,29 @@ function guideToLine(
     1000 * (REJOIN_REPEAT_DELAYS_SEC[draft.rejoinPromptCount++] ?? Infinity);
 }
 
+/** Says which way to turn onto the line. */
+function announceEntry(
+  draft: NavigatorState,
+  headingDeg: number,
+  prompts: PromptContent[],
+): void {
+  const { course, progressM, offsetM } = draft.active;
+  draft.announcer = createEntryAnnouncer(course, progressM);
+  const turn = findEntryTurn(course.line, progressM, headingDeg);
+  if (!turn || getRemainingM(draft.active) <= ARRIVAL_M) return;
+  prompts.push({
+    kind: "turn",
+    stage: "final",
+    distanceM: offsetM < ARRIVAL_M ? 0 : offsetM,
+    turns: [turn],
+  });
+}
+
 function joinRoute(
   draft: NavigatorState,
   motion: Motion,
   isFirstFix: boolean,
+  prompts: PromptContent[],
 ): void {
   const unobservedMs = isFirstFix
     ? Math.max(0, motion.fix.timeMs - draft.startedAtMs)
@@ -164,6 +101,14 @@ function joinRoute(
   draft.armingProgressM =
     isFirstFix || draft.courses.includes(active.course) ? 0 : MAX_CROSSING_M;
   draft.alternatives = others.map((other) => createAlternative(other));
+  if (motion.headingDeg !== null) {
+    announceEntry(draft, motion.headingDeg, prompts);
+  } else {
+    prompts.push({
+      kind: "depart",
+      bearingDeg: getBearingAt(active.course.line, active.progressM),
+    });
+  }
 }
 
 /** Advances every hypothesis, and activates an alternative that has proved better. */
@@ -210,7 +155,11 @@ function updateHypotheses(
   }
 }
 
-function updateStatus(draft: NavigatorState, prompts: PromptContent[]): void {
+function updateStatus(
+  draft: NavigatorState,
+  { headingDeg }: Motion,
+  prompts: PromptContent[],
+): void {
   const { active, status } = draft;
   const isRecovered =
     status === "offRoute"
@@ -220,6 +169,8 @@ function updateStatus(draft: NavigatorState, prompts: PromptContent[]): void {
   if (isRecovered) {
     prompts.push({ kind: "backOnRoute" });
     enterRoute(draft, active);
+    if (status === "offRoute" && headingDeg !== null)
+      announceEntry(draft, headingDeg, prompts);
   }
   if (isRecovered || status === "offRoute") return;
 
@@ -296,7 +247,7 @@ export function navigateFix(
   }
 
   if (state.status === "approaching" || !previous) {
-    joinRoute(draft, motion, !previous);
+    joinRoute(draft, motion, !previous, prompts);
   } else {
     updateHypotheses(
       draft,
@@ -304,83 +255,9 @@ export function navigateFix(
       motion.odometerM - previous.odometerM,
       prompts,
     );
-    updateStatus(draft, prompts);
+    updateStatus(draft, motion, prompts);
   }
   if (draft.status === "onRoute") followRoute(draft, prompts);
   else if (draft.status !== "wrongWay") guideToLine(draft, motion, prompts);
   return { state: draft, prompts };
-}
-
-/** Makes the next fix repeat the current guidance, which a pause has silenced. */
-export function repeatGuidance(state: NavigatorState): NavigatorState {
-  return {
-    ...state,
-    announcer: INITIAL_ANNOUNCER,
-    rejoinPromptCount: 0,
-    nextRejoinPromptMs: 0,
-  };
-}
-
-function getCourseBearingDeg({
-  course: { line },
-  progressM,
-}: Hypothesis): number {
-  return getBearingDeg(
-    getPositionAt(line, progressM - 1),
-    getPositionAt(line, progressM + 1),
-  );
-}
-
-/** Switches to the shorter legal way along the route to the start. */
-export function navigateBack(state: NavigatorState): NavigatorTransition {
-  if (state.status === "approaching" || state.status === "arrived") {
-    return { state, prompts: [{ kind: "takeMeBackUnavailable" }] };
-  }
-  const active = findReturnHypothesis(state.courses, state.active);
-  const isReversal =
-    Math.abs(
-      getAngleDeltaDeg(
-        getCourseBearingDeg(state.active),
-        getCourseBearingDeg(active),
-      ),
-    ) > 90;
-  const draft: NavigatorState = {
-    ...repeatGuidance(state),
-    active,
-    alternatives: isReversal
-      ? [createAlternative(state.active, IGNORED_RETURN_M)]
-      : [],
-  };
-  if (state.status !== "offRoute") enterRoute(draft, active);
-  const shouldTurnAround =
-    state.status === "onRoute"
-      ? isReversal
-      : state.status === "wrongWay" && !isReversal;
-  return {
-    state: draft,
-    prompts: [
-      {
-        kind: "takeMeBack",
-        remainingM: getRemainingM(active),
-        shouldTurnAround,
-      },
-    ],
-  };
-}
-
-/** Returns the route's elevation data at the latest fix, or `null` if that fix is not on the route. */
-export function getRouteElevation({
-  status,
-  active,
-  climbM,
-}: NavigatorState): RouteElevation | null {
-  if (status !== "onRoute") return null;
-  return {
-    altM: getProfileValue(
-      active.course,
-      active.course.elevations,
-      active.progressM,
-    ),
-    climbM,
-  };
 }

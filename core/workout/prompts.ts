@@ -32,6 +32,7 @@ export type PromptContent =
       Rejoin,
       "distanceM" | "bearingDeg" | "relativeDirection"
     >)
+  | { kind: "depart"; bearingDeg: number }
   | { kind: "directionChanged"; isReversed: boolean }
   | { kind: "climb"; lengthM: number; riseM: number }
   | { kind: "takeMeBack"; remainingM: number; shouldTurnAround: boolean }
@@ -70,6 +71,7 @@ const DELIVERY_RULES: Record<
   backOnRoute: NAVIGATION,
   directionChanged: NAVIGATION,
 
+  depart: NAVIGATION,
   turn: NAVIGATION,
   arrived: NAVIGATION,
   offRoute: NAVIGATION,

@@ -1,12 +1,12 @@
 import { isValidHeartRate, type HeartRateSample } from "../analysis/heart-rate";
 import { coachProgress, INITIAL_COACH } from "../coach/coach";
+import { navigateFix } from "../navigation/navigator";
 import {
   createNavigator,
   getRouteElevation,
-  navigateBack,
-  navigateFix,
   repeatGuidance,
-} from "../navigation/navigator";
+} from "../navigation/navigator-state";
+import { navigateBack } from "../navigation/take-me-back";
 import { sanitizeFix } from "../recording/fix-filter";
 import {
   createRecorder,

@@ -1,6 +1,6 @@
 import type { HeartRateSample } from "../analysis/heart-rate";
 import type { CoachState } from "../coach/coach";
-import type { NavigatorState } from "../navigation/navigator";
+import type { NavigatorState } from "../navigation/navigator-state";
 import type { RecorderState } from "../recording/recorder";
 import type { Trail } from "../recording/trail";
 import type { LocationFix } from "../schemas/location-fix";

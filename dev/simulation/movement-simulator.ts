@@ -1,10 +1,7 @@
 import { getElevationAt } from "@roundway/core/elevation/profile";
+import { offsetPosition, type LatLng } from "@roundway/core/geo/coordinates";
 import {
-  getBearingDeg,
-  offsetPosition,
-  type LatLng,
-} from "@roundway/core/geo/coordinates";
-import {
+  getBearingAt,
   getPositionAt,
   measureLine,
   type MeasuredLine,
@@ -61,10 +58,7 @@ export class MovementSimulator {
 
   getFix(): LocationFix {
     const { line, distanceM } = this;
-    const bearingDeg = getBearingDeg(
-      getPositionAt(line, distanceM - 1),
-      getPositionAt(line, distanceM + 1),
-    );
+    const bearingDeg = getBearingAt(line, distanceM);
     const speedMps = this.isAtEnd ? 0 : Math.abs(this.speedMps);
     return this.addNoise({
       ...offsetPosition(

@@ -76,6 +76,10 @@ export function getPromptText(
   switch (prompt.kind) {
     case "started":
       return i18n.t(`speech.started.${activity}`);
+    case "depart":
+      return i18n.t("speech.depart", {
+        direction: getCompassText(prompt.bearingDeg),
+      });
     case "turn":
       return getTurnPromptText(prompt.turns, prompt.distanceM, units);
     case "rejoin":
@@ -83,7 +87,9 @@ export function getPromptText(
         distance: getApproximateDistanceText(prompt.distanceM, units),
         direction: prompt.relativeDirection
           ? i18n.t(`speech.direction.${prompt.relativeDirection}`)
-          : getCompassText(prompt.bearingDeg),
+          : i18n.t("speech.direction.towards", {
+              direction: getCompassText(prompt.bearingDeg),
+            }),
       });
     case "directionChanged":
       return i18n.t(

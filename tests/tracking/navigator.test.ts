@@ -64,6 +64,16 @@ describe("turn prompts", () => {
     },
   );
 
+  test("the start gives a compass direction and a turn that is only metres away", () => {
+    const { prompts } = startRoute("0,0 0,5 400,5 400,0 0,0", {
+      path: "4,6 400,5",
+    });
+    expect(prompts).toMatchObject([
+      { kind: "depart" },
+      { kind: "turn", distanceM: 0, turns: [{ action: "right" }] },
+    ]);
+  });
+
   test("a short leg is announced at its start with its real distance", () => {
     const prompts = startRoute("0,0 0,400 124,400 124,0 0,0")
       .advanceToDistance(450)
@@ -189,7 +199,7 @@ describe("leaving the route", () => {
 
   test("rejoining ahead drops the missed turn", () => {
     const workout = startRoute(SQUARE, {
-      path: "0,0 0,300 300,600 600,600 600,0 0,0",
+      path: "0,0 0,400 300,600 600,600 600,0 0,0",
     }).advanceToEnd();
     expect(workout.getPromptKinds(...STATUS_KINDS)).toEqual([
       "offRoute",
@@ -197,6 +207,13 @@ describe("leaving the route", () => {
       "arrived",
     ]);
     expect(getFinalPrompts(workout)).toHaveLength(2);
+  });
+
+  test("returning to a missed turn gives the turn from the new direction", () => {
+    const workout = startRoute(SQUARE, {
+      path: "0,0 0,700 0,600 300,600",
+    }).advanceToEnd();
+    expect(getFinalActions(workout)).toEqual(["right", "left"]);
   });
 
   test("a shortcut across a narrow loop is followed", () => {
@@ -318,7 +335,9 @@ describe("joining the route", () => {
       speedMps: 7,
       path: "0,0 600,0 600,600 0,600 0,0",
     }).advanceToEnd();
-    expect(workout.getPrompts("turn", "arrived")).toEqual([]);
+    expect(workout.getPrompts("turn", "arrived")).toMatchObject([
+      { turns: [{ action: "uturn" }] },
+    ]);
     expect(workout.getPrompts("offRoute", "wrongWay")).not.toEqual([]);
   });
 });

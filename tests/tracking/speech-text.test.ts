@@ -114,6 +114,7 @@ test("the push style adds an encouragement that differs between reports", () => 
 });
 
 test.each([
+  [{ kind: "depart", bearingDeg: 130 }, "Head south-east."],
   [{ kind: "offRoute" }, "Off route."],
   [
     { kind: "rejoin", distanceM: 52, bearingDeg: 0, relativeDirection: "left" },

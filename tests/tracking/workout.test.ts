@@ -172,7 +172,8 @@ test("status and distance requests report the totals", () => {
   }).advanceTime(200);
   const [status, distance] = workout
     .dispatchEvent("requestStatus")
-    .dispatchEvent("requestDistance").prompts;
+    .dispatchEvent("requestDistance")
+    .getPrompts("status", "distance");
   expect(status.movingSec).toBe(200);
   expect(status.avgPaceSecPerKm).toBeCloseTo(400);
   expect(distance.distanceM).toBeCloseTo(500);
