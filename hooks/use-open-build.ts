@@ -1,10 +1,6 @@
-import { clamp } from "@roundway/core/math/numbers";
-import {
-  MAX_TARGET_KM,
-  MIN_TARGET_KM,
-} from "@roundway/core/schemas/build-request";
 import type { ActivityType } from "@roundway/core/schemas/fields";
 import { router } from "expo-router";
+import { clampTargetKm } from "@/lib/route-builder/target-distance";
 import { useAccount } from "./use-account";
 
 interface BuildPreset {
@@ -19,11 +15,7 @@ export function useOpenBuild(): (preset: BuildPreset) => void {
   return ({ targetKm, activity, targetPaceSecPerKm = null }) => {
     updateDraft({
       mode: "auto",
-      targetKm: clamp(
-        targetKm ?? draftStore.getState().targetKm,
-        MIN_TARGET_KM,
-        MAX_TARGET_KM,
-      ),
+      targetKm: clampTargetKm(targetKm ?? draftStore.getState().targetKm),
       activity,
       targetPaceSecPerKm,
     });

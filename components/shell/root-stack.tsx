@@ -7,6 +7,8 @@ import { StorageGate } from "./storage-gate";
 /** The screens that need a signed-in user with a profile. */
 const ACCOUNT_SCREENS = [
   "(tabs)",
+  "options",
+  "route/[id]",
   "account/profile",
   "account/passkeys",
   "account/sync",

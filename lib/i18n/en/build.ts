@@ -1,1 +1,133 @@
-export const build = {} as const;
+export const build = {
+  map: "Map for building a route",
+  submit: "Build",
+  building: "Finding loops…",
+  locating: "Finding you…",
+  startWithoutRoute: "Start without a route",
+  showPosition: "Go to my location",
+  collapsePanel: "Hide the route settings",
+  expandPanel: "Show the route settings",
+  targetPace: "Target {{pace}}",
+  removeTag: "Remove: {{name}}",
+  distance: {
+    label: "Distance",
+    slider: "Distance slider",
+    presets: "Common distances",
+    half: "Half",
+    estimate: "{{activity}} · about {{duration}}",
+    outOfRange: "Choose a distance between {{min}} and {{max}}.",
+  },
+  mode: {
+    label: "Mode",
+    auto: "Automatic",
+    landmark: "Landmark",
+    snap: "Snap",
+  },
+  preferences: {
+    title: "Preferences",
+    titleWithCount: "Preferences, {{count}} set",
+    hills: { label: "Hills", flat: "Flat", any: "Any", hilly: "Hilly" },
+    surface: { label: "Surface", paved: "Paved", any: "Any", trails: "Trails" },
+    preferLit: "Prefer lit streets",
+    preferLitHint: "For early mornings and evenings",
+    avoidSteps: "Avoid steps",
+    avoidStepsHint: "For strollers and steady pacing",
+  },
+  start: {
+    title: "Choose a start",
+    change: "Start somewhere else",
+    search: "Search for a start",
+    myLocation: "My location",
+    pickOnMap: "Pick on the map",
+    pickOnMapHint: "Or press and hold the map at any time",
+    picking: "Tap where to start",
+    pinned: "From the pin",
+    named: "From {{name}}",
+    marker: "Start",
+    regions: "Covered areas",
+  },
+  landmark: {
+    title: "Pass a landmark",
+    search: "Search for a landmark",
+    chosen: "Landmark: {{name}}. Change",
+  },
+  places: {
+    placeholder: "Park, lake, viewpoint, café…",
+    nearby: "Nearby",
+    results: "Results",
+    noResults:
+      "Nothing called “{{query}}” on the map. Check the spelling, or try part of the name.",
+    kind: {
+      park: "Park",
+      forest: "Forest",
+      water: "Water",
+      beach: "Beach",
+      peak: "Peak",
+      viewpoint: "Viewpoint",
+      monument: "Monument",
+      museum: "Museum",
+      attraction: "Attraction",
+      worship: "Place of worship",
+      bridge: "Bridge",
+      square: "Square",
+      sports: "Sports ground",
+      education: "Campus",
+      station: "Station",
+      district: "Neighbourhood",
+      food: "Food and drink",
+    },
+  },
+  snap: {
+    undo: "Undo the last change",
+    clear: "Clear all points",
+    point: "Point {{number}}. Tap to remove",
+    pointCount: "{{activity}} · {{count}} of {{max}} points",
+    climb: "{{activity}} · {{climb}} climb",
+    hintFirst: "Tap the map where your loop starts.",
+    hintSecond: "Tap a second point to close a loop.",
+    hintEdit: "Tap to add a point. Drag one to move it.",
+    hintFull: "That's all {{max}} points. Tap one to remove it.",
+  },
+  location: {
+    undetermined: "Allow location to build loops from where you stand.",
+    allow: "Allow location",
+    denied:
+      "Location is off. Turn it on, or press and hold the map to pick a start.",
+    deniedInBrowser:
+      "Location is off. Allow it in your browser's site settings, or pick a start.",
+    approximate: "Precise location is off, so loops may start far from you.",
+  },
+  coverage: {
+    outside: "No map here yet. Roundway covers {{names}}.",
+    none: "This Roundway server has no maps yet.",
+    pair: "{{first}} and {{last}}",
+    more: "{{count}} more areas",
+    planThere: "Plan there",
+    choose: "Choose an area",
+  },
+  error: {
+    offline: "No connection — saved routes still work.",
+    noPosition:
+      "Can't find where you are. Try again outdoors, or pick a start.",
+    noRoutes:
+      "No route of {{distance}} fits here. Try another distance or start.",
+    landmarkTooFar:
+      "{{name}} is too far for {{distance}}. A loop past it needs {{required}}.",
+    landmarkOutOfRange:
+      "{{name}} is too far for {{distance}}. Pick a closer place or another start.",
+    buildDistance: "Build {{distance}}",
+    landmarkNotFound:
+      "That place is no longer on the map. Search for it again.",
+    noPathNearby:
+      "There is no path for a {{activity}} near this start. Pick another one.",
+    noPathToLandmark:
+      "No path for a {{activity}} joins the start and {{name}}. Move the start or pick another place.",
+    pointNotRoutable:
+      "No path reaches point {{number}}. Drag it closer to one, or remove it.",
+    removePoint: "Remove it",
+    routeTooLong:
+      "That loop is longer than {{distance}}. Move the points closer together.",
+    outsideCoverage: "This route is outside the areas that Roundway covers.",
+    notReversible: "One-way streets rule out riding this loop the other way.",
+  },
+} as const;
