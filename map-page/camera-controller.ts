@@ -14,11 +14,12 @@ const MIN_FIT_SIZE = 48;
 
 /** Moves the map to the app's camera, within the area that the insets leave visible. */
 export class CameraController {
+  isZooming = false;
   private viewport: MapViewport | undefined;
   private hasPositionedMap = false;
   private hasUserPanned = false;
   private hasUserZoomed = false;
-  private isZooming = false;
+
   private hasPendingMove = false;
 
   constructor(private readonly map: L.Map) {

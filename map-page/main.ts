@@ -48,7 +48,7 @@ function publishStatus(): void {
     lng,
     zoom: map.getZoom(),
     tileCount: paintedCount,
-    idle: !isBusy && !isMoving,
+    idle: !isBusy && !isMoving && !camera.isZooming,
   });
 }
 

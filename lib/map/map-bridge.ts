@@ -89,28 +89,28 @@ export class MapBridge {
   private sendChanges(): void {
     const { host, state, session } = this;
     if (!host || !state || !session) return;
-    const sendIfChanged = (message: HostMessage): void => {
-      const json = JSON.stringify(message);
-      if (session.jsonByType.get(message.type) === json) return;
+    const sendIfChanged = (
+      message: HostMessage,
+      value: unknown,
+      isForced = false,
+    ): void => {
+      const json = JSON.stringify(value);
+      if (!isForced && session.jsonByType.get(message.type) === json) return;
       session.jsonByType.set(message.type, json);
-      host.postMessage(json);
+      this.sendMessage(message);
     };
-    // The viewport goes first, so that the page requests no tile for its initial view.
-    sendIfChanged({ type: "viewport", viewport: state.viewport });
-    sendIfChanged({ type: "settings", settings: state.settings });
-    sendIfChanged({
-      type: "lines",
-      lines: state.lines.map(({ positions, ...style }) => {
-        const keptCount = countKeptPositions(
-          session.positionsByLineId.get(style.id),
-          positions,
-        );
-        return {
-          style,
-          keptCount,
-          addedPolyline: encodePolyline(positions.slice(keptCount)),
-        };
-      }),
+    const { viewport, settings, markers } = state;
+    let hasNewPositions = false;
+    const lines = state.lines.map(({ positions, ...style }) => {
+      const sent = session.positionsByLineId.get(style.id);
+      const keptCount = countKeptPositions(sent, positions);
+      hasNewPositions ||=
+        keptCount !== positions.length || keptCount !== sent?.count;
+      return {
+        style,
+        keptCount,
+        addedPolyline: encodePolyline(positions.slice(keptCount)),
+      };
     });
     session.positionsByLineId = new Map(
       state.lines.map(({ id, positions }) => [
@@ -118,7 +118,15 @@ export class MapBridge {
         { positions, count: positions.length },
       ]),
     );
-    sendIfChanged({ type: "markers", markers: state.markers });
+    // The viewport goes first, so that the page requests no tile for its initial view.
+    sendIfChanged({ type: "viewport", viewport }, viewport);
+    sendIfChanged({ type: "settings", settings }, settings);
+    sendIfChanged(
+      { type: "lines", lines },
+      lines.map(({ style }) => style),
+      hasNewPositions,
+    );
+    sendIfChanged({ type: "markers", markers }, markers);
   }
 
   private async sendTile(

@@ -140,11 +140,12 @@ export function assembleSea(
     chains.filter((chain) => !isClosed(chain)),
     bounds,
   );
-  if (outerRings.length === 0 && chains.length > 0) {
-    outerRings.push(createRectangle(bounds));
-  }
+
   for (const ring of chains.filter(isClosed)) {
     (isClockwise(ring) ? outerRings : islands).push(ring);
+  }
+  if (outerRings.length === 0 && islands.length > 0) {
+    outerRings.push(createRectangle(bounds));
   }
   return outerRings.flatMap((outerRing) => {
     const isInside = createContainmentTest(outerRing);
