@@ -25,18 +25,23 @@ export function SectionLayout({
       <Tabs
         screenOptions={{ headerShown: false, tabBarPosition: "top" }}
         tabBar={({ state, navigation }) => (
-          <View style={styles.switcher}>
+          <SectionToolbar>
             <SegmentedControl
               label={title}
               choices={choices}
               value={state.routes[state.index].name}
               onChange={(name) => navigation.navigate(name)}
             />
-          </View>
+          </SectionToolbar>
         )}
       />
     </Screen>
   );
+}
+
+/** Holds controls that stay above a section's scrolling content. */
+export function SectionToolbar({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.toolbar}>{children}</View>;
 }
 
 export function SectionScrollView({ children }: PropsWithChildren): ReactNode {
@@ -51,9 +56,9 @@ export function SectionScrollView({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  switcher: {
+  toolbar: {
     ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.gutter,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.xs,
   },
 });

@@ -2,6 +2,7 @@ import { GOAL_KINDS, GOAL_PERIODS, type Goal } from "../schemas/goal";
 import {
   countDays,
   getPeriod,
+  shiftPeriod,
   type LocalDate,
   type Period,
   type Weekday,
@@ -9,6 +10,7 @@ import {
 import { getTotals } from "../stats/totals";
 import { filterLog, type TrainingLog } from "../stats/training-log";
 
+export const RECENT_PERIOD_COUNT = 3;
 /** Absorbs the floating-point error of unit conversions and sums. */
 const REACHED_FRACTION = 1 - 1e-6;
 
@@ -63,6 +65,26 @@ export function getGoalProgress(
         ? "onTrack"
         : "behind",
   };
+}
+
+/** Returns the mean amount of the last complete periods before `date`, as a guide to a target. */
+export function getRecentAverageAmount(
+  goal: Pick<Goal, "kind" | "period" | "activityType">,
+  log: TrainingLog,
+  date: LocalDate,
+  firstWeekday: Weekday,
+): number {
+  const current = getPeriod(goal.period, date, firstWeekday);
+  const period = {
+    ...shiftPeriod(current, -1),
+    firstDate: shiftPeriod(current, -RECENT_PERIOD_COUNT).firstDate,
+  };
+  return (
+    getGoalAmount(
+      goal.kind,
+      filterLog(log, { type: goal.activityType, period }),
+    ) / RECENT_PERIOD_COUNT
+  );
 }
 
 /** Orders by period and kind, so that an edit of a target moves no goal. */

@@ -11,6 +11,7 @@ import { getKcal } from "../recording/calories";
 import { activitySchema, type Activity } from "../schemas/activity";
 import { nameSchema, type ActivityType } from "../schemas/fields";
 import type { LocationFix } from "../schemas/location-fix";
+import { getUtcOffsetMin } from "../stats/calendar";
 import { removeDuplicates, type TimeSpan } from "./duplicates";
 
 const IMPORT_ID_NAMESPACE = "7c1f0a52-93be-4d6a-8f25-b04e61d7c3a9";
@@ -86,8 +87,7 @@ export function createImportedRecord(
     state: "finished",
     startedAt: new Date(startMs).toISOString(),
     endedAt: new Date(endMs).toISOString(),
-    utcOffsetMin:
-      workout.utcOffsetMin ?? 0 - new Date(startMs).getTimezoneOffset(),
+    utcOffsetMin: workout.utcOffsetMin ?? getUtcOffsetMin(startMs),
     distanceM,
     movingSec,
     climbM: roundTo(workout.climbM || totals.climbM, 1),

@@ -28,10 +28,16 @@ export function getLocalDate(time: number | Date): LocalDate {
   return formatISO(time, { representation: "date" });
 }
 
+/** Returns the device's local time minus UTC at `timeMs`. */
+export function getUtcOffsetMin(timeMs: number): number {
+  // Unlike negation, subtraction never gives -0.
+  return 0 - new Date(timeMs).getTimezoneOffset();
+}
+
 /** Returns the date, and the time as HH:MM, that clocks at `utcOffsetMin` showed at `timeMs`. */
 export function getWallClock(
   timeMs: number,
-  utcOffsetMin: number,
+  utcOffsetMin: number = getUtcOffsetMin(timeMs),
 ): { date: LocalDate; time: string } {
   const text = new Date(timeMs + utcOffsetMin * MS_PER_MINUTE).toISOString();
   return { date: text.slice(0, 10), time: text.slice(11, 16) };

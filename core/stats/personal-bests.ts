@@ -76,7 +76,12 @@ export function getPersonalBests(
   });
 }
 
-/** Returns the bests that an activity set at its time. A first activity is not called the longest or hilliest. */
+/** A first activity is trivially the longest and the hilliest, which is not celebrated. */
+export function isAchievement({ kind, previousValue }: PersonalBest): boolean {
+  return previousValue !== null || isBestEffort(kind);
+}
+
+/** Returns the bests that an activity set at its time. */
 export function getNewBests(
   log: TrainingLog,
   { id, type, startedAt }: Activity,
@@ -85,8 +90,6 @@ export function getNewBests(
     ({ activity }) => activity.startedAt <= startedAt,
   );
   return getPersonalBests(logUntilThen, type).filter(
-    ({ kind, entry, previousValue }) =>
-      entry.activity.id === id &&
-      (previousValue !== null || isBestEffort(kind)),
+    (best) => best.entry.activity.id === id && isAchievement(best),
   );
 }

@@ -65,3 +65,16 @@ export function filterLog(
       (!period || isInPeriod(date, period)),
   );
 }
+
+/** Splits `log` by local month, newest first. */
+export function groupByMonth(log: TrainingLog): TrainingLog[] {
+  const groups = new Map<string, LogEntry[]>();
+  for (const entry of log) {
+    const month = entry.date.slice(0, 7);
+    const group = groups.get(month);
+    if (group) group.push(entry);
+    else groups.set(month, [entry]);
+  }
+  // After a flight west, a later activity can have an earlier local date.
+  return [...groups.values()].sort(([a], [b]) => (a.date < b.date ? 1 : -1));
+}

@@ -47,3 +47,20 @@ export const nameFieldSchema = createFieldSchema(
     .pipe(createTextSchema(MAX_NAME_LENGTH)),
   i18n.t("common.nameTooLong", { max: MAX_NAME_LENGTH }),
 );
+
+/** Parses a field whose `schema` depends on other fields, inside the form's transform. An issue is reported on that field. */
+export function parseDependentField<Name extends string, Output>(
+  schema: z.ZodType<Output, string>,
+  input: Record<NoInfer<Name>, string>,
+  name: Name,
+  context: z.RefinementCtx,
+): Output {
+  const result = schema.safeParse(input[name]);
+  if (result.success) return result.data;
+  context.addIssue({
+    code: "custom",
+    path: [name],
+    message: result.error.issues[0].message,
+  });
+  return z.NEVER;
+}

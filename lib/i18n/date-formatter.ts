@@ -19,7 +19,6 @@ export interface CalendarPreferences {
 const FALLBACK_LOCALE = "en-GB";
 
 const DATE_STYLES = {
-  weekdayInitial: { weekday: "narrow" },
   weekday: { weekday: "short" },
   day: { day: "numeric" },
   dayMonth: { day: "numeric", month: "short" },
@@ -37,8 +36,11 @@ export interface DateFormatter extends CalendarPreferences {
   formatDate(date: LocalDate, style: DateStyle): string;
   /** `time` is HH:MM. */
   formatTime(time: string): string;
-  /** "Yesterday", "Today", "Tomorrow" or the date, with its year if that is not the current one. */
-  formatRelativeDate(date: LocalDate, today: LocalDate): string;
+  /** "Tomorrow at 07:00" or "Sat 9 Jan at 07:00", with the year if that is not the year of `today`. */
+  formatDateTime(
+    wallClock: { date: LocalDate; time: string },
+    today: LocalDate,
+  ): string;
   formatPeriod(period: Period): string;
   /** "This week", "Last month" and the like, or `null` for a period further away. */
   getPeriodName(period: Period, today: LocalDate): string | null;
@@ -61,27 +63,28 @@ export function createDateFormatter(
     (formats[style] ??= createFormat(DATE_STYLES[style])).format(
       Date.parse(date),
     );
+  const formatTime: DateFormatter["formatTime"] = (time) =>
+    uses24HourClock
+      ? time
+      : (formats.time ??= createFormat({
+          hour: "numeric",
+          minute: "2-digit",
+          hourCycle: "h12",
+        })).format(Date.parse(`1970-01-01T${time}:00Z`));
 
   return {
     ...preferences,
     formatDate,
-    formatTime: (time) =>
-      uses24HourClock
-        ? time
-        : (formats.time ??= createFormat({
-            hour: "numeric",
-            minute: "2-digit",
-            hourCycle: "h12",
-          })).format(Date.parse(`1970-01-01T${time}:00Z`)),
-    formatRelativeDate(date, today) {
+    formatTime,
+    formatDateTime({ date, time }, today) {
       const name = NEARBY_DAY_NAMES[countDays(today, date)];
-      if (name) return i18n.t(`training.calendar.${name}`);
-      return formatDate(
-        date,
-        date.slice(0, 4) === today.slice(0, 4)
-          ? "weekdayDayMonth"
-          : "dayMonthYear",
-      );
+      const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+      return i18n.t("training.calendar.dateAndTime", {
+        date: name
+          ? i18n.t(`training.calendar.${name}`)
+          : formatDate(date, isSameYear ? "weekdayDayMonth" : "dayMonthYear"),
+        time: formatTime(time),
+      });
     },
     formatPeriod: ({ kind, firstDate, lastDate }) =>
       kind === "month"

@@ -7,7 +7,6 @@ import {
   createDateFormatter,
   type DateFormatter,
 } from "@/lib/i18n/date-formatter";
-import { i18n } from "@/lib/i18n/i18n";
 import type { Reminder } from "@/lib/platform/notifications";
 import type { Services } from "@/lib/platform/services";
 import {
@@ -29,10 +28,7 @@ function createReminder(
   const { units } = getUser(data);
   const route =
     workout.routeId === null ? null : data.routes.getRecord(workout.routeId);
-  const start = i18n.t("training.calendar.dateAndTime", {
-    date: dateFormatter.formatRelativeDate(workout.date, getLocalDate(timeMs)),
-    time: dateFormatter.formatTime(workout.time),
-  });
+  const start = dateFormatter.formatDateTime(workout, getLocalDate(timeMs));
   return {
     id: `${workout.id}-${timeMs}`,
     timeMs,

@@ -28,6 +28,7 @@ export const goals = {
   add: "New goal",
   pause: "Pause",
   resume: "Resume",
+  missing: "Goal not found",
   deleted: "Goal deleted",
   empty: {
     title: "No goals yet",
@@ -45,6 +46,7 @@ export const goals = {
     },
     period: { week: "Weekly", month: "Monthly" },
     target: "Target",
+    presets: "Suggestions",
     targetRange: "Choose a target between {{min}} and {{max}} {{unit}}.",
     wholeNumber: "Use a whole number of activities.",
     recent: {

@@ -4,6 +4,7 @@ export const health = {
     label: "Health import",
     hint: "This browser has no health store. Use Roundway on your phone to import workouts and read a watch's heart rate.",
   },
+  open: "Open {{name}}",
   connectHint: "Import workouts and read your watch's heart rate",
   footnote:
     "Roundway only reads from {{name}}. Imported workouts and heart rates are saved to your account, and a run that your watch also recorded counts once.",
@@ -21,10 +22,8 @@ export const health = {
     progress: "Importing {{completed}} of {{total}}",
     noWorkouts:
       "No workouts found. If you expected some, check Roundway's access in {{name}}.",
-    never: "Not imported yet",
     imported_one: "{{formattedCount}} workout imported",
     imported_other: "{{formattedCount}} workouts imported",
-    added: "{{formattedCount}} new",
     invalid: "{{formattedCount}} couldn't be read",
     checked: "checked {{age}}",
   },
@@ -32,7 +31,7 @@ export const health = {
     label: "Watch",
     disconnected: "Turn on {{name}} to see your watch",
     silent:
-      "No heart rate in the last 7 days. Check that your watch syncs to {{name}}.",
+      "No heart rate in the last {{count}} days. Check that your watch syncs to {{name}}.",
     sample: "{{source}} · {{bpm}} bpm, {{age}}",
   },
   age: {
@@ -46,7 +45,8 @@ export const health = {
     section: "Notifications",
     reminderChannel: "Workout reminders",
     turnChannel: "Turn prompts",
-    access: { undetermined: "Not set up", granted: "On", denied: "Off" },
+    on: "On",
+    off: "Off",
     whileOpen: "In a browser, reminders appear only while Roundway is open.",
     turnPrompts: "Turns on your watch",
     turnPromptsHint:

@@ -3,6 +3,7 @@ export const training = {
     history: { index: "Activities", stats: "Stats" },
     plan: { index: "Schedule", goals: "Goals", coach: "Coach" },
   },
+  missingRecord: "It was deleted, or it hasn't reached this device yet.",
   calendar: {
     yesterday: "Yesterday",
     today: "Today",
@@ -14,7 +15,6 @@ export const training = {
     current: { week: "This week", month: "This month" },
     next: { week: "Next week", month: "Next month" },
     earlier: { week: "Previous week", month: "Previous month" },
-    showCurrent: { week: "Back to this week", month: "Back to this month" },
   },
   countUnit: {
     any_one: "activity",
@@ -58,6 +58,9 @@ export const training = {
   },
   history: {
     all: "All",
+    missing: "Activity not found",
+    notSynced:
+      "Can't reach Roundway. Activities from your other devices appear once you're back online.",
     imported: "Imported",
     defaultName: {
       run: "{{dayPart}} run",
@@ -97,11 +100,6 @@ export const training = {
         "It leaves your history, stats and goals on all your devices. This can't be undone.",
       done: "Activity deleted",
     },
-    missing: {
-      title: "Activity not found",
-      message: "It was deleted, or it hasn't reached this device yet.",
-      action: "Go to History",
-    },
   },
   stats: {
     empty: {
@@ -116,7 +114,6 @@ export const training = {
       walk: "Walking",
       any: "All activities",
     },
-    before: { week: "Week before", month: "Month before" },
     more: "{{distance}} more than {{reference}}",
     less: "{{distance}} less than {{reference}}",
     same: "Level with {{reference}}",
@@ -126,12 +123,10 @@ export const training = {
     },
     distanceChart: { week: "Distance by week", month: "Distance by month" },
     trend: { pace: "Pace trend", speed: "Speed trend" },
-    trendHint: "Higher is faster",
     trendEmpty: {
       week: "Train in two different weeks to see a trend.",
       month: "Train in two different months to see a trend.",
     },
-    average: "Average {{value}}",
   },
   bests: {
     title: "Personal bests",
