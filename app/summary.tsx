@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ActivityGoals } from "@/components/goals/activity-goals";
+import { ShareActivityButton } from "@/components/history/share-activity-button";
 import { NewBests } from "@/components/stats/new-bests";
 import { ActivitySummary } from "@/components/summary/activity-summary";
 import { Button } from "@/components/ui/button";
@@ -62,6 +63,7 @@ export default function SummaryScreen(): ReactNode {
       activity={activity}
       title={t("workout.summary.title")}
       onBack={keepActivity}
+      headerActions={<ShareActivityButton activity={activity} />}
       highlights={
         <>
           <NewBests activity={activity} />

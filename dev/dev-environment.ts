@@ -39,6 +39,7 @@ export function createDevEnvironment(): DevEnvironment {
   const clock = createDevClock();
   const transcript = createTranscript(clock);
   const health = createFakeHealth(clock);
+  health.generateWorkouts(12);
   const notifications = createFakeNotifications(clock);
   notifications.store.subscribe(({ delivered }, previous) => {
     for (const { title, body } of delivered.slice(previous.delivered.length))

@@ -3,6 +3,7 @@ import { getUser, updateProfile } from "@/lib/account/records";
 import type { Runtime } from "@/lib/runtime";
 import { requestSignInCode, signInWithCode } from "@/lib/session/sign-in";
 import type { CaughtMessage } from "./mail/caught-message";
+import { seedTraining } from "./training/seed-training";
 
 export interface TestLogin {
   label: string;
@@ -12,7 +13,11 @@ export interface TestLogin {
 }
 
 export const TEST_LOGINS: TestLogin[] = [
-  { label: "Test Runner", email: "runner@roundway.test" },
+  {
+    label: "Test Runner",
+    email: "runner@roundway.test",
+    seedAccount: seedTraining,
+  },
   { label: "Test Watcher", email: "watcher@roundway.test" },
 ];
 

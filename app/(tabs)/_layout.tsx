@@ -3,8 +3,10 @@ import type { ReactNode } from "react";
 import { StorageGate } from "@/components/shell/storage-gate";
 import { TAB_NAMES, TabBar } from "@/components/shell/tab-bar";
 import { WorkoutBar } from "@/components/workout/workout-bar";
+import { useReminderTaps } from "@/hooks/use-reminder-taps";
 
 export default function TabsLayout(): ReactNode {
+  useReminderTaps();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

@@ -2,6 +2,8 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccountSection } from "@/components/settings/account-section";
+import { HealthSection } from "@/components/settings/health-section";
+import { NotificationsSection } from "@/components/settings/notifications-section";
 import { PermissionsSection } from "@/components/settings/permissions-section";
 import { ProfileSection } from "@/components/settings/profile-section";
 import { SignOutSection } from "@/components/settings/sign-out-section";
@@ -15,6 +17,8 @@ export default function SettingsScreen(): ReactNode {
     <Screen kind="tab" title={t("common.tabs.settings")}>
       <ProfileSection />
       <WorkoutSection />
+      <HealthSection />
+      <NotificationsSection />
       <PermissionsSection />
       <AccountSection />
       <SignOutSection />

@@ -8,9 +8,8 @@ import { ActionMenu } from "@/components/ui/action-menu";
 import { Card } from "@/components/ui/card";
 import { SPACING } from "@/constants/layout";
 import { useAccount, useUser } from "@/hooks/use-account";
-import { useServices } from "@/hooks/use-runtime";
-import { deleteWithUndo } from "@/lib/account/delete-with-undo";
 import { showErrorToast } from "@/lib/feedback/toast";
+import { deleteWithUndo } from "@/lib/feedback/undoable-deletion";
 import { getGoalTitle } from "@/lib/goals/goal-text";
 import { GoalMeter } from "./goal-meter";
 
@@ -24,7 +23,6 @@ export function GoalCard({
   const { t } = useTranslation();
   const { goals } = useAccount();
   const { units } = useUser();
-  const { createUuid } = useServices();
   const menu = (
     <ActionMenu
       title={getGoalTitle(goal, units)}
@@ -47,7 +45,9 @@ export function GoalCard({
           label: t("common.delete"),
           isDestructive: true,
           onPress: () =>
-            deleteWithUndo(goals, goal, createUuid(), t("goals.deleted")),
+            deleteWithUndo(goal.id, t("goals.deleted"), () =>
+              goals.deleteRecord(goal.id),
+            ),
         },
       ]}
     />

@@ -13,8 +13,8 @@ import { useOpenBuild } from "@/hooks/use-open-build";
 import { useRecord } from "@/hooks/use-records";
 import { useServices } from "@/hooks/use-runtime";
 import { useStartWorkout } from "@/hooks/use-start-workout";
-import { deleteWithUndo } from "@/lib/account/delete-with-undo";
 import { showErrorToast, showToast } from "@/lib/feedback/toast";
+import { deleteWithUndo } from "@/lib/feedback/undoable-deletion";
 import { listKeyFigures } from "@/lib/history/activity-figures";
 import {
   getWorkoutTitle,
@@ -119,11 +119,8 @@ export function PlannedWorkoutCard({
       label: t("common.delete"),
       isDestructive: true,
       onPress: () =>
-        deleteWithUndo(
-          plannedWorkouts,
-          workout,
-          createUuid(),
-          t("schedule.deleted"),
+        deleteWithUndo(workout.id, t("schedule.deleted"), () =>
+          plannedWorkouts.deleteRecord(workout.id),
         ),
     },
   ];

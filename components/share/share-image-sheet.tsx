@@ -23,12 +23,15 @@ const PREVIEW_WINDOW_SHARE = 0.6;
 interface ShareImageSheetProps {
   content: ShareImageContent;
   onClose(): void;
+  /** Options, shown below the preview. */
+  children?: ReactNode;
 }
 
 /** Previews `content` and shares it as a 1080×1920 PNG. */
 export function ShareImageSheet({
   content,
   onClose,
+  children,
 }: ShareImageSheetProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -71,6 +74,7 @@ export function ShareImageSheet({
           width={windowHeight * PREVIEW_WINDOW_SHARE * SHARE_IMAGE_ASPECT_RATIO}
         />
       </View>
+      {children}
       <Button
         icon="share-variant"
         label={t("common.share")}

@@ -12,6 +12,9 @@ const ACCOUNT_SCREENS = [
   "account/profile",
   "account/passkeys",
   "account/sync",
+  "activity/[id]",
+  "goal/[id]",
+  "planned-workout/[id]",
   "credits",
 ];
 

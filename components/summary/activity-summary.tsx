@@ -1,9 +1,7 @@
-import { getTraceSegments } from "@roundway/core/analysis/trace";
+import { getActivityTrace } from "@roundway/core/analysis/trace";
 import { getBounds, type LatLng } from "@roundway/core/geo/coordinates";
-import { decodePolyline } from "@roundway/core/geo/polyline";
 import type { Activity } from "@roundway/core/schemas/activity";
 import { getLogEntry } from "@roundway/core/stats/training-log";
-import { useQuery } from "@tanstack/react-query";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -19,9 +17,11 @@ import { LoadingState } from "@/components/ui/loading-state";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { CONTENT_COLUMN, RADIUS, SPACING } from "@/constants/layout";
-import { useAccount, useUser } from "@/hooks/use-account";
+import { useUser } from "@/hooks/use-account";
 import { usePalette } from "@/hooks/use-app-theme";
 import { useCalendar } from "@/hooks/use-calendar";
+import { useTrack } from "@/hooks/use-track";
+import { getActivityName } from "@/lib/history/activity-name";
 import type { MapMarker } from "@/lib/map/map-scene";
 import { SummaryMetrics } from "./summary-metrics";
 import { TrackAnalysis } from "./track-analysis";
@@ -86,23 +86,13 @@ export function ActivitySummary({
   const { t } = useTranslation();
   const palette = usePalette();
   const calendar = useCalendar();
-  const { tracks } = useAccount();
   const [cursorM, setCursorM] = useState<number | null>(null);
-  const track = useQuery({
-    queryKey: ["track", activity.id, activity.trackVersion],
-    queryFn: () => tracks.loadTrack(activity),
-    // A track takes megabytes, and one version of it never changes.
-    gcTime: 0,
-    staleTime: Infinity,
-  });
+  const track = useTrack(activity);
   const points = track.data;
-  const segments = useMemo(() => {
-    if (points?.length) return getTraceSegments(points);
-    return activity.previewPolyline
-      ? [decodePolyline(activity.previewPolyline)]
-      : [];
-  }, [activity.previewPolyline, points]);
-  const { date, time } = getLogEntry(activity);
+  const segments = useMemo(
+    () => getActivityTrace(activity.previewPolyline, points),
+    [activity.previewPolyline, points],
+  );
 
   return (
     <Screen
@@ -129,10 +119,13 @@ export function ActivitySummary({
               <IconTile name={ACTIVITY_ICONS[activity.type]} size={48} />
               <View style={styles.headingText}>
                 <AppText role="heading" variant="section">
-                  {activity.name ?? t(`workout.free.${activity.type}`)}
+                  {getActivityName(activity)}
                 </AppText>
                 <AppText variant="hint" color="mutedText">
-                  {`${calendar.formatRelativeDate(date, calendar.today)} · ${calendar.formatTime(time)}`}
+                  {calendar.formatDateTime(
+                    getLogEntry(activity),
+                    calendar.today,
+                  )}
                 </AppText>
               </View>
             </View>

@@ -1,5 +1,5 @@
 import type { LatLng } from "../geo/coordinates";
-import { encodePolyline } from "../geo/polyline";
+import { decodePolyline, encodePolyline } from "../geo/polyline";
 import { simplifyLines } from "../geo/simplify-lines";
 import type { TrackPoint } from "../schemas/track";
 
@@ -26,4 +26,13 @@ export function createPreviewPolyline(
   return points.length < 2
     ? null
     : encodePolyline(simplifyLines([points], MAX_PREVIEW_POINT_COUNT)[0]);
+}
+
+/** Returns the lines of the track, or the preview while the track is unavailable. */
+export function getActivityTrace(
+  previewPolyline: string | null,
+  points: readonly TrackPoint[] | undefined,
+): LatLng[][] {
+  if (points?.length) return getTraceSegments(points);
+  return previewPolyline ? [decodePolyline(previewPolyline)] : [];
 }

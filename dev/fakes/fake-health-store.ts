@@ -18,10 +18,17 @@ const SAMPLE_INTERVAL_MS = 5000;
 const WORKOUT_TYPES = ["run", "run", "ride", "run", "walk"] as const;
 const WORKOUT_START_OFFSET_MS = 13.5 * 3_600_000;
 
+export const HEALTH_CONDITIONS = [
+  "ready",
+  "unavailable",
+  "denied",
+  "locked",
+] as const;
+
 export type FakeWorkout = HealthWorkout & HealthWorkoutDetails;
 
 interface FakeHealthState {
-  condition: "ready" | "unavailable" | "denied" | "locked";
+  condition: (typeof HEALTH_CONDITIONS)[number];
   /** A worn watch has a sample for every five seconds. */
   isWatchWorn: boolean;
   /** How long a sample takes from the watch to the store. */

@@ -1,3 +1,4 @@
+import { persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createReminderTimer } from "@/lib/platform/browser/reminder-timer";
 import type {
@@ -28,11 +29,17 @@ export interface FakeNotifications {
 
 /** Collects notifications in `store` when `clock` reaches their time. */
 export function createFakeNotifications(clock: Clock): FakeNotifications {
-  const store = createStore<FakeNotificationState>(() => ({
-    access: "undetermined",
-    promptAnswer: "granted",
-    delivered: [],
-  }));
+  // Like a real permission, the answer outlasts a reload.
+  const store = createStore(
+    persist(
+      (): FakeNotificationState => ({
+        access: "undetermined",
+        promptAnswer: "granted",
+        delivered: [],
+      }),
+      { name: "dev/notifications", partialize: ({ access }) => ({ access }) },
+    ),
+  );
 
   function deliverNotification(
     notification: Omit<DeliveredNotification, "timeMs">,

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { DARK_THEME } from "@/constants/theme";
 import type { DevEnvironment } from "../dev-environment";
 import { ClockControls, GpsControls } from "./gps-controls";
+import { HealthControls } from "./health-controls";
 import { LoginControls } from "./login-controls";
 import { PanelButton } from "./panel-button";
 import { LatestTranscriptEntry, TranscriptView } from "./transcript-view";
@@ -38,6 +39,7 @@ export function DevPanel(environment: DevEnvironment): ReactNode {
             <View style={styles.row}>
               <GpsControls {...environment} />
               <VoiceControls {...environment} />
+              <HealthControls {...environment} />
               <ClockControls {...environment} />
             </View>
             <TranscriptView {...environment} />

@@ -8,6 +8,7 @@ import {
   type Quantity,
 } from "@/lib/i18n/formatter";
 import { i18n } from "@/lib/i18n/i18n";
+import { formatKcal } from "@/lib/workout/format-metrics";
 
 /** Returns the six figures of a week or month. A pace means nothing across activity types, so calories replace it. */
 export function listPeriodMetrics(
@@ -19,13 +20,7 @@ export function listPeriodMetrics(
     ["distance", formatter.formatDistance(totals.distanceM, 1)],
     ["time", formatApproximateDuration(totals.movingSec)],
     type === null
-      ? ([
-          "calories",
-          createQuantity(
-            formatNumber(totals.kcal),
-            i18n.t("training.metric.kcal"),
-          ),
-        ] as const)
+      ? (["calories", formatKcal(totals.kcal)] as const)
       : ([
           type === "ride" ? "speed" : "pace",
           formatter.formatPaceOrSpeed(type, totals.avgSpeedMps),

@@ -11,8 +11,8 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { GroupHeading } from "@/components/ui/group-heading";
 import { useAccount } from "@/hooks/use-account";
 import { useCalendar } from "@/hooks/use-calendar";
-import { useRecords } from "@/hooks/use-records";
 import { useTrainingLog } from "@/hooks/use-training-log";
+import { useVisibleRecords } from "@/hooks/use-visible-records";
 
 const GROUPS = [...GOAL_PERIODS, "paused"] as const;
 
@@ -20,7 +20,7 @@ export default function GoalsScreen(): ReactNode {
   const { t } = useTranslation();
   const { today, firstWeekday } = useCalendar();
   const log = useTrainingLog();
-  const goals = useRecords(useAccount().goals);
+  const goals = useVisibleRecords(useAccount().goals);
   const cards = useMemo(
     () =>
       sortGoals(goals).map((goal) => ({

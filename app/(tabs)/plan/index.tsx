@@ -22,8 +22,8 @@ import { SPACING } from "@/constants/layout";
 import { useAccount, useFormatter } from "@/hooks/use-account";
 import { useCalendar } from "@/hooks/use-calendar";
 import { useNotificationAccess } from "@/hooks/use-notification-access";
-import { useRecords } from "@/hooks/use-records";
 import { useTrainingLog } from "@/hooks/use-training-log";
+import { useVisibleRecords } from "@/hooks/use-visible-records";
 import { shownWeekStore, showWeekOf } from "@/lib/schedule/shown-week";
 
 export default function ScheduleScreen(): ReactNode {
@@ -39,7 +39,7 @@ export default function ScheduleScreen(): ReactNode {
   );
   const isCurrentWeek = isInPeriod(today, week);
   const log = filterLog(useTrainingLog(), { period: week });
-  const allWorkouts = useRecords(useAccount().plannedWorkouts);
+  const allWorkouts = useVisibleRecords(useAccount().plannedWorkouts);
   const workouts = allWorkouts.filter(({ date }) => isInPeriod(date, week));
   const hasReminders = allWorkouts.some(
     ({ date, done, reminderMin }) =>

@@ -51,10 +51,6 @@ export const training = {
     count: "Activities",
     longest: "Longest",
     calories: "Calories",
-    heartRate: "Avg heart rate",
-    maxSpeed: "Max speed",
-    kcal: "kcal",
-    bpm: "bpm",
   },
   history: {
     all: "All",
@@ -92,6 +88,9 @@ export const training = {
       walk: "Walk this route again",
     },
     buildSimilar: "Build loops of this distance",
+    share: "Share stats card",
+    hideEnds: "Hide start and end",
+    hideEndsHint: "Keeps your home off the picture",
     exportGpx: "Export GPX",
     exportGpxHint: "The full track, with time and heart rate",
     delete: {
