@@ -15,6 +15,7 @@ import {
 } from "./fakes/simulated-speech";
 import { createTranscript, type Transcript } from "./fakes/transcript";
 import { signInWithCaughtCode } from "./test-logins";
+import { seedTraining } from "./training/seed-training";
 
 /** The app's runtime and the fakes inside it. The panel controls them, and browser tests do through `window.roundwayDev`. */
 export interface DevEnvironment {
@@ -25,6 +26,8 @@ export interface DevEnvironment {
   notifications: FakeNotifications;
   microphone: SimulatedMicrophone;
   transcript: Transcript;
+  /** Fills the signed-in account with training, unless it has activities. */
+  seedTraining(): Promise<void>;
   signIn(email: string): Promise<void>;
 }
 
@@ -76,6 +79,7 @@ export function createDevEnvironment(): DevEnvironment {
     notifications,
     microphone,
     transcript,
+    seedTraining: () => seedTraining(runtime),
     signIn: (email) => signInWithCaughtCode(runtime, email),
   };
 }

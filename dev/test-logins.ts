@@ -1,4 +1,3 @@
-import type { Account } from "@/lib/account/open-account";
 import { getUser, updateProfile } from "@/lib/account/records";
 import type { Runtime } from "@/lib/runtime";
 import { requestSignInCode, signInWithCode } from "@/lib/session/sign-in";
@@ -8,8 +7,7 @@ import { seedTraining } from "./training/seed-training";
 export interface TestLogin {
   label: string;
   email: string;
-  /** Runs on the account's first sign-in. */
-  seedAccount?(account: Account, runtime: Runtime): Promise<void>;
+  seedAccount?(runtime: Runtime): Promise<void>;
 }
 
 export const TEST_LOGINS: TestLogin[] = [
@@ -44,7 +42,7 @@ export async function signInAsTestLogin(
 ): Promise<void> {
   await signInWithCaughtCode(runtime, email);
   const { account } = runtime.session.store.getState();
-  if (!account || getUser(account).weightKg !== null) return;
-  await updateProfile(account, { displayName: label, weightKg: 70 });
-  await seedAccount?.(account, runtime);
+  if (account && getUser(account).weightKg === null)
+    await updateProfile(account, { displayName: label, weightKg: 70 });
+  await seedAccount?.(runtime);
 }

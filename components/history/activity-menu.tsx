@@ -27,7 +27,7 @@ export function ActivityMenu({
   const exportGpx = async (): Promise<void> =>
     shareActivityGpx(sharing, {
       name,
-      activity: activity.type,
+      activity,
       points: await account.tracks.loadTrack(activity),
     });
   const confirmDeletion = async (): Promise<void> => {

@@ -43,7 +43,11 @@ export function ReminderField({
         label={label}
         choices={REMINDER_CHOICES_MIN.map((value) => ({
           value,
-          label: t(`schedule.reminder.choice.${value ?? "none"}`),
+          label: t(
+            value === null
+              ? "schedule.reminder.choice.none"
+              : `schedule.reminder.choice.${value}min`,
+          ),
         }))}
         value={input.reminderMin}
         onChange={onChange}

@@ -63,7 +63,7 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
       canDeliverWhileClosed: false,
       getAccess: async () => store.getState().access,
       requestAccess: async () =>
-        store.setState(({ access, promptAnswer }) => ({
+        void store.setState(({ access, promptAnswer }) => ({
           access: access === "undetermined" ? promptAnswer : access,
         })),
       postTurnPrompt: async (title) => deliverNotification({ title, body: "" }),

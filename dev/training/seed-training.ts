@@ -52,11 +52,14 @@ async function assignRoutes(
   return assignments;
 }
 
-/** Fills `account` with six months of training, saved routes, goals and a schedule. */
-export async function seedTraining(
-  account: Account,
-  { services: { clock, createUuid } }: Runtime,
-): Promise<void> {
+/** Gives the signed-in account six months of training, saved routes, goals and a schedule, unless it has activities. */
+export async function seedTraining({
+  session: appSession,
+  services: { clock, createUuid },
+}: Runtime): Promise<void> {
+  const { account } = appSession.store.getState();
+  await account?.syncQueue.syncNow();
+  if (account?.activities.store.getState().records.length !== 0) return;
   const today = getLocalDate(clock.getTimeMs());
   const assignments = await assignRoutes(account, listTrainingSessions(today));
   const activities: Activity[] = [];
