@@ -1,9 +1,10 @@
 import Flatbush from "flatbush";
+import type { ElevationModel } from "../elevation-model/elevation-model";
 import { openGraph, serializeGraph } from "../graph/graph-file";
 import { getBox } from "../planar/lines";
 import { PROFILES } from "../profiles/attributes";
 import { assignBackboneLevels } from "./backbone";
-import { buildEdgeElevations, type ElevationSource } from "./edge-elevations";
+import { buildEdgeElevations } from "./edge-elevations";
 import type { RoutableNetwork } from "./routable-network";
 import { getEdgeRange, type Topology } from "./topology";
 
@@ -23,14 +24,14 @@ function buildEdgeIndex(topology: Topology): Flatbush {
 /** Adds elevations, the spatial index and the backbone levels, and returns the graph file's bytes. */
 export function buildGraphFile(
   { topology, components, edgeSceneryNames, names }: RoutableNetwork,
-  elevationSource: ElevationSource,
+  elevationModel: ElevationModel,
 ): Uint8Array {
   const edgeCount = topology.edgeAttributes.length;
   const { lat, lng } = topology.projection.origin;
   const bytes = serializeGraph({
     ...topology,
     ...names.encodeNames(),
-    ...buildEdgeElevations(topology, elevationSource),
+    ...buildEdgeElevations(topology, elevationModel),
     origin: Float64Array.of(lat, lng),
     edgeSceneryNames,
     edgeIndexBytes: new Uint8Array(buildEdgeIndex(topology).data),

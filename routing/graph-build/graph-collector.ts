@@ -1,3 +1,5 @@
+import { IdIndex } from "../collections/id-index";
+import { NumberList } from "../collections/number-list";
 import type { OsmArea, OsmNode, OsmVisitor, OsmWay } from "../osm/osm-visitor";
 import { ANY_ACCESS, getRoadClass, RoadClass } from "../profiles/attributes";
 import { parseBlockedAccess } from "../profiles/barrier";
@@ -16,8 +18,9 @@ export class GraphCollector implements OsmVisitor {
     attributes: [],
     names: [],
     vertexOffsets: [0],
-    nodeIds: [],
-    coordinates: [],
+    nodeIds: new IdIndex(),
+    vertexNodes: new NumberList(Int32Array),
+    coordinates: new NumberList(Float64Array),
     blockedAccessByNodeId: new Map(),
   };
 
@@ -45,9 +48,10 @@ export class GraphCollector implements OsmVisitor {
     const { ways } = this;
     ways.attributes.push(attributes);
     ways.names.push(this.names.addName(tags.name ?? tags.ref));
-    for (const nodeId of nodeIds) ways.nodeIds.push(nodeId);
+    for (const nodeId of nodeIds)
+      ways.vertexNodes.push(ways.nodeIds.add(nodeId));
     for (const coordinate of coordinates) ways.coordinates.push(coordinate);
-    ways.vertexOffsets.push(ways.nodeIds.length);
+    ways.vertexOffsets.push(ways.vertexNodes.length);
   }
 
   visitArea({ tags, rings }: OsmArea): void {

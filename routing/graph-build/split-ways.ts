@@ -1,3 +1,5 @@
+import type { IdIndex } from "../collections/id-index";
+import type { NumberList } from "../collections/number-list";
 import type { GraphSections } from "../graph/graph";
 import { buildOffsets } from "../graph/offsets";
 import { getBox } from "../planar/lines";
@@ -7,8 +9,10 @@ export interface CollectedWays {
   attributes: number[];
   names: number[];
   vertexOffsets: number[];
-  nodeIds: number[];
-  coordinates: number[];
+  nodeIds: IdIndex;
+  /** Each vertex's index in `nodeIds`. */
+  vertexNodes: NumberList<Int32Array>;
+  coordinates: NumberList<Float64Array>;
   blockedAccessByNodeId: Map<number, number>;
 }
 
@@ -30,30 +34,22 @@ interface WaySection {
 
 const SPATIAL_KEY_BITS_PER_AXIS = 15;
 
-/**
- * Returns the OSM nodes at which edges end: shared nodes, barriers, and the neighbours
- * of barriers, so that a barrier closes only the segments that touch it.
- */
-function findJunctionIds({
+/** Returns the access flags that each element of `nodeIds` blocks. */
+function listBlockedAccess({
   nodeIds,
   blockedAccessByNodeId,
-}: CollectedWays): Set<number> {
-  const junctionIds = new Set<number>();
-  const sortedIds = Float64Array.from(nodeIds).sort();
-  for (let vertex = 0; vertex < nodeIds.length; vertex++) {
-    if (sortedIds[vertex] === sortedIds[vertex + 1])
-      junctionIds.add(sortedIds[vertex]);
-    if (blockedAccessByNodeId.has(nodeIds[vertex])) {
-      for (const id of nodeIds.slice(Math.max(0, vertex - 1), vertex + 2))
-        junctionIds.add(id);
-    }
+}: CollectedWays): Int32Array {
+  const blockedAccess = new Int32Array(nodeIds.size);
+  for (const [id, flags] of blockedAccessByNodeId) {
+    const osmNode = nodeIds.indexOf(id);
+    if (osmNode >= 0) blockedAccess[osmNode] = flags;
   }
-  return junctionIds;
+  return blockedAccess;
 }
 
 /** Returns a function that maps a vertex to its index on a Z-order curve. */
 function createSpatialKeyGetter(
-  coordinates: readonly number[],
+  coordinates: Float64Array,
 ): (vertex: number) => number {
   const [west, south, east, north] = getBox(coordinates);
   const scale =
@@ -69,9 +65,23 @@ function createSpatialKeyGetter(
   };
 }
 
-function listSections(ways: CollectedWays): WaySection[] {
-  const junctionIds = findJunctionIds(ways);
-  const getSpatialKey = createSpatialKeyGetter(ways.coordinates);
+/**
+ * Ends a section at each shared node, at each barrier, and at each neighbour of a barrier,
+ * so that a barrier closes only the segments that touch it.
+ */
+function listSections(
+  ways: CollectedWays,
+  blockedAccess: Int32Array,
+): WaySection[] {
+  const vertexNodes = ways.vertexNodes.toArray();
+  const useCounts = new Uint8ClampedArray(ways.nodeIds.size);
+  for (const osmNode of vertexNodes) useCounts[osmNode]++;
+  const isSectionEnd = (vertex: number): boolean =>
+    useCounts[vertexNodes[vertex]] > 1 ||
+    [vertex - 1, vertex, vertex + 1].some(
+      (neighbor) => blockedAccess[vertexNodes[neighbor]] !== 0,
+    );
+  const getSpatialKey = createSpatialKeyGetter(ways.coordinates.toArray());
   const sections: WaySection[] = [];
   for (let way = 0; way < ways.attributes.length; way++) {
     let firstVertex = ways.vertexOffsets[way];
@@ -81,8 +91,7 @@ function listSections(ways: CollectedWays): WaySection[] {
       lastVertex <= endVertex;
       lastVertex++
     ) {
-      if (lastVertex < endVertex && !junctionIds.has(ways.nodeIds[lastVertex]))
-        continue;
+      if (lastVertex < endVertex && !isSectionEnd(lastVertex)) continue;
       sections.push({
         way,
         firstVertex,
@@ -97,7 +106,8 @@ function listSections(ways: CollectedWays): WaySection[] {
 
 /** Cuts ways into edges at their junctions, and numbers edges and nodes in spatial order. */
 export function splitWays(ways: CollectedWays): SplitEdges {
-  const sections = listSections(ways);
+  const blockedAccess = listBlockedAccess(ways);
+  const sections = listSections(ways, blockedAccess);
   const edgeCount = sections.length;
   const edgeVertexOffsets = buildOffsets(
     edgeCount,
@@ -107,24 +117,24 @@ export function splitWays(ways: CollectedWays): SplitEdges {
   const arcHeads = new Int32Array(2 * edgeCount);
   const edgeAttributes = new Int32Array(edgeCount);
   const edgeStreetNames = new Uint32Array(edgeCount);
-  const nodesById = new Map<number, number>();
+  const graphNodes = new Int32Array(ways.nodeIds.size).fill(-1);
+  let nodeCount = 0;
   sections.forEach(({ way, firstVertex, lastVertex }, edge) => {
     edgeAttributes[edge] = ways.attributes[way];
     edgeStreetNames[edge] = ways.names[way];
     coordinates.set(
-      ways.coordinates.slice(2 * firstVertex, 2 * lastVertex + 2),
+      ways.coordinates.values.subarray(2 * firstVertex, 2 * lastVertex + 2),
       2 * edgeVertexOffsets[edge],
     );
     [lastVertex, firstVertex].forEach((vertex, direction) => {
-      const id = ways.nodeIds[vertex];
-      const node = nodesById.get(id) ?? nodesById.size;
-      nodesById.set(id, node);
-      arcHeads[2 * edge + direction] = node;
-      edgeAttributes[edge] &= ~(ways.blockedAccessByNodeId.get(id) ?? 0);
+      const osmNode = ways.vertexNodes.values[vertex];
+      if (graphNodes[osmNode] < 0) graphNodes[osmNode] = nodeCount++;
+      arcHeads[2 * edge + direction] = graphNodes[osmNode];
+      edgeAttributes[edge] &= ~blockedAccess[osmNode];
     });
   });
   return {
-    nodeCount: nodesById.size,
+    nodeCount,
     arcHeads,
     edgeAttributes,
     edgeStreetNames,

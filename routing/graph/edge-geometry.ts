@@ -94,32 +94,50 @@ export function getEdgePointPosition(
   return roundPosition(getPositionAt(getArcLine(graph, 2 * edge), offsetM));
 }
 
+function isWholeArc(graph: Graph, { arc, fromM, toM }: Span): boolean {
+  return fromM === 0 && toM === graph.edgeLengthsM[arc >> 1];
+}
+
+export function getSpanPositions(
+  graph: Graph,
+  { arc, fromM, toM }: Span,
+): LatLng[] {
+  return sliceLine(getArcLine(graph, arc), fromM, toM).map(roundPosition);
+}
+
 /** Appends the vertices of `span` to `positions`, which is empty or ends at the span's start. */
 export function appendSpanPositions(
   graph: Graph,
-  { arc, fromM, toM }: Span,
+  span: Span,
   positions: LatLng[],
 ): void {
   const firstIndex = positions.length === 0 ? 0 : 1;
-  if (fromM === 0 && toM === graph.edgeLengthsM[arc >> 1]) {
-    appendArcPositions(graph, arc, firstIndex, positions);
-  } else {
-    positions.push(
-      ...sliceLine(getArcLine(graph, arc), fromM, toM)
-        .slice(firstIndex)
-        .map(roundPosition),
-    );
-  }
+  if (isWholeArc(graph, span))
+    appendArcPositions(graph, span.arc, firstIndex, positions);
+  else positions.push(...getSpanPositions(graph, span).slice(firstIndex));
 }
 
-/** Returns the line of `path` in projected metres. */
-export function getPathPoints(
+/** Appends the projected vertices of `span` to `points`, which is empty or ends at the span's start. */
+export function appendSpanPoints(
   graph: Graph,
-  path: readonly Span[],
-): Float64Array {
-  const positions: LatLng[] = [];
-  for (const span of path) appendSpanPositions(graph, span, positions);
-  return graph.projection.projectPositions(positions);
+  span: Span,
+  points: number[],
+): void {
+  const { edgeVertexOffsets, vertices, projection } = graph;
+  const { arc } = span;
+  if (!isWholeArc(graph, span) || points.length === 0) {
+    points.push(...projection.projectPositions(getSpanPositions(graph, span)));
+    return;
+  }
+  const first = edgeVertexOffsets[arc >> 1];
+  const last = edgeVertexOffsets[(arc >> 1) + 1] - 1;
+  for (let index = 1; index <= last - first; index++) {
+    const vertex = arc & 1 ? last - index : first + index;
+    points.push(
+      projection.getX(vertices[2 * vertex] / UNITS_PER_DEGREE),
+      projection.getY(vertices[2 * vertex + 1] / UNITS_PER_DEGREE),
+    );
+  }
 }
 
 export function reversePath(graph: Graph, path: readonly Span[]): Span[] {

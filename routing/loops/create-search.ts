@@ -21,8 +21,8 @@ export interface LoopQuery {
   deadline: number;
 }
 
-const DETAILED_NODE_COUNT = 800;
-const HUBS_PER_LOOP = 24;
+const DETAILED_NODE_COUNT = 300;
+const HUBS_PER_LOOP = 10;
 /**
  * The search area limits the straight-line round trip through a node, as a share of the
  * target. Only in a sparse network, which has few loops, are longer ones worth a search.

@@ -6,10 +6,12 @@ import {
   visitViaPaths,
 } from "../network/via-paths";
 import { BestList } from "./best-list";
-import { estimateScore, getRoundness, ROUNDNESS_WEIGHT } from "./loop-score";
+import { estimateScore, getRoundness } from "./loop-score";
 
 /** Shares of the target distance. */
 const LENGTH_BUCKET_SHARE = 0.01;
+/** A linear stand-in for the roundness term of the score, which only a whole loop has. */
+const HALF_ROUNDNESS_WEIGHT = 0.8;
 const PAIR_COUNT = 8;
 
 /** The two trees whose via paths are one half of a loop. */
@@ -35,7 +37,7 @@ function listHalfLoops(
   const { linkHeads } = outbound.network;
   const bucketM = LENGTH_BUCKET_SHARE * targetM;
   const costPerAreaM2 =
-    orientation * ROUNDNESS_WEIGHT * getRoundness(1, targetM) * targetM;
+    orientation * HALF_ROUNDNESS_WEIGHT * getRoundness(1, targetM) * targetM;
   const buckets = Array.from(
     { length: Math.floor(maxLengthM / bucketM) + 1 },
     (): HalfLoop[] => [],

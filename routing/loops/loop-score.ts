@@ -6,12 +6,13 @@ export const MAX_OVERLAP_SHARE = 0.685;
 /** Lines closer than this are the same street, as are a street's two sidewalks. */
 export const SAME_STREET_DISTANCE_M = 15;
 
-const DISTANCE_ERROR_WEIGHT = 12;
-export const ROUNDNESS_WEIGHT = 1;
+const DISTANCE_ERROR_WEIGHT = 9;
+const ROUNDNESS_WEIGHT = 3;
+const ROUNDNESS_SATURATION = 0.4;
 export const REPEAT_WEIGHT = 5;
 export const OVERLAP_WEIGHT = 0.8;
 const UTURN_SCORE = 0.5;
-export const SELF_CROSSING_SCORE = 0.08;
+const SELF_CROSSING_SCORE = 0.2;
 
 export function getDistanceError(lengthM: number, targetM: number): number {
   return Math.abs(lengthM / targetM - 1);
@@ -29,10 +30,12 @@ export function estimateScore(
   areaM2: number,
   targetM: number,
 ): number {
+  const roundness = getRoundness(areaM2, lengthM);
   return (
     cost / lengthM +
     DISTANCE_ERROR_WEIGHT * getDistanceError(lengthM, targetM) -
-    ROUNDNESS_WEIGHT * getRoundness(areaM2, lengthM)
+    // The gain levels off, so that a loop that is round enough does not leave a park to get rounder.
+    (ROUNDNESS_WEIGHT * roundness) / (1 + roundness / ROUNDNESS_SATURATION)
   );
 }
 

@@ -10,8 +10,11 @@ export interface Loop {
   lengthM: number;
   /** Covers everything but the repeated share and the overlap with other options. */
   baseScore: number;
-  /** Counts only repeated links until the loop has a `corridor`, and parallel ways from then on. */
+  selfCrossingCount: number;
+  /** The share of repeated links. Near its limit it is measured again, with parallel ways included. */
   repeatedShare: number;
+  /** The share that runs within the corridor of an earlier part; 0 until the loop has a `corridor`. */
+  adjacentShare: number;
   corridor: Corridor | null;
   /** The measured share that lies on each selected option, as far as it is known. */
   overlapShares: number[];
@@ -99,6 +102,8 @@ export class LoopSearch {
         estimateScore(lengthM, cost, areaM2, this.targetM) +
         getFaultScore(uturnCount, selfCrossingCount),
       repeatedShare: repeatedM / lengthM,
+      selfCrossingCount,
+      adjacentShare: 0,
       corridor: null,
       overlapShares: [],
     };

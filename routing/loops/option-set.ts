@@ -1,3 +1,4 @@
+import { clamp } from "@roundway/core/math/numbers";
 import { getLinkPoints } from "../network/search-network";
 import { Corridor } from "../planar/corridor";
 import {
@@ -13,6 +14,14 @@ import type { Loop, LoopSearch } from "./loop-search";
 /** Ranks every invalid loop behind every valid one, and by its distance from validity. */
 const INVALID_SCORE = 1000;
 const VIOLATION_WEIGHT = 40;
+/** A figure of eight is a loop, but a line that crosses itself more often is hard to follow. */
+const MAX_SELF_CROSSING_COUNT = 3;
+const VIOLATION_PER_SELF_CROSSING = 0.02;
+/** A candidate that can win by no more than this is not worth measuring. */
+const MIN_SCORE_GAIN = 0.03;
+/** Options are compared in a corridor that spans an avenue, unless the loops are very short. */
+const MAX_CORRIDOR_RADIUS_M = 33;
+const CORRIDOR_RADIUS_SHARE = 0.016;
 
 export interface RatedLoop {
   loop: Loop;
@@ -56,7 +65,7 @@ export class OptionSet {
   ): RatedLoop | null {
     let best = incumbent;
     for (const { loop, score } of this.rankLoops(candidates)) {
-      if (best && score >= best.score) break;
+      if (best && score >= best.score - MIN_SCORE_GAIN) break;
       const rated = this.measureLoop(loop);
       if (!best || rated.score < best.score) best = rated;
     }
@@ -81,15 +90,21 @@ export class OptionSet {
 
   private getCorridor(loop: Loop): Corridor {
     if (!loop.corridor) {
-      const { network } = this.search;
-      loop.corridor = new Corridor(
-        getLinkPoints(network, loop.links),
+      const { network, targetM } = this.search;
+      const points = getLinkPoints(network, loop.links);
+      const radiusM = clamp(
+        CORRIDOR_RADIUS_SHARE * targetM,
         SAME_STREET_DISTANCE_M,
+        MAX_CORRIDOR_RADIUS_M,
       );
-      loop.repeatedShare = Math.max(
-        loop.repeatedShare,
-        loop.corridor.getRepeatedShare(),
-      );
+      loop.corridor = new Corridor(points, radiusM);
+      loop.adjacentShare = loop.corridor.getRepeatedShare();
+      if (loop.adjacentShare > this.maxRepeatedShare / 2) {
+        loop.repeatedShare = new Corridor(
+          points,
+          SAME_STREET_DISTANCE_M,
+        ).getRepeatedShare();
+      }
     }
     return loop.corridor;
   }
@@ -122,7 +137,9 @@ export class OptionSet {
           MAX_DISTANCE_ERROR,
       ) +
       Math.max(0, loop.repeatedShare - this.maxRepeatedShare) +
-      Math.max(0, overlapShare - MAX_OVERLAP_SHARE);
+      Math.max(0, overlapShare - MAX_OVERLAP_SHARE) +
+      Math.max(0, loop.selfCrossingCount - MAX_SELF_CROSSING_COUNT) *
+        VIOLATION_PER_SELF_CROSSING;
     const isValid = violation === 0;
     const score = getOwnScore(loop) + getOverlapScore(overlapShare);
     return {
@@ -136,6 +153,10 @@ export class OptionSet {
 }
 
 /** Scores a loop regardless of the other options. */
-export function getOwnScore({ baseScore, repeatedShare }: Loop): number {
-  return baseScore + REPEAT_WEIGHT * repeatedShare;
+export function getOwnScore({
+  baseScore,
+  repeatedShare,
+  adjacentShare,
+}: Loop): number {
+  return baseScore + REPEAT_WEIGHT * Math.max(repeatedShare, adjacentShare);
 }

@@ -5,8 +5,8 @@
  */
 import type { LatLng } from "@roundway/core/geo/coordinates";
 import {
-  appendSpanPositions,
-  getPathPoints,
+  appendSpanPoints,
+  getSpanPositions,
   reversePath,
   type Span,
 } from "../graph/edge-geometry";
@@ -70,16 +70,17 @@ export function getLinkPoints(
   network: SearchNetwork,
   links: readonly number[],
 ): Points {
-  return getPathPoints(network.graph, expandLinks(network, links));
+  const points: number[] = [];
+  for (const span of expandLinks(network, links))
+    appendSpanPoints(network.graph, span, points);
+  return points;
 }
 
 export function getNodePosition(network: SearchNetwork, node: number): LatLng {
   const [span] = expandLinks(network, [
     network.nodeLinks[network.nodeLinkOffsets[node]],
   ]);
-  const positions: LatLng[] = [];
-  appendSpanPositions(network.graph, span, positions);
-  return positions[0];
+  return getSpanPositions(network.graph, span)[0];
 }
 
 export function reverseLinks(links: readonly number[]): number[] {

@@ -35,8 +35,8 @@ const CLASS_FACTORS: Record<RoadClass, ActivityFactors> = {
   [RoadClass.Residential]: { run: 1.1, walk: 1.1, ride: 1.1 },
   [RoadClass.Unclassified]: { run: 1.25, walk: 1.3, ride: 1.05 },
   [RoadClass.Tertiary]: { run: 1.8, walk: 2, ride: 1.35 },
-  [RoadClass.Secondary]: { run: 4, walk: 4.5, ride: 3.4 },
-  [RoadClass.Primary]: { run: 5, walk: 5.5, ride: 4.4 },
+  [RoadClass.Secondary]: { run: 5, walk: 5.5, ride: 3.8 },
+  [RoadClass.Primary]: { run: 6.5, walk: 7, ride: 5 },
   [RoadClass.Trunk]: { run: 10, walk: 10, ride: 10 },
 };
 
@@ -52,7 +52,7 @@ const BESIDE_MAJOR_ROAD_FACTORS: ActivityFactors = {
   walk: 1.4,
   ride: 1.2,
 };
-const NOT_GREEN_FACTORS: ActivityFactors = { run: 1.3, walk: 1.3, ride: 1.2 };
+const NOT_GREEN_FACTORS: ActivityFactors = { run: 1.45, walk: 1.45, ride: 1.3 };
 const SIDEWALK_FACTOR = 0.75;
 const CYCLE_FACILITY_FACTOR = 0.8;
 const DISCOURAGED_FACTOR = 3;

@@ -1,4 +1,3 @@
-import { clamp } from "@roundway/core/math/numbers";
 import {
   type RoutePreferences,
   routePreferencesSchema,
@@ -31,8 +30,17 @@ const MAJOR_ROAD_CROSSING_COSTS: Record<ActivityType, number> = {
 /** A bend needs no decision, so it costs less than a turn. */
 const BEND_COST_RATIO = 0.7;
 const FREE_TURN_DEG = 20;
-const MAX_TURN_COST_RATIO = 2.5;
+/** A sharper turn is a U-turn onto a parallel way. */
+const MAX_TURN_DEG = 160;
+const UTURN_COST_RATIO = 6;
 
+/** Without a hill preference, only the elevation change beyond this grade has a cost. */
+const STEEP_GRADE = 0.08;
+const STEEP_COSTS_PER_ELEVATION_M: Record<ActivityType, number> = {
+  run: 4,
+  walk: 2,
+  ride: 20,
+};
 const FLAT_COST_PER_ELEVATION_M = 40;
 /** Under "hilly", a level edge costs this much more than one with `HILLY_GRADE`. */
 const HILLY_LEVEL_SURCHARGE = 1.2;
@@ -40,12 +48,12 @@ const HILLY_GRADE = 0.08;
 
 function buildTurnCosts(activity: ActivityType): Float32Array {
   return Float32Array.from({ length: HEADING_COUNT }, (_, turn) => {
+    const turnDeg = Math.abs(convertHeadingToDeg(turn));
     const ratio =
-      (Math.abs(convertHeadingToDeg(turn)) - FREE_TURN_DEG) /
-      (90 - FREE_TURN_DEG);
-    return (
-      RIGHT_ANGLE_TURN_COSTS[activity] * clamp(ratio, 0, MAX_TURN_COST_RATIO)
-    );
+      turnDeg > MAX_TURN_DEG
+        ? UTURN_COST_RATIO
+        : Math.max(0, turnDeg - FREE_TURN_DEG) / (90 - FREE_TURN_DEG);
+    return RIGHT_ANGLE_TURN_COSTS[activity] * ratio;
   });
 }
 
@@ -106,8 +114,13 @@ export class CostModel {
 
   private getHillCost(edge: number, lengthM: number): number {
     const { hills } = this.preferences;
-    if (hills === "any") return 0;
     const changeM = this.graph.edgeElevationChangesM[edge];
+    if (hills === "any") {
+      return (
+        STEEP_COSTS_PER_ELEVATION_M[this.activity] *
+        Math.max(0, changeM - STEEP_GRADE * lengthM)
+      );
+    }
     return hills === "flat"
       ? changeM * FLAT_COST_PER_ELEVATION_M
       : HILLY_LEVEL_SURCHARGE * Math.max(0, lengthM - changeM / HILLY_GRADE);
