@@ -50,7 +50,7 @@ const LIGHT_MAP_COLORS = {
   positionDot: "#1668E3",
   markerOutline: "#FFFFFF",
   lineCasing: "#FFFFFF",
-  passedLine: "#98A59D",
+  staleMarker: "#98A59D",
 };
 
 export type MapColors = typeof LIGHT_MAP_COLORS;
@@ -100,7 +100,7 @@ const DARK_MAP_COLORS: MapColors = {
   positionDot: "#4D9BFF",
   markerOutline: "#FFFFFF",
   lineCasing: DARK_PALETTE.insetSurface,
-  passedLine: "#6B7A71",
+  staleMarker: "#6B7A71",
 };
 
 export const MAP_COLORS = { light: LIGHT_MAP_COLORS, dark: DARK_MAP_COLORS };

@@ -82,6 +82,8 @@ export class CameraController {
     if (this.hasPendingMove) return;
     const { map } = this;
     const { camera, insets } = this.viewport;
+    // The bounds of no positions are infinite.
+    if (camera.kind === "fit" && !camera.bounds.every(Number.isFinite)) return;
     map.invalidateSize();
     const { target, zoom } = this.getTarget(camera, insets);
     const offset = L.point(

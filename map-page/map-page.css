@@ -46,11 +46,6 @@ body,
   stroke: var(--lineCasing);
 }
 
-.line-passed {
-  stroke: var(--passedLine);
-  stroke-width: 5;
-}
-
 .leaflet-marker-icon.marker {
   display: flex;
   align-items: center;
@@ -59,8 +54,8 @@ body,
 }
 
 .arrow {
-  width: 6px;
-  height: 6px;
+  width: 5px;
+  height: 5.5px;
   background: var(--lineCasing);
   clip-path: polygon(50% 0, 100% 55%, 100% 100%, 50% 45%, 0 100%, 0 55%);
 }
@@ -188,5 +183,5 @@ body,
 }
 
 .marker.is-stale {
-  --color: var(--passedLine);
+  --color: var(--staleMarker);
 }

@@ -7,6 +7,7 @@ import {
 } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  AppState,
   Linking,
   StyleSheet,
   View,
@@ -76,7 +77,7 @@ export function MapView({
   ...handlers
 }: MapViewProps): ReactNode {
   const { t } = useTranslation();
-  const { MapFrame } = useServices();
+  const { MapFrame, subscribeToForeground } = useServices();
   const { regions, tiles } = useAccount().map;
   const theme = useAppTheme();
   const colors = MAP_COLORS[colorScheme ?? (theme.dark ? "dark" : "light")];
@@ -89,11 +90,17 @@ export function MapView({
   useEffect(() => {
     bridge.connectHost({
       postMessage: (json) => frameRef.current?.postMessage(json),
+      isInBackground: () => AppState.currentState === "background",
       loadTile: (address) => tiles.loadTile(address),
       onEvent: (event) => handleEvent(event),
     });
     return regions.subscribeToChanges(() => bridge.reloadTiles());
   }, [bridge, regions, tiles]);
+
+  useEffect(
+    () => subscribeToForeground(() => bridge.sendChanges()),
+    [bridge, subscribeToForeground],
+  );
 
   useEffect(() => {
     bridge.setState({

@@ -28,6 +28,7 @@ export async function openMapPage(
         )
         // A tile can arrive after the test has closed the page.
         .catch(() => {}),
+    isInBackground: () => false,
     loadTile: async (address) =>
       [await readTile(address)].filter((tile) => tile !== null),
     onEvent: (event) => events.push(event),

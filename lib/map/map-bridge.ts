@@ -20,6 +20,8 @@ export interface MapState {
 
 interface MapHost {
   postMessage(json: string): void;
+  /** Changes wait while the app is in the background, where drawing would only drain the battery. */
+  isInBackground(): boolean;
   loadTile(address: TileAddress): Promise<Uint8Array[]>;
   onEvent(event: MapEvent): void;
 }
@@ -82,13 +84,16 @@ export class MapBridge {
     } else if (message.type === "requestTile") {
       void this.sendTile(message.requestId, message.address);
     } else {
+      // The page has moved the marker itself, so the next state is sent even if it is unchanged.
+      if (message.type === "markerDragEnd")
+        this.session?.jsonByType.delete("markers");
       this.host?.onEvent(message);
     }
   }
 
-  private sendChanges(): void {
+  sendChanges(): void {
     const { host, state, session } = this;
-    if (!host || !state || !session) return;
+    if (!host || !state || !session || host.isInBackground()) return;
     const sendIfChanged = (
       message: HostMessage,
       value: unknown,

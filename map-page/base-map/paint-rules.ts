@@ -59,7 +59,12 @@ const getStreetCasingWidth = linear([
   [13, 0.6],
   [17, 1.5],
 ]);
-const BUILDING_MIN_ZOOM = 15.25;
+/** Dashed lines and buildings fade in, since at low zooms they would outweigh the streets. */
+const getDetailOpacity = linear([
+  [13.5, 0.45],
+  [16, 1],
+]);
+const BUILDING_MIN_ZOOM = 15;
 const BUILDING_OUTLINE_MIN_ZOOM = 16.5;
 
 /** Returns the rules that draw areas and lines, from the bottom up. */
@@ -72,6 +77,7 @@ export function createPaintRules({
     dataLayer: layer,
     symbolizer: new PolygonSymbolizer({
       fill: colors.areas[layer],
+      opacity: layer === "building" ? getDetailOpacity(zoom) : 1,
       stroke: outline,
       width: outline ? 0.5 / scale : 0,
     }),
@@ -87,6 +93,7 @@ export function createPaintRules({
       symbolizer: new LineSymbolizer({
         color,
         width: (exp(1.5, stops)(zoom) + extraWidth) / scale,
+        opacity: dash ? getDetailOpacity(zoom) : 1,
         dash: dash?.map((length) => length / scale),
         lineCap: dash || layer === "runway" ? "butt" : "round",
         lineJoin: "round",

@@ -14,7 +14,7 @@ const STROKES: Record<
   dimmed: { weight: 3.5, opacity: 0.6, casingWeight: 0 },
   dotted: { weight: 4, opacity: 1, casingWeight: 0, dashArray: "0 8" },
   normal: { weight: 4.5, opacity: 1, casingWeight: 7 },
-  selected: { weight: 7, opacity: 1, casingWeight: 11 },
+  selected: { weight: 6.5, opacity: 1, casingWeight: 10.5 },
 };
 const PRESS_RADIUS = 22;
 /** A lower line takes a press from a higher one only when it is nearer by this many points. */
@@ -28,7 +28,8 @@ class DrawnLine {
   });
   private readonly passedPart = L.polyline([], {
     interactive: false,
-    className: "line-passed",
+    weight: 5,
+    opacity: 0.35,
   });
   private readonly paths = [this.passedPart, this.casing, this.stroke];
   private readonly decorations: LineDecorations;
@@ -68,9 +69,9 @@ class DrawnLine {
     this.casing
       .setStyle({ weight: casingWeight })
       .setLatLngs(casingWeight > 0 ? this.stroke.getLatLngs() : []);
-    this.passedPart.setLatLngs(
-      hasPassedPart ? sliceLine(line, 0, passedDistanceM) : [],
-    );
+    this.passedPart
+      .setStyle({ color })
+      .setLatLngs(hasPassedPart ? sliceLine(line, 0, passedDistanceM) : []);
     Object.assign((this.stroke.getElement() as SVGElement).dataset, {
       lineId: id,
       variant,

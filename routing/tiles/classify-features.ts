@@ -35,7 +35,7 @@ const lookUpLine = createTagLookup<Classification<LineLayer>>([
   ["highway", "trunk", ["primary", 8]],
   ["highway", "primary", ["primary", 9]],
   ["highway", "secondary", ["secondary", 10]],
-  ["highway", "tertiary", ["tertiary", 12]],
+  ["highway", "tertiary", ["tertiary", 11]],
   ["highway", "motorway_link", ["ramp", 13]],
   ["highway", "trunk_link primary_link secondary_link", ["street", 13]],
   ["highway", "tertiary_link unclassified road", ["street", 13]],

@@ -1,5 +1,5 @@
 import type { LatLng } from "@roundway/core/geo/coordinates";
-import { decodePolyline } from "@roundway/core/geo/polyline";
+import { decodePolyline, encodePolyline } from "@roundway/core/geo/polyline";
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
 import { MapBridge } from "@/lib/map/map-bridge";
@@ -10,10 +10,12 @@ const ADDRESS = { z: 14, x: 1, y: 2 };
 
 function connectBridge(loadTile = async (): Promise<Uint8Array[]> => []) {
   const messages: HostMessage[] = [];
+  const app = { isInBackground: false };
   const bridge = new MapBridge();
   bridge.connectHost({
     postMessage: (json) => messages.push(JSON.parse(json)),
     loadTile,
+    isInBackground: () => app.isInBackground,
     onEvent() {},
   });
   const sendFromPage = (message: PageMessage) =>
@@ -24,7 +26,7 @@ function connectBridge(loadTile = async (): Promise<Uint8Array[]> => []) {
       ...structuredClone(EMPTY_MAP_STATE),
       lines: positions ? [{ id: "trail", color: "red", positions }] : [],
     });
-  return { messages, sendFromPage, setTrail };
+  return { app, bridge, messages, sendFromPage, setTrail };
 }
 
 test("a ten-hour trail grows by a short message", () => {
@@ -43,6 +45,23 @@ test("a ten-hour trail grows by a short message", () => {
     { lines: [{ keptCount: 36_001 }] },
   ]);
   expect(JSON.stringify(messages).length).toBeLessThan(300);
+});
+
+test("changes made in the background are sent together afterwards", () => {
+  const { app, bridge, messages, setTrail } = connectBridge();
+  const trail = [1, 2, 3].map((lat) => ({ lat, lng: 0 }));
+  setTrail(trail.slice(0, 1));
+  messages.length = 0;
+  app.isInBackground = true;
+  setTrail(trail.slice(0, 2));
+  setTrail(trail);
+  app.isInBackground = false;
+  bridge.sendChanges();
+  expect(messages).toMatchObject([
+    {
+      lines: [{ keptCount: 1, addedPolyline: encodePolyline(trail.slice(1)) }],
+    },
+  ]);
 });
 
 test("an equal state sends nothing", () => {
