@@ -52,9 +52,7 @@ export function createDevEnvironment(): DevEnvironment {
   const gps: SimulatedGps = new SimulatedGps(
     clock,
     browserServices.location,
-    () =>
-      runtime.session.store.getState().account?.workout.store.getState()
-        .state ?? null,
+    () => runtime.session.store.getState().account,
   );
   const runtime = createRuntime({
     ...browserServices,

@@ -18,6 +18,7 @@ import type { MapCamera } from "@/lib/map/map-scene";
 import { navigateBack } from "@/lib/navigation/navigate-back";
 import type { WorkoutSnapshot } from "@/lib/workout/workout-controller";
 import { createWorkoutScene } from "@/lib/workout/workout-map-scene";
+import { LocationNotice } from "./location-notice";
 import { RecoveryCard } from "./recovery-card";
 import { TurnBanner } from "./turn-banner";
 import { VoiceNotice } from "./voice-command-control";
@@ -137,6 +138,7 @@ export function ActiveWorkout({
               )}
             />
           )}
+          <LocationNotice />
           <VoiceNotice />
         </>
       }

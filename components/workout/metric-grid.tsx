@@ -81,7 +81,9 @@ export function MetricGrid({
             {value}
           </AppText>
           <AppText variant="caption" color="mutedText" isCentered>
-            {t(`workout.metric.${name}`)}
+            <AppText variant="caption" style={styles.name}>
+              {t(`workout.metric.${name}`)}
+            </AppText>
             {unit && ` ${unit}`}
           </AppText>
         </View>
@@ -104,5 +106,6 @@ const styles = StyleSheet.create({
     borderColor: DARK_PALETTE.divider,
   },
   dividedTile: { borderLeftWidth: 1 },
+  name: { fontWeight: "700" },
   value: { fontWeight: "800", letterSpacing: -0.8 },
 });

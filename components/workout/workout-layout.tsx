@@ -4,7 +4,12 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MapView, type MapViewProps } from "@/components/map/map-view";
-import { CONTENT_COLUMN, RADIUS, SPACING } from "@/constants/layout";
+import {
+  CONTENT_COLUMN,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+} from "@/constants/layout";
 import { DARK_THEME } from "@/constants/theme";
 
 /** Positions a single button as the panel's `controls`. */
@@ -46,7 +51,10 @@ export function WorkoutLayout({
       <MapView
         {...map}
         accessibilityLabel={t("workout.mapLabel")}
-        insets={{ top: bannerHeight, bottom: panelHeight }}
+        insets={{
+          top: bannerHeight + (banner ? 0 : TOUCH_TARGET_SIZE),
+          bottom: panelHeight,
+        }}
         style={StyleSheet.absoluteFill}
       />
       <View

@@ -1,5 +1,6 @@
 import { offsetPosition, type LatLng } from "@roundway/core/geo/coordinates";
 import type { MeasuredLine } from "@roundway/core/geo/measured-line";
+import { clamp } from "@roundway/core/math/numbers";
 import type { ActivityType } from "@roundway/core/schemas/fields";
 import type { LocationFix } from "@roundway/core/schemas/location-fix";
 import type { WorkoutState } from "@roundway/core/workout/reducer";
@@ -10,7 +11,8 @@ import {
 import { MovementSimulator } from "../simulation/movement-simulator";
 
 export interface MotionControls {
-  motion: "follow" | "leave" | "stop";
+  /** `leave` moves off the line step by step, and `jump` at once. */
+  motion: "follow" | "leave" | "jump" | "stop";
   /** `null` selects a pace that varies around a typical one for the activity. */
   paceSecPerKm: number | null;
 }
@@ -21,6 +23,7 @@ const TYPICAL_PACES_SEC_PER_KM: Record<ActivityType, number> = {
   walk: 700,
 };
 const OFF_ROUTE_OFFSET_M = 50;
+const MAX_LATERAL_SHARE = 0.9;
 const WANDER_STEP_M = 25;
 const WANDER_STEP_COUNT = 180;
 
@@ -70,13 +73,19 @@ export class SimulatedAthlete {
     if (!guidance && simulator.isAtEnd) simulator.distanceM = 0;
     const isStanding =
       motion === "stop" || getWorkoutStatus(state) === "paused";
-    simulator.speedMps = isStanding
+    const stepM = isStanding
       ? 0
       : 1000 /
         (paceSecPerKm ??
           getNaturalPace(state.start.activity, simulator.distanceM));
-    if (motion !== "stop")
-      simulator.lateralOffsetM = motion === "leave" ? OFF_ROUTE_OFFSET_M : 0;
+    if (motion === "jump") simulator.lateralOffsetM = OFF_ROUTE_OFFSET_M;
+    const lateralStepM = clamp(
+      (motion === "follow" ? 0 : OFF_ROUTE_OFFSET_M) - simulator.lateralOffsetM,
+      -MAX_LATERAL_SHARE * stepM,
+      MAX_LATERAL_SHARE * stepM,
+    );
+    simulator.lateralOffsetM += lateralStepM;
+    simulator.speedMps = Math.sqrt(stepM ** 2 - lateralStepM ** 2);
     return isFirstStep ? simulator.getFix() : simulator.advance(1)[0];
   }
 }

@@ -1,7 +1,9 @@
 import type { LatLng } from "@roundway/core/geo/coordinates";
 import type { LocationFix } from "@roundway/core/schemas/location-fix";
-import type { WorkoutState } from "@roundway/core/workout/reducer";
-import { getWorkoutStatus } from "@roundway/core/workout/selectors";
+import {
+  getGuidance,
+  getWorkoutStatus,
+} from "@roundway/core/workout/selectors";
 import { persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type {
@@ -10,6 +12,7 @@ import type {
   TrackingHandler,
 } from "@/lib/platform/location";
 import type { Unsubscribe } from "@/lib/platform/services";
+import type { WorkoutModule } from "@/lib/workout/workout-module";
 import type { DevClock } from "./dev-clock";
 import { SimulatedAthlete, type MotionControls } from "./simulated-athlete";
 
@@ -57,7 +60,7 @@ export class SimulatedGps implements LocationService {
   constructor(
     private readonly clock: DevClock,
     private readonly browserLocation: LocationService,
-    private readonly getWorkoutState: () => WorkoutState | null,
+    private readonly getAccount: () => WorkoutModule | null,
   ) {
     this.applySource();
     setInterval(() => this.handleTick(), TICK_INTERVAL_MS);
@@ -142,11 +145,21 @@ export class SimulatedGps implements LocationService {
   private handleTick(): void {
     const { speedUp, source } = this.store.getState();
     if (source === "browser") return;
-    const state = this.getWorkoutState();
-    const isRecording = state && getWorkoutStatus(state) === "recording";
-    if (speedUp > 1 && isRecording)
+    if (speedUp > 1 && this.canAccelerate())
       this.clock.advanceTime((speedUp - 1) * TICK_INTERVAL_MS);
     void this.reportDueFixes();
+  }
+
+  /** Time runs normally while the athlete stands, and during a voice dialog. */
+  private canAccelerate(): boolean {
+    const account = this.getAccount();
+    const state = account?.workout.store.getState().state;
+    if (!state || this.clock.store.getState().frozenAtMs !== null) return false;
+    return (
+      getWorkoutStatus(state) === "recording" &&
+      getGuidance(state)?.status !== "arrived" &&
+      account.voiceControl.store.getState().phase === "idle"
+    );
   }
 
   private reportPosition(listener: (fix: LocationFix) => void): void {
@@ -161,7 +174,9 @@ export class SimulatedGps implements LocationService {
     if (!position) return;
     if (Math.abs(nowMs - this.nextFixMs) > MAX_CATCH_UP_MS)
       this.nextFixMs = nowMs;
-    const state = this.isTracking ? this.getWorkoutState() : null;
+    const state = this.isTracking
+      ? this.getAccount()?.workout.store.getState().state
+      : null;
     const fixes: LocationFix[] = [];
     for (; this.nextFixMs <= nowMs; this.nextFixMs += FIX_INTERVAL_MS) {
       const timeMs = this.nextFixMs;

@@ -17,9 +17,10 @@ type Preset = [label: string, controls: Partial<Controls>];
 
 const PRESET_ROWS: Record<string, Preset[]> = {
   Athlete: [
-    ["Follow route", { motion: "follow" }],
+    ["Follow", { motion: "follow" }],
     ["Leave route", { motion: "leave" }],
-    ["Stand still", { motion: "stop" }],
+    ["Jump 50 m", { motion: "jump" }],
+    ["Stand", { motion: "stop" }],
   ],
   "Speed-up": [1, 5, 20, 60].map((speedUp) => [`${speedUp}×`, { speedUp }]),
   "Min/km": [150, 270, 360, 720, null].map((paceSecPerKm) => [

@@ -1,5 +1,8 @@
 import { expect, type Page } from "@playwright/test";
+import type { BuildRequest } from "@roundway/core/schemas/build-request";
+import type { Route } from "@roundway/core/schemas/route";
 import type { GpsControls } from "../../dev/fakes/simulated-gps";
+import type { TestAccount } from "../../tests/support/api-client";
 import { getButton, openApp } from "./app";
 
 export function setGpsControls(page: Page, controls: Partial<GpsControls>) {
@@ -64,4 +67,46 @@ export function getMetric(page: Page, label: string) {
 
 export function readSpokenTexts(page: Page) {
   return page.evaluate(() => window.roundwayDev.transcript.getTexts("speech"));
+}
+
+/** Builds loops at the simulated position. */
+export async function buildLoops(
+  page: Page,
+  account: TestAccount,
+  request: Partial<BuildRequest> = {},
+): Promise<Route[]> {
+  const position = await page.evaluate(
+    () => window.roundwayDev.gps.store.getState().position,
+  );
+  const { status, body } = await account.post("/routes/build", {
+    ...position,
+    targetKm: 5,
+    activity: "run",
+    mode: "auto",
+    seed: 1,
+    ...request,
+  });
+  expect(status).toBe(200);
+  return body.routes;
+}
+
+/** Opens the getting-ready screen for `route` directly. */
+export async function openWorkoutSetup(page: Page, route: Route) {
+  await page.evaluate(
+    (plan) =>
+      window.roundwayDev.runtime.session.store
+        .getState()
+        .account!.workoutDraft.updateValues({ plan }),
+    { route, activity: route.activity },
+  );
+  await openApp(page, "/workout");
+  await expect(page.getByRole("heading", { name: route.name })).toBeVisible();
+}
+
+export function connectWatch(page: Page) {
+  return page.evaluate(() => {
+    const { health, runtime } = window.roundwayDev;
+    health.setWatchWorn(true);
+    return runtime.session.store.getState().account!.health.connectStore();
+  });
 }

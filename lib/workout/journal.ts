@@ -9,6 +9,9 @@ export interface JournalStartEvent extends StartEvent {
 
 type JournalEvents = [JournalStartEvent, ...WorkoutEvent[]];
 
+/** Bounds the cost of each attempt while writes keep failing. */
+const MAX_ROW_EVENT_COUNT = 200;
+
 /** The stored events of one account's unfinished workout. An event stays pending until a write of it succeeds. */
 export class Journal {
   private pendingEvents: JournalEvents[number][] = [];
@@ -37,20 +40,17 @@ export class Journal {
 
   writePendingEvents(): Promise<void> {
     return this.enqueueTask(async () => {
-      const eventCount = this.pendingEvents.length;
-      if (eventCount === 0) return;
-      await this.database.runTransaction([
-        [
-          "INSERT OR REPLACE INTO workout_journal VALUES (?, ?, ?)",
+      while (this.pendingEvents.length > 0) {
+        const events = this.pendingEvents.slice(0, MAX_ROW_EVENT_COUNT);
+        await this.database.runTransaction([
           [
-            this.userId,
-            this.storedEventCount,
-            JSON.stringify(this.pendingEvents),
+            "INSERT OR REPLACE INTO workout_journal VALUES (?, ?, ?)",
+            [this.userId, this.storedEventCount, JSON.stringify(events)],
           ],
-        ],
-      ]);
-      this.pendingEvents.splice(0, eventCount);
-      this.storedEventCount += eventCount;
+        ]);
+        this.pendingEvents.splice(0, events.length);
+        this.storedEventCount += events.length;
+      }
     });
   }
 

@@ -35,6 +35,7 @@ const LISTENING_TIMEOUT_MS = 12_000;
 export class VoiceControl {
   readonly store: StoreApi<VoiceState> = createStore(() => IDLE_STATE);
   private isCancelled = false;
+  private listeningDeadlineMs = 0;
 
   constructor(
     private readonly recognizer: SpeechRecognizer | null,
@@ -69,6 +70,15 @@ export class VoiceControl {
       this.recognizer?.cancelRecognition();
   }
 
+  /** Enforces the timeout where timers are suspended, as in the background on Android. */
+  checkTimeout(): void {
+    if (
+      this.store.getState().phase === "listening" &&
+      this.clock.getTimeMs() >= this.listeningDeadlineMs
+    )
+      this.cancelListening();
+  }
+
   clearReply(): void {
     this.store.setState({ replyText: null, failure: null });
   }
@@ -77,6 +87,7 @@ export class VoiceControl {
     recognizer: SpeechRecognizer,
     dialog: VoiceDialog,
   ): Promise<VoiceDialog> {
+    this.listeningDeadlineMs = this.clock.getTimeMs() + LISTENING_TIMEOUT_MS;
     this.store.setState({ phase: "listening" });
     const timer = setTimeout(
       () => this.cancelListening(),

@@ -61,6 +61,7 @@ export async function openWorkoutModule(
   const subscriptions = [
     workout.subscribeToEvents(({ event, prompts }) => {
       announcer.queue.checkTimeout();
+      voiceControl.checkTimeout();
       if (event.type === "start") voiceControl.clearReply();
       if (event.type === "finish") {
         voiceControl.cancelListening();

@@ -34,8 +34,8 @@ export const workout = {
     off: "Location is off",
   },
   ready: {
-    free: "No route: go wherever you like.",
-    freeWithCoach: "Go wherever you like. Your coach is set to {{target}}.",
+    free: "Go anywhere. Roundway records as you go.",
+    freeWithCoach: "Go anywhere. Coach target: {{target}}",
     start: { run: "Start run", ride: "Start ride", walk: "Start walk" },
     waitHint:
       "Open sky helps. You can start now; distance counts once GPS finds you.",
@@ -131,7 +131,7 @@ export const workout = {
       walk: "Your walk is safe",
     },
     message:
-      "Roundway was closed at {{distance}} and {{duration}}. Carry on, or finish and save it.",
+      "Recording stopped after {{distance}} in {{duration}}. Carry on, or finish and save it.",
   },
   bar: { open: "Open workout", notStored: "Not stored yet" },
   summary: {
@@ -158,7 +158,7 @@ export const workout = {
   },
   coach: {
     enabled: "Coach me",
-    enabledHint: "Hear your pace against your target as you go",
+    enabledHint: "Hear your pace against a target",
     voiceOff: "Voice guidance is off, so the coach stays silent.",
     turnOnVoice: "Turn on",
     style: "Style",
@@ -183,10 +183,10 @@ export const workout = {
     voiceHint: "Turns, coach and replies",
     voiceUnavailable: "This browser has no speech output.",
     ducking: "Lower music for voice",
-    duckingHint: "Music dips during a prompt and never stops",
+    duckingHint: "Music dips and never stops",
     duckingUnavailable: "Only the phone app can lower other apps' music.",
     autoPause: "Auto-pause",
-    autoPauseHint: "Stops the timer when you stop on a run or walk",
+    autoPauseHint: "When you stop on a run or walk",
     keepScreenOn: "Keep screen on",
     keepScreenOnHint: "While the workout is showing",
   },

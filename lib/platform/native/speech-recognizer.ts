@@ -11,16 +11,22 @@ async function isOnDeviceModelInstalled(): Promise<boolean> {
   );
 }
 
+let isCancelled = false;
+
 export const nativeSpeechRecognizer: SpeechRecognizer = {
   async recognizeUtterance(expectedPhrases) {
+    isCancelled = false;
     const { granted } =
       await ExpoSpeechRecognitionModule.requestPermissionsAsync();
     if (!granted) return { failure: "denied" };
     if (!ExpoSpeechRecognitionModule.isRecognitionAvailable())
       return { failure: "unavailable" };
+    const requiresOnDeviceRecognition = await isOnDeviceModelInstalled();
+    // `abort` has no effect on a session that has not started.
+    if (isCancelled) return { failure: "cancelled" };
     return runRecognition({
       contextualStrings: expectedPhrases,
-      requiresOnDeviceRecognition: await isOnDeviceModelInstalled(),
+      requiresOnDeviceRecognition,
       // These two select the language models for single words.
       iosTaskHint: "confirmation",
       androidIntentOptions: { EXTRA_LANGUAGE_MODEL: "web_search" },
@@ -32,5 +38,8 @@ export const nativeSpeechRecognizer: SpeechRecognizer = {
       },
     });
   },
-  cancelRecognition: () => ExpoSpeechRecognitionModule.abort(),
+  cancelRecognition() {
+    isCancelled = true;
+    ExpoSpeechRecognitionModule.abort();
+  },
 };
