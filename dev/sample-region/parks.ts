@@ -11,6 +11,7 @@ import {
   type Polygon,
 } from "./plane";
 import { SAMPLE_LANDMARK_NAMES } from "./sample-region";
+import { sampleNoise } from "./terrain";
 
 const PATH_TAGS = { highway: "path", bicycle: "yes", surface: "fine_gravel" };
 const MIN_ENTRANCE_EDGE_M = 90;
@@ -45,7 +46,7 @@ function findNearestPoint(points: Point[], target: Point): Point {
 function addGrounds(
   plan: Plan,
   polygon: Polygon,
-  name: string,
+  name: string | undefined,
   circuitName: string,
 ): Point[] {
   plan.addArea(insetPolygon(polygon, 7), { leisure: "park", name });
@@ -103,12 +104,12 @@ export function addTownPark(plan: Plan, polygon: Polygon, name: string): void {
 }
 
 export function addLakePark(plan: Plan, polygon: Polygon, name: string): void {
-  const [junction] = addGrounds(plan, polygon, name, "Lakeshore Path");
-  plan.addArea(drawRing(plan, polygon, getCenter(polygon), 0.77, 0.3), {
-    natural: "water",
-    water: "lake",
-    name: SAMPLE_LANDMARK_NAMES.lake,
-  });
+  const [junction] = addGrounds(plan, polygon, undefined, "Lakeshore Path");
+  const center = getCenter(polygon);
+  const shore = drawRing(plan, polygon, center, 0.8, 0.2).map((point) =>
+    getPointAlong([center, point], 0.8 + 0.2 * sampleNoise(point, 170, 12)),
+  );
+  plan.addArea(shore, { natural: "water", water: "lake", name });
   plan.addFeature([getCenter([junction, polygon[0]])], {
     amenity: "cafe",
     name: "Boathouse Café",

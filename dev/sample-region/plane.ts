@@ -9,8 +9,10 @@ export type Polygon = Point[];
 /** Points closer than this coincide. */
 export const TOLERANCE_M = 0.01;
 
-export function getLengthM([from, to]: Segment): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+export function getLengthM(segment: Segment): number {
+  const eastM = segment[1][0] - segment[0][0];
+  const northM = segment[1][1] - segment[0][1];
+  return Math.sqrt(eastM * eastM + northM * northM);
 }
 
 export function getPolarPoint(angleDeg: number, radiusM: number): Point {
@@ -34,9 +36,12 @@ export function getPointAlong(
 
 /** Returns the signed distance of `point` from the infinite `line`; left is positive. */
 export function getLeftOffsetM(line: Segment, point: Point): number {
-  const [[x, y], [toX, toY]] = line;
+  const from = line[0];
+  const to = line[1];
   return (
-    ((toX - x) * (point[1] - y) - (toY - y) * (point[0] - x)) / getLengthM(line)
+    ((to[0] - from[0]) * (point[1] - from[1]) -
+      (to[1] - from[1]) * (point[0] - from[0])) /
+    getLengthM(line)
   );
 }
 

@@ -117,7 +117,7 @@ const addChurch = createBuildingSite(
 const addSchool = createBuildingSite({ amenity: "school" });
 
 export const LAKE_SITE: Site = {
-  name: "Lakeside Meadows",
+  name: SAMPLE_LANDMARK_NAMES.lake,
   point: [1750, 50],
   maxSizeM: 1150,
   addTo: addLakePark,

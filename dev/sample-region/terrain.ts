@@ -26,7 +26,7 @@ const NOISE_ROW_STRIDE = 211;
 const NOISE_SEED_STRIDE = 1543;
 const HGT_SIDE_LENGTH = 1201;
 /** The rest of the DEM tile, far from any road, stays at 0 m. */
-const TERRAIN_RADIUS_M = 26_000;
+const TERRAIN_RADIUS_M = 25_000;
 
 /** Where the plan put the features that the terrain has to agree with. */
 export interface TerrainAnchors {
@@ -66,7 +66,7 @@ function interpolateLattice(index: number, weight: number): number {
 function getDisplacement(point: Point): Point {
   const [x, y] = point;
   const meanderM =
-    150 * Math.sin(x / 560 + 4.4) + 330 * Math.sin(x / 1900 + 2.6);
+    135 * Math.sin(x / 400 + 4.6) + 330 * Math.sin(x / 1900 + 2.6);
   let eastM = 0;
   let northM = meanderM * Math.exp(-(((y - RIVER_Y) / 1700) ** 2));
   for (const { wavelengthM, amplitudeM } of WARP_OCTAVES) {
