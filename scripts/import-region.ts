@@ -9,12 +9,9 @@ import { ImportError } from "@roundway/routing/import/import-error";
 import { importRegion } from "@roundway/routing/import/import-region";
 import type { ProgressListener } from "@roundway/routing/import/progress";
 import { regionIdSchema } from "@roundway/routing/regions/region-files";
-import {
-  DEFAULT_REGIONS_DIRECTORY,
-  loadEnvironmentFile,
-} from "@roundway/server/settings";
 import { program } from "commander";
 import { z } from "zod";
+import { runRegionCommand } from "./region-command";
 
 const PROGRESS_INTERVAL_MS = 2000;
 
@@ -102,11 +99,8 @@ function createProgressPrinter(): ProgressListener {
   };
 }
 
-try {
+await runRegionCommand(async (regionsDirectory) => {
   const options = parseOptions();
-  loadEnvironmentFile();
-  const regionsDirectory =
-    process.env.REGIONS_DIRECTORY?.trim() || DEFAULT_REGIONS_DIRECTORY;
   const { id, name } = await importRegion({
     regionsDirectory,
     id: options.id,
@@ -120,11 +114,4 @@ try {
   printStatus(
     `Imported ${name} into ${resolve(regionsDirectory, id)}. The server loads it at its next start.`,
   );
-} catch (error) {
-  // A system error, such as a full disk, names its cause and path.
-  const isExpected =
-    error instanceof ImportError ||
-    (error instanceof Error && "syscall" in error);
-  if (!isExpected) throw error;
-  program.error(`error: ${error.message}`);
-}
+});

@@ -40,6 +40,7 @@ export const PLACE_ICONS: Record<PlaceKind, IconName> = {
   education: "school-outline",
   station: "train",
   district: "home-city-outline",
+  street: "road-variant",
   food: "coffee-outline",
 };
 

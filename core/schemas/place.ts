@@ -19,6 +19,7 @@ export const PLACE_KINDS = [
   "education",
   "station",
   "district",
+  "street",
   "food",
 ] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];

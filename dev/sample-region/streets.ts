@@ -19,6 +19,7 @@ import { getZone, isRural, type Zone } from "./zones";
 
 /** A street's end moves by up to this share of its polygon's size to meet another street. */
 const SNAP_SHARE = 0.2;
+const COLUMN_WIDTH_M = 50;
 const MIN_CORNER_DISTANCE_M = 30;
 const MIN_COUNTRY_ROAD_SIZE_M = 4200;
 const MIN_LANE_SIZE_M = 1500;
@@ -36,7 +37,15 @@ export function createPolygonDivider(
   plan: Plan,
 ): (polygon: Polygon) => Polygon[] {
   const drawName = createNameSource(plan);
-  const streetEnds: StreetEnd[] = [];
+  const streetEndsByColumn = new Map<number, StreetEnd[]>();
+
+  /** Returns the street ends in the north-south strip that contains `x`. */
+  function getStreetEnds(x: number): StreetEnd[] {
+    const column = Math.floor(x / COLUMN_WIDTH_M);
+    const streetEnds = streetEndsByColumn.get(column) ?? [];
+    streetEndsByColumn.set(column, streetEnds);
+    return streetEnds;
+  }
 
   /** Prefers a crossroads to two junctions a few metres apart. */
   function snapEnd(
@@ -44,10 +53,17 @@ export function createPolygonDivider(
     edge: Segment,
     maxDistanceM: number,
   ): StreetEnd {
+    const candidates: StreetEnd[] = [];
+    for (
+      let x = point[0] - maxDistanceM;
+      x < point[0] + maxDistanceM + COLUMN_WIDTH_M;
+      x += COLUMN_WIDTH_M
+    ) {
+      candidates.push(...getStreetEnds(x));
+    }
     return (
-      streetEnds.find(
+      candidates.find(
         ({ point: other }) =>
-          Math.abs(other[0] - point[0]) < maxDistanceM &&
           getLengthM([other, point]) < maxDistanceM &&
           Math.abs(getLeftOffsetM(edge, other)) < TOLERANCE_M &&
           edge.every(
@@ -134,7 +150,8 @@ export function createPolygonDivider(
           (other) => other?.highway === newTags.highway,
         ) ?? newTags;
       plan.addFeature([from.point, to.point], tags);
-      streetEnds.push({ point: from.point, tags }, { point: to.point, tags });
+      for (const { point } of [from, to])
+        getStreetEnds(point[0]).push({ point, tags });
     }
     return splitPolygon(polygon, [from.point, to.point]);
   };

@@ -2,6 +2,7 @@ import { existsSync, statSync } from "node:fs";
 import {
   mkdir,
   mkdtemp,
+  readdir,
   readFile,
   rename,
   rm,
@@ -51,10 +52,7 @@ export async function importRegion(
   const { regionsDirectory, id, onProgress } = options;
   const stagingDirectory = await withImportError(
     `Cannot write to ${regionsDirectory}`,
-    async () => {
-      await mkdir(regionsDirectory, { recursive: true });
-      return mkdtemp(join(regionsDirectory, `.import-${id}-`));
-    },
+    () => createStagingDirectory(regionsDirectory, id),
   );
   try {
     const outputDirectory = join(stagingDirectory, "output");
@@ -75,6 +73,20 @@ export async function importRegion(
     await rm(stagingDirectory, { recursive: true });
   }
   return readManifest(regionsDirectory, id);
+}
+
+/** Also removes what an interrupted import of `id` has left. */
+async function createStagingDirectory(
+  regionsDirectory: string,
+  id: string,
+): Promise<string> {
+  const prefix = `.import.${id}.`;
+  await mkdir(regionsDirectory, { recursive: true });
+  for (const name of await readdir(regionsDirectory)) {
+    if (name.startsWith(prefix))
+      await rm(join(regionsDirectory, name), { recursive: true });
+  }
+  return mkdtemp(join(regionsDirectory, prefix));
 }
 
 async function writeRegion(

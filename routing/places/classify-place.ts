@@ -62,6 +62,7 @@ const RULES: [PlaceKind, number, string, string[]][] = [
   ["station", 0.3, "amenity", ["ferry_terminal", "bus_station"]],
   ["district", 1, "place", ["city", "town", "village", "suburb"]],
   ["district", 0.6, "place", ["quarter", "neighbourhood", "hamlet", "island"]],
+  ["district", 0.2, "place", ["locality"]],
   ["food", 0.6, "tourism", ["alpine_hut"]],
   [
     "food",
@@ -87,6 +88,11 @@ export interface PlaceClass {
   baseNotability: number;
 }
 
+export const STREET_CLASS: PlaceClass = {
+  kind: "street",
+  baseNotability: -0.3,
+};
+
 /** Returns `null` for a feature that nobody would route past on purpose. */
 export function classifyPlace(tags: OsmTags): PlaceClass | null {
   if (PLAQUE_MEMORIALS.includes(tags.memorial ?? tags["memorial:type"] ?? "")) {
@@ -99,7 +105,7 @@ export function classifyPlace(tags: OsmTags): PlaceClass | null {
   if (tags.highway === "pedestrian" && (tags.area === "yes" || tags.type)) {
     return { kind: "square", baseNotability: 0.5 };
   }
-  if (tags.building && tags.wikipedia) {
+  if (tags.wikipedia && (tags.building || tags.area === "yes")) {
     return { kind: "attraction", baseNotability: 0.1 };
   }
   return null;

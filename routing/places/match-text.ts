@@ -1,34 +1,3 @@
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const LETTER_FOLDS: Record<string, string> = {
-  ß: "ss",
-  æ: "ae",
-  œ: "oe",
-  ø: "o",
-  ł: "l",
-  đ: "d",
-  ð: "d",
-  þ: "th",
-  ı: "i",
-  ς: "σ",
-};
-const FOLDED_LETTER_PATTERN = new RegExp(
-  `[${Object.keys(LETTER_FOLDS).join("")}]`,
-  "g",
-);
-/** Accents, Hebrew and Arabic vowel points, and apostrophes. The marks of other scripts are letters to their readers. */
-const IGNORED_PATTERN = /[\u0300-\u036f\u05b0-\u05bd\u064b-\u0655'’ʼ`]/g;
-
-/** Returns lower-case words without accents, separated by single spaces. Hangul becomes jamo, so that a half-typed syllable is a prefix. */
-export function normalizeText(text: string): string {
-  return text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(IGNORED_PATTERN, "")
-    .replace(FOLDED_LETTER_PATTERN, (letter) => LETTER_FOLDS[letter])
-    .replace(/[^\p{L}\p{M}\p{N}]+/gu, " ")
-    .trim();
-}
-
 export const MATCH_QUALITY = {
   exact: 1,
   prefix: 0.9,
@@ -39,19 +8,48 @@ export const MATCH_QUALITY = {
   none: 0,
 } as const;
 
+/** Pairs of which either word finds the other. */
+const ABBREVIATIONS = [
+  ["st", "saint"],
+  ["st", "sankt"],
+  ["mt", "mount"],
+  ["ft", "fort"],
+  ["rd", "road"],
+  ["blvd", "boulevard"],
+];
+
 const MIN_TYPO_LENGTH = 4;
+const MIN_TYPO_PREFIX_LENGTH = 5;
 const MIN_INFIX_LENGTH = 4;
 /** In these scripts one or two characters are already a word. */
 const DENSE_SCRIPT_PATTERN =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 
+/** Returns one bit for each distinct letter, modulo 32, which rules most words out without reading them. */
+export function getLetterMask(word: string): number {
+  let mask = 0;
+  for (let index = 0; index < word.length; index++)
+    mask |= 1 << word.charCodeAt(index);
+  return mask;
+}
+
 /** Returns a function that gives the `MATCH_QUALITY` of an indexed word for `queryWord`. */
-export function createWordMatcher(queryWord: string): (word: string) => number {
+export function createWordMatcher(
+  queryWord: string,
+): (word: string, letterMask: number) => number {
   const allowsInfix =
     queryWord.length >= MIN_INFIX_LENGTH ||
     DENSE_SCRIPT_PATTERN.test(queryWord);
   const allowsTypo = queryWord.length >= MIN_TYPO_LENGTH;
-  return (word) => {
+  const synonyms = ABBREVIATIONS.filter((pair) =>
+    pair.includes(queryWord),
+  ).flat();
+  const queryMask = synonyms.length > 0 ? 0 : getLetterMask(queryWord);
+  return (word, letterMask) => {
+    const absentLetters = queryMask & ~letterMask;
+    const lacksSeveralLetters = (absentLetters & (absentLetters - 1)) !== 0;
+    if (lacksSeveralLetters) return MATCH_QUALITY.none;
+    if (synonyms.includes(word)) return MATCH_QUALITY.exact;
     let commonLength = 0;
     const maxCommonLength = Math.min(word.length, queryWord.length);
     while (
@@ -97,7 +95,9 @@ function matchWithTypo(
     if (index !== queryWord.length) continue;
     if (queryLength === 2 && !isSwapped(queryWord, word, typoIndex)) continue;
     if (index + shift === word.length) return MATCH_QUALITY.typo;
-    quality = MATCH_QUALITY.typoInPrefix;
+    if (queryWord.length >= MIN_TYPO_PREFIX_LENGTH) {
+      quality = MATCH_QUALITY.typoInPrefix;
+    }
   }
   return quality;
 }

@@ -13,10 +13,11 @@ import type {
 import { getRingAreaM2 } from "../osm/rings";
 import { countCoveredCells, type Coverage } from "../regions/coverage";
 import { findLabelPosition } from "../tiles/geometry";
-import { classifyPlace, getNotability } from "./classify-place";
+import { classifyPlace, getNotability, STREET_CLASS } from "./classify-place";
 import { encodeOutline } from "./encode-outline";
-import { normalizeText } from "./match-text";
+import { normalizeText } from "./normalize-text";
 import type { PlaceRecord } from "./place-record";
+import { getVertexAt, StreetCollector } from "./street-collector";
 
 const NAME_KEY_PATTERN =
   /^((alt|short|official|loc|int|old)_)?name(:[a-z]{2,3}([-_]\w+)?)?$/;
@@ -25,25 +26,27 @@ const MIN_OUTLINE_RADIUS_M = 25;
 const MAX_NETWORK_DISTANCE_M = 600;
 const MAX_DUPLICATE_GAP_M = 300;
 /** A station or café is named after the sight next to it without being that sight. */
-const NAMESAKE_KINDS: PlaceKind[] = ["station", "food", "district"];
+const NAMESAKE_KINDS: PlaceKind[] = ["station", "food", "district", "street"];
 
 /** Collects the named features that a loop can be asked to pass. */
 export class PlaceCollector implements OsmVisitor {
   private readonly recordsById = new Map<string, PlaceRecord>();
+  private readonly streets = new StreetCollector();
 
   visitNode({ id, tags, lat, lng }: OsmNode): void {
     if (tags.name) this.addPlace(`n${id}`, tags, { lat, lng });
   }
 
-  visitWay({ id, tags, nodeIds, coordinates }: OsmWay): void {
+  visitWay(way: OsmWay): void {
+    const { id, tags, nodeIds, coordinates } = way;
     const bridgeName = tags.highway && tags["bridge:name"];
     if (!bridgeName && !tags.name) return;
     if (isClosed(nodeIds) && hasAreaTags(tags)) return;
-    const middle = 2 * (nodeIds.length >> 1);
+    if (!classifyPlace(tags)) this.streets.addWay(way);
     this.addPlace(
       `w${id}`,
       bridgeName ? { name: bridgeName, man_made: "bridge" } : tags,
-      { lat: coordinates[middle + 1], lng: coordinates[middle] },
+      getVertexAt(coordinates, 0.5),
     );
   }
 
@@ -55,6 +58,9 @@ export class PlaceCollector implements OsmVisitor {
 
   /** Returns the places near the network. Of a place that is mapped several times, the most notable record stays. */
   buildRecords(coverage: Coverage): PlaceRecord[] {
+    for (const { wayId, name, middle } of this.streets.listStreets()) {
+      this.addPlace(`s${wayId}`, { name }, middle, undefined, STREET_CLASS);
+    }
     const recordsByName = new Map<string, PlaceRecord[]>();
     const records = [...this.recordsById.values()]
       .filter(
@@ -81,8 +87,8 @@ export class PlaceCollector implements OsmVisitor {
     tags: OsmTags,
     { lat, lng }: LatLng,
     ring?: Float64Array,
+    placeClass = classifyPlace(tags),
   ): void {
-    const placeClass = classifyPlace(tags);
     if (!placeClass) return;
     const name = cleanName(tags.name ?? "");
     const searchNames = listSearchNames(name, tags);

@@ -1,11 +1,11 @@
 import { getDistanceM, type LatLng } from "@roundway/core/geo/coordinates";
 import { decodePolyline } from "@roundway/core/geo/polyline";
 import type { Landmark } from "../modes/landmark";
-import { createWordMatcher, MATCH_QUALITY } from "./match-text";
+import { createWordMatcher, getLetterMask, MATCH_QUALITY } from "./match-text";
 import type { PlaceRecord } from "./place-record";
 
 export const MAX_RESULT_COUNT = 10;
-const MAX_QUERY_WORD_COUNT = 8;
+export const MAX_QUERY_WORD_COUNT = 8;
 
 // A score is in units of notability.
 const MATCH_QUALITY_SCORE = 6;
@@ -26,6 +26,7 @@ interface ScoredRecord {
 export class PlaceIndex {
   private readonly recordsById: Map<string, PlaceRecord>;
   private readonly words: string[];
+  private readonly letterMasks: Int32Array;
   /** For each of `words`, the indices of the records that contain it. */
   private readonly postings: number[][];
 
@@ -42,6 +43,7 @@ export class PlaceIndex {
       }
     });
     this.words = [...postingsByWord.keys()];
+    this.letterMasks = Int32Array.from(this.words, getLetterMask);
     this.postings = [...postingsByWord.values()];
   }
 
@@ -68,12 +70,16 @@ export class PlaceIndex {
         if (qualities[index] === MATCH_QUALITY.none) return;
         qualitySum += qualities[index];
       }
-      const score =
+      const minScore = best[MAX_RESULT_COUNT - 1]?.score ?? -Infinity;
+      const baseScore =
         (MATCH_QUALITY_SCORE * qualitySum) / queryWords.length +
-        getNameScore(record, query) +
-        record.notability -
+        record.notability;
+      if (baseScore + WHOLE_NAME_SCORE <= minScore) return;
+      const score =
+        baseScore +
+        getNameScore(record, query) -
         (position ? getDistancePenalty(record, position) : 0);
-      if (score <= (best[MAX_RESULT_COUNT - 1]?.score ?? -Infinity)) return;
+      if (score <= minScore) return;
       best.push({ record, score });
       best.sort(compareScores).splice(MAX_RESULT_COUNT);
     });
@@ -85,7 +91,7 @@ export class PlaceIndex {
     const qualities = new Float32Array(this.records.length);
     const getQuality = createWordMatcher(queryWord);
     this.words.forEach((word, wordIndex) => {
-      const quality = getQuality(word);
+      const quality = getQuality(word, this.letterMasks[wordIndex]);
       if (quality === MATCH_QUALITY.none) return;
       for (const index of this.postings[wordIndex]) {
         qualities[index] = Math.max(qualities[index], quality);

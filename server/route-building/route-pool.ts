@@ -11,11 +11,13 @@ import type {
 } from "./route-task";
 
 const RETRY_AFTER_SEC = 2;
+/** Capped, because each worker has its own search buffers for every region. */
+const THREAD_COUNT = Math.min(availableParallelism(), 8);
 const QUEUED_TASKS_PER_THREAD = 64;
 
 const DEFAULT_LIMITS = {
-  threadCount: availableParallelism(),
-  maxQueuedTaskCount: QUEUED_TASKS_PER_THREAD * availableParallelism(),
+  threadCount: THREAD_COUNT,
+  maxQueuedTaskCount: QUEUED_TASKS_PER_THREAD * THREAD_COUNT,
   /** This long after a task is submitted, its search returns the loops found so far. */
   deadlineMs: 6000,
   /** Replaces a worker that overruns the deadline. The app waits for 10 s. */

@@ -21,7 +21,12 @@ function toCoordinates(
   );
 }
 
-/** Indexes parks, unless `tags` say otherwise, along a path that runs 10 km east from the start. */
+/** A path that runs 10 km east from the start. */
+const COVERAGE = buildCoverage(
+  toCoordinates(101, (index) => getPosition(index * 100)),
+);
+
+/** Indexes parks, unless `tags` say otherwise. */
 function createRegion(
   features: {
     name: string;
@@ -42,12 +47,9 @@ function createRegion(
       collector.visitArea({ ...element, source: "way", rings: [ring] });
     },
   );
-  const coverage = buildCoverage(
-    toCoordinates(101, (index) => getPosition(index * 100)),
-  );
   return {
     summary: { bounds: [11, 48, 11.2, 48] },
-    places: new PlaceIndex(collector.buildRecords(coverage)),
+    places: new PlaceIndex(collector.buildRecords(COVERAGE)),
   } as Region;
 }
 
@@ -84,6 +86,8 @@ describe("matching", () => {
     ["mueggelsee", "Müggelsee"],
     ["laz", "Łazienki"],
     ["st james’s", "St. James's Park"],
+    ["saint james", "St. James's Park"],
+    ["the golden gate", "Golden Gate Park"],
     ["brandemb", "Brandenburger Tor"],
     ["ГОРЬК", "Парк Горького"],
     ["公園", "代々木公園"],
@@ -171,6 +175,24 @@ describe("indexing", () => {
     expect(outline).toHaveLength(200);
     for (const vertex of outline)
       expect(getDistanceM(START, vertex)).toBeCloseTo(400, -1);
+  });
+
+  test("joins the ways of a street, but not its namesake in the next village", () => {
+    const collector = new PlaceCollector();
+    [0, 800, 400, 3000].forEach((eastM, id) =>
+      collector.visitWay({
+        id,
+        tags: { highway: "residential", name: "High Street" },
+        nodeIds: [1, 2],
+        coordinates: toCoordinates(2, (index) =>
+          getPosition(eastM + index * 400),
+        ),
+      }),
+    );
+    expect(collector.buildRecords(COVERAGE).map(({ id }) => id)).toEqual([
+      "s2",
+      "s3",
+    ]);
   });
 
   test("omits shops, plaques and places far from any path", () => {

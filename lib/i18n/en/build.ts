@@ -74,6 +74,7 @@ export const build = {
       education: "Campus",
       station: "Station",
       district: "Neighbourhood",
+      street: "Street or trail",
       food: "Food and drink",
     },
   },
