@@ -1,12 +1,8 @@
-import type { LatLng } from "../geo/coordinates";
+import { getDistanceM, type LatLng } from "../geo/coordinates";
 import { getPositionAt } from "../geo/measured-line";
+import { isBetterMatch } from "./alternatives";
 import { isClosedLoop, rotateCourse, type Course } from "./course";
-import {
-  createHypothesis,
-  isBetterMatch,
-  ON_ROUTE_M,
-  type Hypothesis,
-} from "./hypotheses";
+import { createHypothesis, ON_ROUTE_M, type Hypothesis } from "./hypotheses";
 import { findPasses, matchPosition, type LineMatch } from "./line-matching";
 import type { Motion } from "./motion";
 
@@ -28,6 +24,12 @@ function listCourseStarts(
 ): Hypothesis[] {
   const loopM = loop.line.lengthM;
   const passes = findPasses(loop.line, motion.fix, ON_ROUTE_M);
+  // On a winding first leg, noise can put a later point nearer than the start.
+  if (
+    passes.length > 0 &&
+    getDistanceM(loop.line.positions[0], motion.fix) <= ON_ROUTE_M
+  )
+    passes[0].progressM = 0;
   const isNearStart = (pass: LineMatch): boolean =>
     pass.progressM <= Math.min(startZoneM, loopM / 2);
   return passes.flatMap((pass) => {

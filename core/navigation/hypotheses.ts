@@ -1,5 +1,9 @@
 import type { Course } from "./course";
-import { matchPosition, type LineMatch } from "./line-matching";
+import {
+  matchPosition,
+  NEAREST_POINT_WINDOW,
+  type LineMatch,
+} from "./line-matching";
 import type { Motion } from "./motion";
 
 /** A fix further than this from the line is off route. */
@@ -14,11 +18,11 @@ const WINDOW_EDGE_COST_M = 22;
 const WINDOW_GROWTH = 1.5;
 const MAX_WINDOW_RADIUS_M = 3000;
 
-/** The difference in `errorM` from which one hypothesis explains a fix better than another. */
-const ERROR_MARGIN_M = 15;
-const DEFAULT_REQUIRED_SUPPORT_M = 30;
-const MAX_OPPOSITION_M = 300;
-const MAX_ALTERNATIVE_COUNT = 5;
+/** Another section fits a fix too if it lies this far along the line and passes this closely. */
+const MIN_AMBIGUOUS_SEPARATION_M = 25;
+const MAX_AMBIGUOUS_OFFSET_M = 20;
+const MAX_STALL_SKIP_M = 150;
+const STALL_SKIP_WEIGHT = 0.05;
 
 /** One explanation of the fixes: a position on a course. */
 export interface Hypothesis extends LineMatch {
@@ -27,16 +31,6 @@ export interface Hypothesis extends LineMatch {
   matchedOdometerM: number;
   /** Whether the athlete asked for this course with "Take me back". */
   isReturning: boolean;
-}
-
-/** A hypothesis that competes with the active one: another direction, pass or shortcut. */
-export interface Alternative {
-  hypothesis: Hypothesis;
-  /** The progress made without interruption while explaining the fixes better. */
-  supportM: number;
-  requiredSupportM: number;
-  /** The distance travelled while explaining the fixes worse, or not at all. */
-  oppositionM: number;
 }
 
 export function createHypothesis(
@@ -56,20 +50,15 @@ export function createHypothesis(
   };
 }
 
-export function createAlternative(
-  hypothesis: Hypothesis,
-  requiredSupportM = DEFAULT_REQUIRED_SUPPORT_M,
-): Alternative {
-  return { hypothesis, supportM: 0, requiredSupportM, oppositionM: 0 };
-}
-
-export function addAlternative(
-  alternatives: readonly Alternative[],
-  hypothesis: Hypothesis,
-): Alternative[] {
-  return [...alternatives, createAlternative(hypothesis)].slice(
-    -MAX_ALTERNATIVE_COUNT,
+function getWindowRadiusM(
+  { stepM, speedMps, intervalSec }: Motion,
+  unmatchedM: number,
+): number {
+  const estimatedM = Math.min(
+    Math.max(speedMps * intervalSec, unmatchedM),
+    MAX_WINDOW_RADIUS_M,
   );
+  return WINDOW_RADIUS_M + WINDOW_GROWTH * Math.max(stepM, estimatedM);
 }
 
 /** Matches the latest fix near the hypothesis' progress. Beyond `maxOffsetM`, the progress stays. */
@@ -84,13 +73,7 @@ export function advanceHypothesis(
     hypothesis.offsetM > maxOffsetM
       ? motion.odometerM - hypothesis.matchedOdometerM
       : 0;
-  const radiusM =
-    WINDOW_RADIUS_M +
-    WINDOW_GROWTH *
-      Math.max(
-        motion.stepM,
-        Math.min(Math.max(expectedStepM, unmatchedM), MAX_WINDOW_RADIUS_M),
-      );
+  const radiusM = getWindowRadiusM(motion, unmatchedM);
   const match = matchPosition(course.line, motion.fix, {
     fromM: progressM - WINDOW_RADIUS_M,
     toM: progressM + radiusM,
@@ -105,39 +88,47 @@ export function advanceHypothesis(
     : createHypothesis(course, match, motion, hypothesis.isReturning);
 }
 
-export function isBetterMatch(match: LineMatch, other: LineMatch): boolean {
-  return (
-    match.errorM <= ON_ROUTE_M && match.errorM + ERROR_MARGIN_M < other.errorM
-  );
+/** Finds the other sections that fit the first fix after a signal gap, as on hairpins or where a ramp crosses itself. */
+export function findAmbiguousMatches(
+  beforeGap: Hypothesis,
+  afterGap: Hypothesis,
+  motion: Motion,
+): Hypothesis[] {
+  const { course, progressM, isReturning } = afterGap;
+  const rangesM = [
+    [beforeGap.progressM, progressM - MIN_AMBIGUOUS_SEPARATION_M],
+    [
+      progressM + MIN_AMBIGUOUS_SEPARATION_M,
+      beforeGap.progressM + getWindowRadiusM(motion, 0),
+    ],
+  ];
+  return rangesM
+    .filter(([fromM, toM]) => fromM < Math.min(toM, course.line.lengthM))
+    .map(([fromM, toM]) =>
+      matchPosition(course.line, motion.fix, {
+        ...NEAREST_POINT_WINDOW,
+        fromM,
+        toM,
+      }),
+    )
+    .filter(({ offsetM }) => offsetM <= MAX_AMBIGUOUS_OFFSET_M)
+    .map((match) => createHypothesis(course, match, motion, isReturning));
 }
 
-/** Advances and scores `alternatives` against `active`, and drops those refuted over a long distance. */
-export function advanceAlternatives(
-  alternatives: readonly Alternative[],
-  active: Hypothesis,
+/** Finds a section just ahead that fits the fix when a match has stalled in a spiral ramp or tight switchbacks. */
+export function findMatchAfterStall(
+  { course, progressM, isReturning }: Hypothesis,
   motion: Motion,
-  travelledM: number,
-): readonly Alternative[] {
-  if (alternatives.length === 0) return alternatives;
-  return alternatives
-    .map(
-      ({ hypothesis: previous, supportM, requiredSupportM, oppositionM }) => {
-        const hypothesis = advanceHypothesis(previous, motion, OFF_ROUTE_M);
-        const gainM = Math.min(
-          hypothesis.progressM - previous.progressM,
-          motion.stepM,
-        );
-        const isRefuted =
-          hypothesis.offsetM > OFF_ROUTE_M || isBetterMatch(active, hypothesis);
-        return {
-          hypothesis,
-          supportM: isBetterMatch(hypothesis, active)
-            ? Math.max(0, supportM + gainM)
-            : 0,
-          requiredSupportM,
-          oppositionM: oppositionM + (isRefuted ? travelledM : 0),
-        };
-      },
-    )
-    .filter(({ oppositionM }) => oppositionM < MAX_OPPOSITION_M);
+): Hypothesis | null {
+  const fromM = progressM + MIN_AMBIGUOUS_SEPARATION_M;
+  const match = matchPosition(course.line, motion.fix, {
+    fromM,
+    toM: progressM + MAX_STALL_SKIP_M,
+    expectedM: fromM,
+    deviationWeight: STALL_SKIP_WEIGHT,
+    headingDeg: motion.headingDeg,
+  });
+  return match.errorM <= MAX_AMBIGUOUS_OFFSET_M
+    ? createHypothesis(course, match, motion, isReturning)
+    : null;
 }

@@ -21,6 +21,15 @@ export interface MatchWindow {
   maxCostM?: number;
 }
 
+/** Matches the whole line by offset alone. */
+export const NEAREST_POINT_WINDOW: MatchWindow = {
+  fromM: 0,
+  toM: Infinity,
+  expectedM: 0,
+  deviationWeight: 0,
+  headingDeg: null,
+};
+
 export interface LineMatch {
   progressM: number;
   /** The distance from the position to the matched point. */
@@ -103,14 +112,7 @@ export function getLineDistanceM(
   position: LatLng,
   limitM: number,
 ): number {
-  const window = {
-    fromM: 0,
-    toM: line.lengthM,
-    expectedM: 0,
-    deviationWeight: 0,
-    headingDeg: null,
-    maxCostM: limitM,
-  };
+  const window = { ...NEAREST_POINT_WINDOW, maxCostM: limitM };
   return Math.min(limitM, matchPosition(line, position, window).offsetM);
 }
 
@@ -126,11 +128,9 @@ export function findPasses(
   while (fromM < line.lengthM) {
     const toM = fromM + radiusM;
     const match = matchPosition(line, position, {
+      ...NEAREST_POINT_WINDOW,
       fromM,
       toM,
-      expectedM: fromM,
-      deviationWeight: 0,
-      headingDeg: null,
     });
     if (match.offsetM <= radiusM) {
       if (!isInsideRadius) passes.push(match);

@@ -53,6 +53,8 @@ export function updateMotion(motion: Motion, fix: LocationFix): Motion {
   next.speedMps =
     (motion.speedMps * SPEED_AVERAGING_SEC + anchorDistanceM) /
     (SPEED_AVERAGING_SEC + anchorAgeSec);
+  // The straight line across a gap understates the speed on a winding path.
+  if (isAfterGap) next.speedMps = Math.max(next.speedMps, motion.speedMps);
   next.odometerM += anchorDistanceM;
   next.anchor = fix;
   next.previousAnchor = isAfterGap ? fix : anchor;

@@ -3,10 +3,11 @@ import { reverseRoute } from "../routes/reverse-route";
 import type { ActivityType } from "../schemas/fields";
 import type { Route } from "../schemas/route";
 import type { PromptContent } from "../workout/prompts";
+import type { Alternative } from "./alternatives";
 import { INITIAL_ANNOUNCER, type AnnouncerState } from "./announcer";
 import { createCourse, getProfileValue } from "./course";
 import type { RouteCourses } from "./course-selection";
-import type { Alternative, Hypothesis } from "./hypotheses";
+import type { Hypothesis } from "./hypotheses";
 import type { Motion } from "./motion";
 
 export type NavigationStatus =
@@ -27,6 +28,8 @@ export interface NavigatorState {
   armingProgressM: number;
   /** A lower bound of the distance to the whole line, which saves searches while far from it. */
   clearanceM: number;
+  /** Grows while the athlete moves without making progress. */
+  stallM: number;
   offRouteFixCount: number;
   rejoinPromptCount: number;
   nextRejoinPromptMs: number;
@@ -67,6 +70,7 @@ export function createNavigator(
     extremeProgressM: 0,
     armingProgressM: 0,
     clearanceM: 0,
+    stallM: 0,
     offRouteFixCount: 0,
     rejoinPromptCount: 0,
     nextRejoinPromptMs: 0,
@@ -80,6 +84,7 @@ export function enterRoute(draft: NavigatorState, active: Hypothesis): void {
   draft.active = active;
   draft.announcer = INITIAL_ANNOUNCER;
   draft.extremeProgressM = active.progressM;
+  draft.stallM = 0;
   draft.offRouteFixCount = 0;
   draft.rejoinPromptCount = 0;
   draft.nextRejoinPromptMs = 0;

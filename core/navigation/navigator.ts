@@ -2,25 +2,16 @@ import { getBearingAt } from "../geo/measured-line";
 import { DEFAULT_FLAT_PACE_SEC_PER_KM } from "../routes/estimate-duration";
 import type { LocationFix } from "../schemas/location-fix";
 import type { PromptContent } from "../workout/prompts";
+import { createAlternative } from "./alternatives";
 import {
   announceProgress,
   createEntryAnnouncer,
   hasAnnouncedTurn,
 } from "./announcer";
 import { findEntryTurn, getProfileValue } from "./course";
-import {
-  findShortcut,
-  getRemainingM,
-  listStartHypotheses,
-} from "./course-selection";
-import {
-  addAlternative,
-  advanceAlternatives,
-  advanceHypothesis,
-  createAlternative,
-  OFF_ROUTE_M,
-  ON_ROUTE_M,
-} from "./hypotheses";
+import { getRemainingM, listStartHypotheses } from "./course-selection";
+import { OFF_ROUTE_M, ON_ROUTE_M } from "./hypotheses";
+import { updateHypotheses } from "./hypothesis-selection";
 import { getLineDistanceM, isAgainstLine } from "./line-matching";
 import { createMotion, updateMotion, type Motion } from "./motion";
 import {
@@ -108,50 +99,6 @@ function joinRoute(
       kind: "depart",
       bearingDeg: getBearingAt(active.course.line, active.progressM),
     });
-  }
-}
-
-/** Advances every hypothesis, and activates an alternative that has proved better. */
-function updateHypotheses(
-  draft: NavigatorState,
-  motion: Motion,
-  travelledM: number,
-  prompts: PromptContent[],
-): void {
-  const active = advanceHypothesis(
-    draft.active,
-    motion,
-    draft.status === "offRoute" ? ON_ROUTE_M : OFF_ROUTE_M,
-  );
-  const alternatives = advanceAlternatives(
-    draft.alternatives,
-    active,
-    motion,
-    travelledM,
-  );
-  draft.active = active;
-  draft.alternatives = alternatives;
-
-  const winner = alternatives.find(
-    ({ supportM, requiredSupportM }) => supportM >= requiredSupportM,
-  );
-  if (winner) {
-    const { isReversed } = winner.hypothesis.course;
-    if (draft.status !== "onRoute") prompts.push({ kind: "backOnRoute" });
-    if (isReversed !== active.course.isReversed)
-      prompts.push({ kind: "directionChanged", isReversed });
-    enterRoute(draft, winner.hypothesis);
-    draft.alternatives = addAlternative(
-      alternatives.filter((alternative) => alternative !== winner),
-      active,
-    );
-  } else if (
-    travelledM > 0 &&
-    active.errorM > ON_ROUTE_M &&
-    alternatives.every(({ hypothesis }) => hypothesis.errorM > ON_ROUTE_M)
-  ) {
-    const shortcut = findShortcut(active, motion);
-    if (shortcut) draft.alternatives = addAlternative(alternatives, shortcut);
   }
 }
 

@@ -1,7 +1,7 @@
 import { getAngleDeltaDeg } from "../geo/coordinates";
 import { getBearingAt } from "../geo/measured-line";
 import { findReturnHypothesis, getRemainingM } from "./course-selection";
-import { createAlternative } from "./hypotheses";
+import { createAlternative } from "./alternatives";
 import {
   enterRoute,
   repeatGuidance,
@@ -29,7 +29,11 @@ export function navigateBack(state: NavigatorState): NavigatorTransition {
     ...repeatGuidance(state),
     active,
     alternatives: isReversal
-      ? [createAlternative(state.active, IGNORED_RETURN_M)]
+      ? [
+          createAlternative(state.active, {
+            requiredSupportM: IGNORED_RETURN_M,
+          }),
+        ]
       : [],
   };
   if (state.status !== "offRoute") enterRoute(draft, active);

@@ -103,6 +103,14 @@ describe("turn prompts", () => {
     expect(workout.getPromptKinds(...STATUS_KINDS)).toEqual(["arrived"]);
   });
 
+  test("a gap that ends where the line crosses itself is resolved by the next fixes", () => {
+    const workout = startRoute("0,0 0,540 -30,540 -30,510 60,510 60,0 0,0")
+      .advanceToDistance(450)
+      .advanceTime(45, { hasSignal: false, speedMps: 4 })
+      .advanceTime(5);
+    expect(workout.guidance.progressM).closeTo(645, 5);
+  });
+
   test("a pause is silent, and resuming repeats the next turn", () => {
     const workout = startRoute(SQUARE)
       .advanceToDistance(300)
@@ -167,6 +175,18 @@ describe.each([
     },
   );
 });
+
+test.each([1, 2, 3, 4])(
+  "the match keeps up through a spiral ramp (seed %d)",
+  (seed) => {
+    const spiral = "0,310 -10,310 -10,300 0,300";
+    const workout = startRoute(`0,0 ${spiral} ${spiral} ${spiral} 400,300`, {
+      noiseM: 5,
+      seed,
+    }).advanceToDistance(455);
+    expect(workout.guidance.progressM).closeTo(455, 20);
+  },
+);
 
 describe("leaving the route", () => {
   test("the third fix beyond 40 m is off route, with the way back", () => {
