@@ -5,7 +5,11 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { importRegion } from "@roundway/routing/import/import-region";
 import { lock } from "proper-lockfile";
-import { SAMPLE_REGION_ID, SAMPLE_TOWN_NAME } from "./sample-region";
+import {
+  SAMPLE_REGION_ID,
+  SAMPLE_START,
+  SAMPLE_TOWN_NAME,
+} from "./sample-region";
 import { convertToOsm } from "./convert-to-osm";
 import { encodeOsmPbf } from "./encode-osm-pbf";
 import { generateTown } from "./generate-town";
@@ -66,6 +70,7 @@ async function importSampleRegion(regionsDirectory: string): Promise<void> {
       osmSource: osmPath,
       demSources: [demPath],
       demType: "terrain",
+      start: SAMPLE_START,
     });
   } finally {
     await rm(inputDirectory, { recursive: true });

@@ -9,7 +9,7 @@ import {
   writeFile,
 } from "node:fs/promises";
 import { join } from "node:path";
-import type { Bounds } from "@roundway/core/geo/coordinates";
+import type { Bounds, LatLng } from "@roundway/core/geo/coordinates";
 import type { RegionSummary } from "@roundway/core/schemas/region";
 import { openDemSources } from "../elevation-model/dem-sources";
 import type { DemType } from "../elevation-model/elevation-model";
@@ -42,6 +42,8 @@ export interface ImportOptions {
   demType: DemType;
   /** Crops the extract. */
   bounds?: Bounds;
+  /** The default start, in place of the one that the network suggests. */
+  start?: LatLng;
   onProgress?: ProgressListener;
 }
 
@@ -92,7 +94,15 @@ async function createStagingDirectory(
 async function writeRegion(
   directory: string,
   locateFile: FileLocator,
-  { name, osmSource, demSources, demType, bounds, onProgress }: ImportOptions,
+  {
+    name,
+    osmSource,
+    demSources,
+    demType,
+    bounds,
+    start,
+    onProgress,
+  }: ImportOptions,
 ): Promise<void> {
   const readDem = await openDemSources(demSources, locateFile);
   const osmPath = await locateFile(osmSource);
@@ -150,7 +160,7 @@ async function writeRegion(
   await writeManifest(directory, {
     name,
     bounds: network.bounds,
-    start: network.start,
+    start: start ?? network.start,
     tilePackVersion: getTilePackVersion(await readFile(tilePackPath)),
   });
 }
