@@ -11,12 +11,12 @@ const EXTERNAL_PACKAGES = ["node-pg-migrate", "pg", "pino", "piscina"];
 const REQUIRE_SHIM = `import { createRequire as createBundleRequire } from "node:module";
 const require = createBundleRequire(import.meta.url);`;
 
-/** Replaces `outputDirectory` with `main.js`, one file per worker, and the migrations. */
+/** Replaces `outputDirectory` with `main.js`, `route-worker.js` and the migrations. */
 export async function bundleServer(outputDirectory: string): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   await build({
     absWorkingDir: SERVER_DIRECTORY,
-    entryPoints: ["./main.ts", "./*/*-worker.ts"],
+    entryPoints: ["./main.ts", "./route-building/route-worker.ts"],
     entryNames: "[name]",
     outdir: outputDirectory,
     bundle: true,
