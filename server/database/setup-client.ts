@@ -12,27 +12,29 @@ export const SQL_STATES = {
 };
 
 function describeSetupError(error: Error, client: pg.Client): string {
-  // node-pg-migrate wraps some of PostgreSQL's errors.
-  if (error.cause instanceof Error)
-    return describeSetupError(error.cause, client);
+  // node-pg-migrate can replace an error with one whose message is the original stack.
+  const [message] = error.message.split("\n");
   const { host, port, user, database } = client;
   const code = getErrorCode(error);
   if (isDatabaseUnavailable(error)) {
-    return `Cannot reach PostgreSQL at ${host}:${port} (${error.message || code}). Start it, or set DATABASE_URL to a running server.`;
+    return `Cannot reach PostgreSQL at ${host}:${port} (${message || code}). Start it, or set DATABASE_URL to a running server.`;
   }
-  if (code === SQL_STATES.invalidPassword || error.message.startsWith("SASL")) {
+  if (code === SQL_STATES.invalidPassword || message.startsWith("SASL")) {
     return `The password for PostgreSQL role "${user}" is wrong or missing, or the role does not exist. Set DATABASE_URL to postgres://ROLE:PASSWORD@${host}:${port}/DATABASE.`;
   }
-  switch (code) {
-    case SQL_STATES.invalidAuthorization:
-      return `PostgreSQL refused the connection: ${error.message}. Create the role (createuser --createdb ${user ?? "ROLE"}), or name one that may connect in DATABASE_URL.`;
-    case SQL_STATES.unknownDatabase:
-      return `PostgreSQL has no database "${database}". Create it (createdb --owner ${user} ${database}), or change DATABASE_URL.`;
-    case SQL_STATES.insufficientPrivilege:
-      return `PostgreSQL role "${user}" lacks a privilege: ${error.message}. Run ALTER DATABASE "${database}" OWNER TO "${user}" as a superuser, or change DATABASE_URL.`;
-    default:
-      return `Cannot set up PostgreSQL database "${database}": ${error.message}. Check DATABASE_URL.`;
+  if (code === SQL_STATES.invalidAuthorization) {
+    return `PostgreSQL refused the connection: ${message}. Create the role (createuser --createdb ${user ?? "ROLE"}), or name one that may connect in DATABASE_URL.`;
   }
+  if (code === SQL_STATES.unknownDatabase) {
+    return `PostgreSQL has no database "${database}". Create it (createdb --owner ${user} ${database}), or change DATABASE_URL.`;
+  }
+  if (
+    code === SQL_STATES.insufficientPrivilege ||
+    message.includes("permission denied")
+  ) {
+    return `PostgreSQL role "${user}" lacks a privilege: ${message}. Run ALTER DATABASE "${database}" OWNER TO "${user}" as a superuser, or change DATABASE_URL.`;
+  }
+  return `Cannot set up PostgreSQL database "${database}": ${message}. Check DATABASE_URL.`;
 }
 
 /** Runs `operation` on a connection of its own and rethrows any failure as a `StartupError`. */

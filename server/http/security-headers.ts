@@ -1,5 +1,6 @@
 import type { RequestHandler } from "express";
 import helmet from "helmet";
+import { MAP_PAGE_SCRIPT_HASH } from "../../generated/map-page";
 
 export function createSecurityHeaders(publicUrl: string): RequestHandler {
   const isHttps = publicUrl.startsWith("https:");
@@ -10,7 +11,7 @@ export function createSecurityHeaders(publicUrl: string): RequestHandler {
       directives: {
         defaultSrc: ["'self'"],
         // The map's srcdoc frame inherits this policy for its inline script; SQLite is WebAssembly.
-        scriptSrc: ["'self'", "'unsafe-inline'", "'wasm-unsafe-eval'"],
+        scriptSrc: ["'self'", MAP_PAGE_SCRIPT_HASH, "'wasm-unsafe-eval'"],
         scriptSrcAttr: ["'none'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "data:", "blob:"],
