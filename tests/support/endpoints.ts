@@ -19,6 +19,9 @@ export interface ExampleRequest {
   /** Default: the endpoint's pattern. */
   path?: string;
   body?: object;
+  headers?: Record<string, string>;
+  /** Other forms of the request, which reach other code. */
+  variants?: ExampleRequest[];
 }
 
 /**
@@ -41,6 +44,20 @@ export async function createPopulatedAccount(server: TestServer) {
   );
   await account.post("/auth/code", { email });
 
+  // A server without the sample region has neither places nor built routes.
+  const placesPath = `/places?q=park&lat=${SAMPLE_START.lat}&lng=${SAMPLE_START.lng}`;
+  const [place] = (await account.get(placesPath)).body.places;
+  const buildRequest = {
+    ...SAMPLE_START,
+    mode: "auto",
+    activity: "run",
+    targetKm: 2,
+    seed: 1,
+    preferences: { hills: "flat" },
+  };
+  const builtRoutes = (await account.post("/routes/build", buildRequest)).body
+    .routes;
+
   const examples: Record<string, ExampleRequest> = {
     "GET /healthz": {},
     "GET /.well-known/apple-app-site-association": {},
@@ -49,7 +66,15 @@ export async function createPopulatedAccount(server: TestServer) {
     "POST /auth/verify": { body: { email, code: "123456" } },
     "DELETE /auth/session": {},
     "POST /auth/passkey/options": {},
-    "POST /auth/passkey/verify": { body: attestation },
+    "POST /auth/passkey/verify": {
+      body: attestation,
+      variants: [
+        {
+          body: authenticator.createAssertion("AAAA"),
+          headers: { Authorization: "" },
+        },
+      ],
+    },
     "GET /auth/passkeys": {},
     "DELETE /auth/passkeys/:id": { path: `/auth/passkeys/${reply.body.id}` },
     "GET /me": {},
@@ -60,13 +85,23 @@ export async function createPopulatedAccount(server: TestServer) {
     "GET /regions/:id/tiles.pmtiles": {
       path: `/regions/${SAMPLE_REGION_ID}/tiles.pmtiles`,
     },
-    "GET /places": {
-      path: `/places?q=park&lat=${SAMPLE_START.lat}&lng=${SAMPLE_START.lng}`,
-    },
+    "GET /places": { path: placesPath },
     "POST /routes/build": {
-      body: { ...SAMPLE_START, mode: "auto", activity: "run", targetKm: 1 },
+      body: buildRequest,
+      variants: [
+        { body: { ...buildRequest, mode: "landmark", landmarkId: place?.id } },
+        {
+          body: {
+            ...buildRequest,
+            mode: "snap",
+            points: [SAMPLE_START, place],
+          },
+        },
+      ],
     },
-    "POST /routes/reverse": { body: createRouteRecord({ actualKm: 0.5 }) },
+    "POST /routes/reverse": {
+      body: { ...(builtRoutes?.[0] ?? route), id: randomUUID() },
+    },
   };
 
   async function storeDocument(pattern: string, path: string, body: object) {

@@ -104,7 +104,8 @@ export function createMalformedRequest(
   endpoint: Endpoint,
   random: RandomSource,
 ) {
-  const { path, body } = endpoint;
+  const variant = pickElement([{}, ...(endpoint.variants ?? [])], random);
+  const { path, body, headers } = { ...endpoint, ...variant };
   const json = JSON.stringify(body);
   const replaceField = () => ({
     body: JSON.stringify(replaceDescendant(body, PLACEHOLDER, random)).replace(
@@ -124,5 +125,5 @@ export function createMalformedRequest(
     () => ({ headers: pickElement(HEADERS, random) }),
     ...(body ? bodyMutations : []),
   ];
-  return { path, body: json, headers: {}, ...pickElement(mutations, random)() };
+  return { path, body: json, headers, ...pickElement(mutations, random)() };
 }

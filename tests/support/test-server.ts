@@ -1,13 +1,14 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { createLogger } from "@roundway/server/logger";
+import { loadEnvironmentFile } from "@roundway/server/settings";
 import {
   dropDatabase,
   getDatabaseUrl,
   replaceDatabaseName,
 } from "../../dev/database";
 import { startDevServer, type DevServerOptions } from "../../dev/server";
-import { loadEnvironmentFile } from "@roundway/server/settings";
 import { createApiClient } from "./api-client";
 
 /** Returns the URL of a database that does not exist yet, on the server of `DATABASE_URL`. */
@@ -25,6 +26,7 @@ export async function startTestServer(options: DevServerOptions = {}) {
   const databaseUrl = options.databaseUrl ?? generateDatabaseUrl();
   const server = await startDevServer({
     regionsDirectory: path.join(tmpdir(), `no-regions-${randomUUID()}`),
+    logger: createLogger("error"),
     ...options,
     databaseUrl,
   });
