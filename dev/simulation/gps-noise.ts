@@ -10,7 +10,7 @@ export interface GpsNoiseOptions {
   correlationSec?: number;
 }
 
-const DEFAULT_CORRELATION_SEC = 20;
+export const DEFAULT_CORRELATION_SEC = 20;
 
 /** Creates a function that adds first-order Gauss-Markov error to fixes, which it takes in time order. */
 export function createGpsNoise({
