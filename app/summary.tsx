@@ -1,5 +1,6 @@
+import type { Activity } from "@roundway/core/schemas/activity";
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ActivityGoals } from "@/components/goals/activity-goals";
@@ -15,13 +16,18 @@ import { useRecord } from "@/hooks/use-records";
 import { useWorkoutExit } from "@/hooks/use-workout-exit";
 import { requestConfirmation } from "@/lib/feedback/confirmation";
 import { showErrorToast, showToast } from "@/lib/feedback/toast";
+import { deleteActivity } from "@/lib/history/delete-activity";
 
 /** Follows a workout. The activity is already stored, so only Discard changes anything. */
 export default function SummaryScreen(): ReactNode {
   const { t } = useTranslation();
   const { id = "" } = useLocalSearchParams<{ id?: string }>();
-  const { activities } = useAccount();
-  const activity = useRecord(activities, id);
+  const account = useAccount();
+  // Stays on screen during the transition that follows its deletion.
+  const [discardedActivity, setDiscardedActivity] = useState<Activity | null>(
+    null,
+  );
+  const activity = useRecord(account.activities, id) ?? discardedActivity;
   const openHistory = useWorkoutExit(() => router.dismissTo("/history"));
 
   function keepActivity(): void {
@@ -29,7 +35,7 @@ export default function SummaryScreen(): ReactNode {
     openHistory();
   }
 
-  async function discardActivity(): Promise<void> {
+  async function discardActivity(record: Activity): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t("workout.summary.discardTitle"),
       message: t("workout.summary.discardMessage"),
@@ -38,7 +44,8 @@ export default function SummaryScreen(): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await activities.deleteRecord(id);
+    setDiscardedActivity(record);
+    await deleteActivity(account, record);
     showToast({ message: t("workout.summary.discarded") });
     openHistory();
   }
@@ -76,7 +83,7 @@ export default function SummaryScreen(): ReactNode {
             variant="dangerText"
             size="large"
             label={t("workout.summary.discard")}
-            onPress={() => discardActivity().catch(showErrorToast)}
+            onPress={() => discardActivity(activity).catch(showErrorToast)}
           />
           <Button
             icon="check"

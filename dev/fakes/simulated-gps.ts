@@ -154,9 +154,16 @@ export class SimulatedGps implements LocationService {
   private canAccelerate(): boolean {
     const account = this.getAccount();
     const state = account?.workout.store.getState().state;
-    if (!state || this.clock.store.getState().frozenAtMs !== null) return false;
+    if (
+      !state ||
+      !this.isTracking ||
+      this.clock.store.getState().frozenAtMs !== null
+    )
+      return false;
+    const status = getWorkoutStatus(state);
     return (
-      getWorkoutStatus(state) === "recording" &&
+      status !== "paused" &&
+      !(status === "autoPaused" && this.store.getState().motion === "stop") &&
       getGuidance(state)?.status !== "arrived" &&
       account.voiceControl.store.getState().phase === "idle"
     );
