@@ -9,7 +9,6 @@ import {
   drainConnections,
   startListening,
 } from "./http/http-server";
-import { createWebAppRouter } from "./http/web-app";
 import { createMailer } from "./mail/mailer";
 import { migrateDatabase } from "./migrate";
 import type { ServerContext, ServerModule } from "./module";
@@ -56,8 +55,7 @@ export async function startServer({
   };
   const modules = await createModules(context);
   const handlers = [...middleware, ...modules.map(({ router }) => router)];
-  if (webDirectory) handlers.push(createWebAppRouter(webDirectory));
-  httpServer.on("request", createApp(context, handlers));
+  httpServer.on("request", await createApp(context, handlers, webDirectory));
   const stopCleanup = scheduleCleanup(modules, logger);
 
   async function stopServer(): Promise<void> {

@@ -1,8 +1,10 @@
 import type { RequestHandler } from "express";
 import helmet from "helmet";
-import { MAP_PAGE_SCRIPT_HASH } from "../../generated/map-page";
 
-export function createSecurityHeaders(publicUrl: string): RequestHandler {
+export function createSecurityHeaders(
+  publicUrl: string,
+  inlineScriptHashes: string[],
+): RequestHandler {
   const isHttps = publicUrl.startsWith("https:");
   return helmet({
     strictTransportSecurity: isHttps,
@@ -10,8 +12,8 @@ export function createSecurityHeaders(publicUrl: string): RequestHandler {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        // The map's srcdoc frame inherits this policy for its inline script; SQLite is WebAssembly.
-        scriptSrc: ["'self'", MAP_PAGE_SCRIPT_HASH, "'wasm-unsafe-eval'"],
+        // The browser build's SQLite is WebAssembly.
+        scriptSrc: ["'self'", ...inlineScriptHashes, "'wasm-unsafe-eval'"],
         scriptSrcAttr: ["'none'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "data:", "blob:"],

@@ -2,12 +2,13 @@ import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { MAP_PAGE_HTML, MAP_PAGE_SCRIPT_HASH } from "../../generated/map-page";
 import { startTestServer, type TestServer } from "../support/test-server";
 
 const PUBLIC_URL = "https://roundway.test";
 const INDEX_HTML = "<!doctype html><title>Roundway</title>";
 const BUNDLE_NAME = `index-${"0123456789abcdef".repeat(2)}.js`;
-const BUNDLE = "console.log(1);\n".repeat(1000);
+const BUNDLE = `const mapPage = ${JSON.stringify(MAP_PAGE_HTML)};`;
 
 let webDirectory: string;
 let server: TestServer;
@@ -31,8 +32,9 @@ describe("web export", () => {
       expect(body).toBe(INDEX_HTML);
       expect(Object.fromEntries(headers)).toMatchObject({
         "cache-control": "no-cache",
-        "content-security-policy":
-          expect.stringContaining("default-src 'self'"),
+        "content-security-policy": expect.stringContaining(
+          `script-src 'self' ${MAP_PAGE_SCRIPT_HASH} 'wasm-unsafe-eval';`,
+        ),
         "strict-transport-security": expect.stringContaining("max-age"),
         "x-content-type-options": "nosniff",
       });
