@@ -20,8 +20,8 @@ import type { TileSource } from "./tile-source";
 
 type RouteLine = Pick<Route, "id" | "polyline" | "updatedAt">;
 
-/** At every zoom, this many points on each side of the route are kept: about half a phone's height. */
-const CORRIDOR_HALF_WIDTH = 400;
+/** In points: half a phone's height, when a fractional zoom shrinks tiles the most. */
+const CORRIDOR_HALF_WIDTH = 600;
 /** Bounds the work for a line that spans continents, which only a faulty client can store. */
 const MAX_CACHED_LENGTH_M = 500_000;
 const CONCURRENT_DOWNLOAD_COUNT = 3;
