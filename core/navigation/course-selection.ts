@@ -32,6 +32,12 @@ function listCourseStarts(
     passes[0].progressM = 0;
   const isNearStart = (pass: LineMatch): boolean =>
     pass.progressM <= Math.min(startZoneM, loopM / 2);
+  // The route's own start comes first, then the nearest pass; passes of one street keep their order.
+  passes.sort(
+    (a, b) =>
+      Number(isNearStart(b)) - Number(isNearStart(a)) ||
+      Math.round(a.offsetM - b.offsetM),
+  );
   return passes.flatMap((pass) => {
     if (isNearStart(pass) || !isClosedLoop(loop))
       return createHypothesis(loop, pass, motion, false);

@@ -338,6 +338,13 @@ describe("joining the route", () => {
     },
   );
 
+  test("of two nearby sections, a lap starts on the nearer one", () => {
+    const { prompts } = startRoute("0,0 0,1000 20,1000 20,300 300,0 0,0", {
+      path: "20,600 20,300",
+    });
+    expect(prompts[0].bearingDeg).closeTo(180, 1);
+  });
+
   test("crossing the loop on the way to its start does not move the finish", () => {
     const workout = startRoute(SQUARE, {
       path: `800,400 ${SQUARE}`,
