@@ -9,6 +9,7 @@ export function useReminderTaps(): void {
   useEffect(() => {
     const unsubscribe = notifications?.subscribeToReminderTaps((date) => {
       showWeekOf(date);
+      if (router.canDismiss()) router.dismissAll();
       router.navigate("/plan");
     });
     return () => {

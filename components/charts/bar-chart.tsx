@@ -8,7 +8,8 @@ const BAR_WIDTH_SHARE = 0.66;
 const EMPTY_BAR_HEIGHT = 3;
 const BAR_RADIUS = 5;
 const LABEL_WIDTH = 72;
-const LABEL_HEIGHT = 22;
+/** The space above the tallest bar, and below the baseline. */
+export const BAR_LABEL_HEIGHT = 22;
 const LABEL_FONT_SIZE = 12;
 const LABEL_CHARACTER_WIDTH = 7;
 
@@ -25,6 +26,8 @@ interface BarChartProps {
   bars: readonly Bar[];
   width: number;
   height: number;
+  /** The value of a bar of full height. Default: the largest value. */
+  maxValue?: number;
   /** Multiplies the size of labels and corners, for an image. */
   scale?: number;
 }
@@ -41,12 +44,12 @@ export function BarChart({
   bars,
   width,
   height,
+  maxValue = Math.max(...bars.map(({ value }) => value)) || 1,
   scale = 1,
 }: BarChartProps): ReactNode {
   const palette = usePalette();
-  const labelHeight = LABEL_HEIGHT * scale;
+  const labelHeight = BAR_LABEL_HEIGHT * scale;
   const barWidth = (BAR_WIDTH_SHARE * width) / bars.length;
-  const maxValue = Math.max(...bars.map(({ value }) => value)) || 1;
   const centers = getBarCenters(bars.length, width);
   const heights = bars.map(({ value }) =>
     Math.max(
@@ -60,6 +63,14 @@ export function BarChart({
       if (text === undefined) return null;
       const halfTextWidth = (text.length * LABEL_CHARACTER_WIDTH * scale) / 2;
       const isValue = kind === "valueLabel";
+      // A label that is wider than its slot is lifted clear of the neighbouring bars.
+      const neighborCount = 2 * halfTextWidth > width / bars.length ? 1 : 0;
+      const clearance = Math.max(
+        ...heights.slice(
+          Math.max(0, index - neighborCount),
+          index + neighborCount + 1,
+        ),
+      );
       return (
         <AppText
           key={index}
@@ -72,7 +83,7 @@ export function BarChart({
               left:
                 clamp(centers[index], halfTextWidth, width - halfTextWidth) -
                 (LABEL_WIDTH * scale) / 2,
-              bottom: isValue ? labelHeight + heights[index] : 0,
+              bottom: isValue ? labelHeight + clearance : 0,
               width: LABEL_WIDTH * scale,
               lineHeight: labelHeight,
               fontSize: LABEL_FONT_SIZE * scale,

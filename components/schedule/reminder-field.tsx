@@ -8,7 +8,7 @@ import { Field } from "@/components/ui/field";
 import { useCalendar } from "@/hooks/use-calendar";
 import type { PlannedWorkoutFormInput } from "@/lib/forms/planned-workout-form";
 
-const REMINDER_CHOICES_MIN = [null, 0, 15, 30, 60, 1440] as const;
+const REMINDER_CHOICES_MIN = [null, 15, 30, 60, 1440] as const;
 
 interface ReminderFieldProps {
   input: PlannedWorkoutFormInput;
@@ -40,6 +40,7 @@ export function ReminderField({
       }
     >
       <ChipGroup<number | null>
+        isStretched
         label={label}
         choices={REMINDER_CHOICES_MIN.map((value) => ({
           value,

@@ -14,6 +14,7 @@ export function NotificationsSection(): ReactNode {
   const { notifications } = useAccount();
   const { postsTurnPrompts } = useStore(notifications.settings.store);
   const { access, problem } = useNotificationAccess();
+  const openExactAlarmSettings = services.notifications?.openExactAlarmSettings;
 
   const setTurnPrompts = async (isEnabled: boolean): Promise<void> => {
     if (isEnabled && !(await notifications.requestAccess()))
@@ -44,6 +45,14 @@ export function NotificationsSection(): ReactNode {
           problem?.action?.onPress ?? services.openSystemSettings ?? undefined
         }
       />
+      {access === "granted" && openExactAlarmSettings && (
+        <ListRow
+          icon="alarm"
+          label={t("health.notifications.exactAlarms")}
+          hint={t("health.notifications.exactAlarmsHint")}
+          onPress={() => void openExactAlarmSettings().catch(showErrorToast)}
+        />
+      )}
       {services.notifications && (
         <SwitchRow
           icon="watch-vibrate"

@@ -9,19 +9,26 @@ interface SectionLayoutProps {
   title: string;
   /** The label of each section, by the name of its route file. */
   sections: Record<string, string>;
+  headerActions?: ReactNode;
 }
 
 /** The layout of a tab whose sections are routes behind a segmented control. */
 export function SectionLayout({
   title,
   sections,
+  headerActions,
 }: SectionLayoutProps): ReactNode {
   const choices = Object.entries(sections).map(([value, label]) => ({
     value,
     label,
   }));
   return (
-    <Screen kind="tab" title={title} isScrollable={false}>
+    <Screen
+      kind="tab"
+      title={title}
+      headerActions={headerActions}
+      isScrollable={false}
+    >
       <Tabs
         screenOptions={{ headerShown: false, tabBarPosition: "top" }}
         tabBar={({ state, navigation }) => (

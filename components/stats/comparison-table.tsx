@@ -1,65 +1,60 @@
 import type { ActivityType } from "@roundway/core/schemas/fields";
-import type { PeriodTotals } from "@roundway/core/stats/totals";
+import type { Totals } from "@roundway/core/stats/totals";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/layout";
 import { useFormatter } from "@/hooks/use-account";
 import { usePalette } from "@/hooks/use-app-theme";
-import { useCalendar } from "@/hooks/use-calendar";
 import { listPeriodMetrics } from "@/lib/stats/period-metrics";
 
+interface Column {
+  name: string;
+  totals: Totals;
+}
+
 interface ComparisonTableProps {
-  current: PeriodTotals;
-  previous: PeriodTotals;
+  primary: Column;
+  secondary: Column;
   type: ActivityType | null;
 }
 
 export function ComparisonTable({
-  current,
-  previous,
+  primary,
+  secondary,
   type,
 }: ComparisonTableProps): ReactNode {
   const palette = usePalette();
   const formatter = useFormatter();
-  const { today, getPeriodName, formatDate } = useCalendar();
-  const [currentName, previousName] = [current, previous].map(
-    ({ period }) =>
-      getPeriodName(period, today) ??
-      formatDate(
-        period.firstDate,
-        period.kind === "week" ? "dayMonth" : "month",
-      ),
-  );
-  const previousMetrics = listPeriodMetrics(previous, type, formatter);
+  const secondaryMetrics = listPeriodMetrics(secondary.totals, type, formatter);
   return (
     <View>
       <View aria-hidden style={[styles.row, styles.header]}>
         <View style={styles.label} />
         <AppText variant="overline" color="accent" style={styles.value}>
-          {currentName}
+          {primary.name}
         </AppText>
         <AppText variant="overline" color="mutedText" style={styles.value}>
-          {previousName}
+          {secondary.name}
         </AppText>
       </View>
-      {listPeriodMetrics(current, type, formatter).map(
+      {listPeriodMetrics(primary.totals, type, formatter).map(
         ({ label, quantity }, index) => (
           <View
             key={label}
             accessible
             role="group"
-            aria-label={`${label}. ${currentName}: ${quantity.text}. ${previousName}: ${previousMetrics[index].quantity.text}`}
+            aria-label={`${label}. ${primary.name}: ${quantity.text}. ${secondary.name}: ${secondaryMetrics[index].quantity.text}`}
             style={[styles.row, { borderTopColor: palette.divider }]}
           >
             <AppText color="mutedText" style={styles.label}>
               {label}
             </AppText>
-            <AppText style={[styles.value, styles.currentValue]}>
+            <AppText style={[styles.value, styles.primaryValue]}>
               {quantity.text}
             </AppText>
             <AppText color="mutedText" style={styles.value}>
-              {previousMetrics[index].quantity.text}
+              {secondaryMetrics[index].quantity.text}
             </AppText>
           </View>
         ),
@@ -79,5 +74,5 @@ const styles = StyleSheet.create({
   header: { paddingTop: 0, borderTopWidth: 0 },
   label: { flex: 3 },
   value: { flex: 4, textAlign: "right" },
-  currentValue: { fontWeight: "800" },
+  primaryValue: { fontWeight: "800" },
 });

@@ -2,6 +2,7 @@ import type { ActivityType } from "@roundway/core/schemas/fields";
 import type { PeriodTotals } from "@roundway/core/stats/totals";
 import { toPaceUnits, toSpeedUnits } from "@roundway/core/units/conversion";
 import { formatDuration } from "@roundway/core/units/duration";
+import { range } from "d3-array";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,8 +13,8 @@ import { Card } from "@/components/ui/card";
 import { ACTIVITY_ICONS } from "@/components/ui/icon";
 import { useFormatter } from "@/hooks/use-account";
 import { useCalendar } from "@/hooks/use-calendar";
-import { getTrendLabel } from "@/lib/stats/trend-label";
 
+const MAX_X_TICK_COUNT = 4;
 const PACE_AXIS = {
   isYInverted: true,
   minYSpan: 30,
@@ -71,10 +72,12 @@ export function PaceTrendCard({
           variant="dots"
           label={title}
           points={points}
-          xTicks={[...trend.keys()].filter(
-            (x) => x >= points[0].x && x <= lastPoint.x,
+          xTicks={range(
+            points[0].x,
+            lastPoint.x + 1,
+            Math.ceil((lastPoint.x - points[0].x + 1) / MAX_X_TICK_COUNT),
           )}
-          formatXTick={(x) => getTrendLabel(trend, x, calendar) ?? ""}
+          formatXTick={(x) => calendar.formatPeriodStart(trend[x].period)}
           formatPoint={formatPoint}
           summary={formatPoint(lastPoint)}
         />

@@ -5,7 +5,7 @@ import type {
   NotificationAccess,
   NotificationService,
 } from "@/lib/platform/notifications";
-import type { Clock } from "@/lib/platform/services";
+import type { DevClock } from "./dev-clock";
 
 export interface DeliveredNotification {
   /** The clock's time at delivery. */
@@ -28,7 +28,7 @@ export interface FakeNotifications {
 }
 
 /** Collects notifications in `store` when `clock` reaches their time. */
-export function createFakeNotifications(clock: Clock): FakeNotifications {
+export function createFakeNotifications(clock: DevClock): FakeNotifications {
   // Like a real permission, the answer outlasts a reload.
   const store = createStore(
     persist(
@@ -54,12 +54,15 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
       });
   }
 
+  const timer = createReminderTimer(clock, ({ title, body }, reportTap) =>
+    deliverNotification({ title, body, reportTap }),
+  );
+  clock.store.subscribe(timer.showDueReminders);
+
   return {
     store,
     service: {
-      ...createReminderTimer(clock, ({ title, body }, reportTap) =>
-        deliverNotification({ title, body, reportTap }),
-      ),
+      ...timer,
       canDeliverWhileClosed: false,
       getAccess: async () => store.getState().access,
       requestAccess: async () =>

@@ -12,6 +12,8 @@ import { markWorkoutsSeen, readSeenIds } from "./seen-workouts";
 
 /** Each save re-renders the open screens, so activities are saved in batches. */
 const SAVE_BATCH_SIZE = 50;
+/** This many failures in a row mean that the store is locked or its request quota is used up. */
+const MAX_CONSECUTIVE_ERROR_COUNT = 10;
 
 export interface ImportProgress {
   completedCount: number;
@@ -53,36 +55,60 @@ async function selectUnseen(
   return workouts.filter(({ externalId }) => !seenIds.has(externalId));
 }
 
-/** Resolves to the number of activities saved. The workouts read before a failure are saved too. */
-async function importBatch(
+/** Stores the track of `workout` and resolves to its unsaved activity, or to `null` if its values are invalid. */
+async function readActivity(
+  healthStore: HealthStore,
+  data: AccountData,
+  workout: ListedWorkout,
+): Promise<Activity | null> {
+  const [details, heartRates] = await Promise.all([
+    workout.readDetails(),
+    readPermittedHeartRates(healthStore, workout),
+  ]);
+  const record = createImportedRecord({ ...workout, ...details }, heartRates, {
+    id: data.userId,
+    weightKg: getUser(data).weightKg ?? 0,
+  });
+  if (record?.points.length)
+    await data.tracks.writeTrack(record.activity, record.points);
+  return record?.activity ?? null;
+}
+
+/** Resolves to the number of activities saved. An unreadable workout is reported after the others are saved. */
+async function saveWorkouts(
   healthStore: HealthStore,
   data: AccountData,
   workouts: ListedWorkout[],
-  signal: AbortSignal,
+  { signal, onProgress }: ImportOptions,
 ): Promise<number> {
-  const user = { id: data.userId, weightKg: getUser(data).weightKg ?? 0 };
-  const activities: Activity[] = [];
-  try {
-    for (const workout of workouts) {
-      if (signal.aborted) break;
-      const [details, heartRates] = await Promise.all([
-        workout.readDetails(),
-        readPermittedHeartRates(healthStore, workout),
-      ]);
-      const record = createImportedRecord(
-        { ...workout, ...details },
-        heartRates,
-        user,
-      );
-      if (!record) continue;
-      if (record.points.length > 0)
-        await data.tracks.writeTrack(record.activity, record.points);
-      activities.push(record.activity);
+  const errors: unknown[] = [];
+  let consecutiveErrorCount = 0;
+  let savedCount = 0;
+  const shouldContinue = (): boolean =>
+    !signal.aborted && consecutiveErrorCount < MAX_CONSECUTIVE_ERROR_COUNT;
+  for (
+    let offset = 0;
+    offset < workouts.length && shouldContinue();
+    offset += SAVE_BATCH_SIZE
+  ) {
+    onProgress({ completedCount: offset, totalCount: workouts.length });
+    const activities: Activity[] = [];
+    for (const workout of workouts.slice(offset, offset + SAVE_BATCH_SIZE)) {
+      if (!shouldContinue()) break;
+      try {
+        const activity = await readActivity(healthStore, data, workout);
+        if (activity) activities.push(activity);
+        consecutiveErrorCount = 0;
+      } catch (error) {
+        errors.push(error);
+        consecutiveErrorCount++;
+      }
     }
-  } finally {
     await data.activities.saveRecords(activities);
+    savedCount += activities.length;
   }
-  return activities.length;
+  if (errors.length > 0) throw errors[0];
+  return savedCount;
 }
 
 /** Imports each new workout once, newest first. After an interruption, the next call continues with the rest. */
@@ -91,10 +117,9 @@ export async function importWorkouts(
   data: AccountData,
   options: ImportOptions,
 ): Promise<ImportResult> {
-  const { signal, onProgress } = options;
   const listedWorkouts = await listWorkouts(healthStore, options);
   let unseenWorkouts = await selectUnseen(data, listedWorkouts);
-  if (unseenWorkouts.length > 0 && !signal.aborted) {
+  if (unseenWorkouts.length > 0 && !options.signal.aborted) {
     // Another device may have imported or recorded the same workouts.
     await data.syncQueue.syncNow();
     unseenWorkouts = await selectUnseen(data, unseenWorkouts);
@@ -112,20 +137,12 @@ export async function importWorkouts(
       .filter((id) => !newIds.has(id)),
   );
 
-  let importedCount = 0;
-  for (
-    let offset = 0;
-    offset < newWorkouts.length && !signal.aborted;
-    offset += SAVE_BATCH_SIZE
-  ) {
-    onProgress({ completedCount: offset, totalCount: newWorkouts.length });
-    importedCount += await importBatch(
-      healthStore,
-      data,
-      newWorkouts.slice(offset, offset + SAVE_BATCH_SIZE),
-      signal,
-    );
-  }
+  const importedCount = await saveWorkouts(
+    healthStore,
+    data,
+    newWorkouts,
+    options,
+  );
   return {
     listedCount: listedWorkouts.length,
     importedCount,

@@ -42,6 +42,8 @@ export interface DateFormatter extends CalendarPreferences {
     today: LocalDate,
   ): string;
   formatPeriod(period: Period): string;
+  /** "4 Jan" for a week, "Jan" for a month. */
+  formatPeriodStart(period: Period): string;
   /** "This week", "Last month" and the like, or `null` for a period further away. */
   getPeriodName(period: Period, today: LocalDate): string | null;
 }
@@ -90,6 +92,8 @@ export function createDateFormatter(
       kind === "month"
         ? formatDate(firstDate, "monthYear")
         : `${formatDate(firstDate, "dayMonth")} – ${formatDate(lastDate, "dayMonthYear")}`,
+    formatPeriodStart: ({ kind, firstDate }) =>
+      formatDate(firstDate, kind === "week" ? "dayMonth" : "month"),
     getPeriodName(period, today) {
       const relation = (["next", "current", "previous"] as const).find(
         (_, index) => isInPeriod(today, shiftPeriod(period, index - 1)),

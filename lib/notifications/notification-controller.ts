@@ -48,8 +48,11 @@ export class NotificationController {
       ...[data.plannedWorkouts, data.routes, data.profile].map(({ store }) =>
         store.subscribe(handleChange),
       ),
-      // The permission and the time zone can change while the app is in the background.
-      services.subscribeToForeground(() => void this.reconcileReminders()),
+      // The time zone and the permissions, including that for exact alarms, can change in the background.
+      services.subscribeToForeground(() => {
+        this.scheduledReminders.clear();
+        void this.reconcileReminders();
+      }),
     ];
     void this.reconcileReminders();
   }

@@ -17,6 +17,8 @@ export interface NotificationService {
   canDeliverWhileClosed: boolean;
   getAccess(): Promise<NotificationAccess>;
   requestAccess(): Promise<void>;
+  /** Exists where punctual reminders need a permission that only the system settings grant. */
+  openExactAlarmSettings?(): Promise<void>;
   /** Replaces a pending reminder with the same `id`. */
   scheduleReminder(reminder: Reminder): Promise<void>;
   cancelReminder(id: string): Promise<void>;

@@ -10,15 +10,24 @@ import {
 import { i18n } from "@/lib/i18n/i18n";
 import { formatKcal } from "@/lib/workout/format-metrics";
 
-/** Returns the six figures of a week or month. A pace means nothing across activity types, so calories replace it. */
+/** From this total on, minutes are left out. */
+const MIN_WHOLE_HOUR_COUNT = 100;
+
+/** Returns the six figures of a period. A pace means nothing across activity types, so calories replace it. */
 export function listPeriodMetrics(
   totals: Totals,
   type: ActivityType | null,
   formatter: Formatter,
 ): { label: string; quantity: Quantity }[] {
+  const hourCount = totals.movingSec / 3600;
   const metrics = [
     ["distance", formatter.formatDistance(totals.distanceM, 1)],
-    ["time", formatApproximateDuration(totals.movingSec)],
+    [
+      "time",
+      hourCount < MIN_WHOLE_HOUR_COUNT
+        ? formatApproximateDuration(totals.movingSec)
+        : createQuantity(formatNumber(hourCount), i18n.t("common.unit.hours")),
+    ],
     type === null
       ? (["calories", formatKcal(totals.kcal)] as const)
       : ([

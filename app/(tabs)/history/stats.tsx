@@ -5,7 +5,11 @@ import {
   shiftPeriod,
   type PeriodKind,
 } from "@roundway/core/stats/calendar";
-import { getPeriodTotals, getTrend } from "@roundway/core/stats/totals";
+import {
+  getPeriodTotals,
+  getTotals,
+  getTrend,
+} from "@roundway/core/stats/totals";
 import { filterLog, type TrainingLog } from "@roundway/core/stats/training-log";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -51,7 +55,8 @@ function StatsContent({ log }: { log: TrainingLog }): ReactNode {
   const { t } = useTranslation();
   const { defaultActivity } = useUser();
   const { formatDistance } = useFormatter();
-  const { today, firstWeekday } = useCalendar();
+  const { today, firstWeekday, getPeriodName, formatPeriodStart } =
+    useCalendar();
   const mainType = (
     log.find(({ activity }) => activity.type === defaultActivity) ?? log[0]
   ).activity.type;
@@ -77,6 +82,14 @@ function StatsContent({ log }: { log: TrainingLog }): ReactNode {
     );
   }, [typeLog, paceType, kind, today, firstWeekday, pageOffset]);
   const totals = trend[selectedIndex];
+  const [selectedColumn, previousColumn] = [
+    totals.period,
+    shiftPeriod(totals.period, -1),
+  ].map((period) => ({
+    name: getPeriodName(period, today) ?? formatPeriodStart(period),
+    totals: getPeriodTotals(typeLog, period),
+  }));
+  const year = today.slice(0, 4);
 
   return (
     <>
@@ -124,8 +137,8 @@ function StatsContent({ log }: { log: TrainingLog }): ReactNode {
         </Card>
         <Card>
           <ComparisonTable
-            current={totals}
-            previous={getPeriodTotals(typeLog, shiftPeriod(totals.period, -1))}
+            primary={selectedColumn}
+            secondary={previousColumn}
             type={type}
           />
           {totals.activityCount > 0 && (
@@ -134,6 +147,21 @@ function StatsContent({ log }: { log: TrainingLog }): ReactNode {
         </Card>
         <PaceTrendCard trend={paceTrend} type={paceType} />
         <PersonalBests log={log} type={paceType} />
+        <Card>
+          <ComparisonTable
+            primary={{
+              name: year,
+              totals: getTotals(
+                typeLog.filter(({ date }) => date.startsWith(year)),
+              ),
+            }}
+            secondary={{
+              name: t("training.stats.allTime"),
+              totals: getTotals(typeLog),
+            }}
+            type={type}
+          />
+        </Card>
       </SectionScrollView>
     </>
   );

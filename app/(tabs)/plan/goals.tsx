@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GoalCard } from "@/components/goals/goal-card";
 import { SectionScrollView } from "@/components/shell/section-layout";
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { GroupHeading } from "@/components/ui/group-heading";
 import { useAccount } from "@/hooks/use-account";
@@ -29,7 +28,6 @@ export default function GoalsScreen(): ReactNode {
       })),
     [goals, log, today, firstWeekday],
   );
-  const openEditor = (): void => router.push("/goal/new");
 
   return (
     <SectionScrollView>
@@ -57,14 +55,15 @@ export default function GoalsScreen(): ReactNode {
           )
         );
       })}
-      {goals.length > 0 ? (
-        <Button icon="plus" label={t("goals.add")} onPress={openEditor} />
-      ) : (
+      {goals.length === 0 && (
         <EmptyState
           icon="bullseye-arrow"
           title={t("goals.empty.title")}
           message={t("goals.empty.message")}
-          action={{ label: t("goals.empty.action"), onPress: openEditor }}
+          action={{
+            label: t("goals.empty.action"),
+            onPress: () => router.push("/goal/new"),
+          }}
         />
       )}
     </SectionScrollView>

@@ -6,7 +6,6 @@ import {
   shiftPeriod,
 } from "@roundway/core/stats/calendar";
 import { filterLog } from "@roundway/core/stats/training-log";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -96,17 +95,6 @@ export default function ScheduleScreen(): ReactNode {
           />
         ))}
       </View>
-      <Button
-        icon="plus"
-        label={t("schedule.add")}
-        onPress={() =>
-          router.push(
-            isCurrentWeek
-              ? "/planned-workout/new"
-              : `/planned-workout/new?date=${week.firstDate}`,
-          )
-        }
-      />
       {!isCurrentWeek && (
         <Button
           variant="text"

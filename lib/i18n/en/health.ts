@@ -48,6 +48,9 @@ export const health = {
     on: "On",
     off: "Off",
     whileOpen: "In a browser, reminders appear only while Roundway is open.",
+    exactAlarms: "Reminders on the minute",
+    exactAlarmsHint:
+      "Allow Roundway under Alarms & reminders, or Android may deliver them late",
     turnPrompts: "Turns on your watch",
     turnPromptsHint:
       "Posts each turn as a notification, which a paired watch mirrors",

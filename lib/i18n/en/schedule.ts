@@ -23,16 +23,15 @@ export const schedule = {
   planned: "Planned: {{time}}",
   deleted: "Planned workout deleted",
   reminder: {
-    label: "Reminder",
+    label: "Reminder before the start",
     choice: {
       none: "None",
-      "0min": "At the start",
-      "15min": "15 min before",
-      "30min": "30 min before",
-      "60min": "1 h before",
-      "1440min": "1 day before",
+      "15min": "15 min",
+      "30min": "30 min",
+      "60min": "1 h",
+      "1440min": "1 day",
     },
-    due: "{{time}}, as a notification.",
+    due: "Notification: {{time}}.",
     past: "That reminder would be in the past. Choose a later time, a shorter reminder or None.",
     undetermined: "Allow notifications to get your reminders on this device.",
     denied:

@@ -115,6 +115,7 @@ export const training = {
     },
     more: "{{distance}} more than {{reference}}",
     less: "{{distance}} less than {{reference}}",
+    allTime: "All time",
     same: "Level with {{reference}}",
     reference: {
       running: { week: "this point last week", month: "this point last month" },

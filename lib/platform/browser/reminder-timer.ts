@@ -10,7 +10,7 @@ type ReminderTimer = Pick<
   | "cancelReminder"
   | "listReminderIds"
   | "subscribeToReminderTaps"
->;
+> & { showDueReminders(): void };
 
 /** Holds reminders in the page, and calls `showReminder` when `clock` reaches the time of each. */
 export function createReminderTimer(
@@ -35,6 +35,7 @@ export function createReminderTimer(
   }
 
   return {
+    showDueReminders,
     async scheduleReminder(reminder) {
       pendingReminders.set(reminder.id, reminder);
       showDueReminders();

@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import { i18n } from "@/lib/i18n/i18n";
 import { memoizeTask } from "@/lib/storage/task-queue";
 import type { NotificationService } from "../notifications";
@@ -7,6 +7,8 @@ import type { NotificationService } from "../notifications";
 const REMINDER_CHANNEL_ID = "reminders";
 const TURN_CHANNEL_ID = "turns";
 const TURN_PROMPT_ID = "turn-prompt";
+/** From Android 14, a new install lacks the exact-alarm permission. */
+const EXACT_ALARM_OPT_IN_API_LEVEL = 34;
 
 /** Android 13 shows its permission prompt only after a channel exists. */
 const ensureChannels = memoizeTask(async () => {
@@ -29,19 +31,23 @@ const ensureChannels = memoizeTask(async () => {
 export function createNativeNotifications(): NotificationService {
   // Without a handler, a notification that arrives while the app is open is dropped.
   Notifications.setNotificationHandler({
-    async handleNotification({ request }) {
-      const isReminder = request.identifier !== TURN_PROMPT_ID;
-      return {
-        shouldShowBanner: isReminder,
-        shouldShowList: true,
-        shouldPlaySound: isReminder,
-        shouldSetBadge: false,
-      };
-    },
+    handleNotification: async ({ request }) => ({
+      shouldShowBanner: request.identifier !== TURN_PROMPT_ID,
+      shouldShowList: true,
+      // On Android, false would also suppress a turn prompt's vibration.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
   });
 
   return {
     canDeliverWhileClosed: true,
+    openExactAlarmSettings:
+      Platform.OS === "android" &&
+      Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL
+        ? () =>
+            Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM")
+        : undefined,
     async getAccess() {
       const { granted, canAskAgain } =
         await Notifications.getPermissionsAsync();
