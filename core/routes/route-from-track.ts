@@ -17,7 +17,7 @@ import {
   type MeasuredLine,
 } from "../geo/measured-line";
 import { decodePolyline, encodePolyline } from "../geo/polyline";
-import { interpolate, roundTo } from "../math/numbers";
+import { getMean, interpolate, roundTo } from "../math/numbers";
 import type { Turn } from "../navigation/course";
 import type { Activity } from "../schemas/activity";
 import { MIN_TARGET_KM } from "../schemas/build-request";
@@ -103,20 +103,26 @@ function sampleElevations(
   return Array.from({ length: sampleCount }, (_, index) => {
     if (altitudes.length === 0) return 0;
     const position = (index * (altitudes.length - 1)) / (sampleCount - 1);
-    return roundTo(
-      interpolate(
-        altitudes[Math.floor(position)],
-        altitudes[Math.ceil(position)],
-        position % 1,
-      ),
-      1,
+    return interpolate(
+      altitudes[Math.floor(position)],
+      altitudes[Math.ceil(position)],
+      position % 1,
     );
   });
 }
 
+/** Flattens `elevations` until they climb at most `climbM`, since the recorder has judged the excess to be noise. */
+function limitClimb(elevations: readonly number[], climbM: number): number[] {
+  const factor = Math.min(1, climbM / (getClimbM(elevations) || 1));
+  const meanM = getMean(elevations);
+  return elevations.map((elevationM) =>
+    roundTo(interpolate(meanM, elevationM, factor), 1),
+  );
+}
+
 /** Makes an unsaved route of a repeatable track. Its turns are the track's corners, so they have no street names. */
 export function createRouteFromTrack(
-  { id, name, type, startedAt }: Activity & { name: string },
+  { id, name, type, startedAt, climbM }: Activity & { name: string },
   points: readonly TrackPoint[],
   getInstruction: (turn: Turn) => string,
 ): Route {
@@ -126,7 +132,7 @@ export function createRouteFromTrack(
   ).flat();
   const polyline = encodePolyline([...positions, positions[0]]);
   const line = measureLine(decodePolyline(polyline));
-  const elevations = sampleElevations(points, line.lengthM);
+  const elevations = limitClimb(sampleElevations(points, line.lengthM), climbM);
   const turns: Turn[] = [
     ...findCorners(line),
     { action: "arrive", distanceFromStartM: line.lengthM },

@@ -108,7 +108,7 @@ test.each([1, 2, 3, 4, 5])(
       createRouteFromTrack(activity, points, getTurnText),
     );
     expect(route.actualKm).toBeCloseTo(2.4, 0.8);
-    expect(route.climbM).toBeLessThan(activity.climbM + 8);
+    expect(route.climbM).toBeLessThan(activity.climbM + 1);
     expect(route.maneuvers.map(({ action }) => action)).toEqual([
       "right",
       "right",

@@ -7,6 +7,7 @@ import type { NotificationService } from "../notifications";
 const REMINDER_CHANNEL_ID = "reminders";
 const TURN_CHANNEL_ID = "turns";
 const TURN_PROMPT_ID = "turn-prompt";
+const TURN_VIBRATION_PATTERN_MS = [0, 250];
 /** From Android 14, a new install lacks the exact-alarm permission. */
 const EXACT_ALARM_OPT_IN_API_LEVEL = 34;
 
@@ -24,6 +25,7 @@ const ensureChannels = memoizeTask(async () => {
     importance,
     sound: null,
     enableVibrate: true,
+    vibrationPattern: TURN_VIBRATION_PATTERN_MS,
     showBadge: false,
   });
 });
@@ -96,7 +98,11 @@ export function createNativeNotifications(): NotificationService {
       await ensureChannels();
       await Notifications.scheduleNotificationAsync({
         identifier: TURN_PROMPT_ID,
-        content: { title: text, sound: false },
+        content: {
+          title: text,
+          sound: false,
+          vibrate: TURN_VIBRATION_PATTERN_MS,
+        },
         trigger: { channelId: TURN_CHANNEL_ID },
       });
     },
