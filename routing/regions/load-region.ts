@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { open, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { RegionSummary } from "@roundway/core/schemas/region";
 import Flatbush from "flatbush";
@@ -37,25 +37,43 @@ export async function loadRegion(
   return withImportError(
     `Region ${id} is damaged or outdated; import it again with "npm run region:import"`,
     async () => {
-      const [graph, coverage, places, tilePack] = await Promise.all(
-        (["graph", "coverage", "places", "tilePack"] as const).map((file) =>
-          readFile(join(regionsDirectory, id, REGION_FILE_NAMES[file])),
-        ),
-      );
+      const directory = join(regionsDirectory, id);
+      const [graphBuffer, coverage, places, tilePack] = await Promise.all([
+        readSharedBuffer(join(directory, REGION_FILE_NAMES.graph)),
+        readFile(join(directory, REGION_FILE_NAMES.coverage)),
+        readPlaceIndex(join(directory, REGION_FILE_NAMES.places)),
+        readFile(join(directory, REGION_FILE_NAMES.tilePack)),
+      ]);
       if (getTilePackVersion(tilePack) !== summary.tilePackVersion) {
         throw new Error("the tile pack does not match the manifest");
       }
-      const graphBuffer = new SharedArrayBuffer(graph.length);
-      graph.copy(new Uint8Array(graphBuffer));
       // Checks the header at start-up rather than in the first request.
       openGraph(graphBuffer);
       return {
         summary,
         graphBuffer,
         coverage: Flatbush.from(new Uint8Array(coverage).buffer),
-        places: new PlaceIndex(JSON.parse(places.toString())),
+        places,
         tilePack,
       };
     },
   );
+}
+
+async function readPlaceIndex(filePath: string): Promise<PlaceIndex> {
+  return new PlaceIndex(JSON.parse(await readFile(filePath, "utf8")));
+}
+
+async function readSharedBuffer(filePath: string): Promise<SharedArrayBuffer> {
+  const file = await open(filePath);
+  try {
+    const buffer = new SharedArrayBuffer((await file.stat()).size);
+    const { bytesRead } = await file.read(new Uint8Array(buffer));
+    if (bytesRead === buffer.byteLength) return buffer;
+    throw new Error(
+      `read ${bytesRead} of ${buffer.byteLength} bytes of ${filePath}`,
+    );
+  } finally {
+    await file.close();
+  }
 }

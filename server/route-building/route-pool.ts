@@ -18,15 +18,18 @@ const QUEUED_TASKS_PER_THREAD = 64;
 const DEFAULT_LIMITS = {
   threadCount: THREAD_COUNT,
   maxQueuedTaskCount: QUEUED_TASKS_PER_THREAD * THREAD_COUNT,
-  /** This long after a task is submitted, its search returns the loops found so far. */
+  /** This long after a request arrives, its search returns the loops found so far. */
   deadlineMs: 6000,
-  /** Replaces a worker that overruns the deadline. The app waits for 10 s. */
-  timeoutMs: 9000,
+  /** A worker that overruns the deadline by this much is replaced. The app waits for 10 s. */
+  overrunMs: 3000,
 };
 
 export interface RoutePool {
-  /** @throws ApiError 422 if there is no such route, or 503 if the pool cannot start or finish `task` in time. */
-  runTask(task: RouteTask): Promise<Route[]>;
+  /**
+   * @param arrivalTime When the request arrived, in epoch milliseconds.
+   * @throws ApiError 422 if there is no such route, or 503 if the pool cannot complete `task` in time.
+   */
+  runTask(task: RouteTask, arrivalTime: number): Promise<Route[]>;
   close(): Promise<void>;
 }
 
@@ -42,7 +45,7 @@ export async function startRoutePool(
   regions: readonly WorkerRegion[],
   limits: Partial<typeof DEFAULT_LIMITS> = {},
 ): Promise<RoutePool> {
-  const { threadCount, maxQueuedTaskCount, deadlineMs, timeoutMs } = {
+  const { threadCount, maxQueuedTaskCount, deadlineMs, overrunMs } = {
     ...DEFAULT_LIMITS,
     ...limits,
   };
@@ -62,13 +65,19 @@ export async function startRoutePool(
   });
   if (regions.length > 0) await pool.run(null, { name: "confirmReady" });
 
-  async function runTask(task: RouteTask): Promise<Route[]> {
+  async function runTask(
+    task: RouteTask,
+    arrivalTime: number,
+  ): Promise<Route[]> {
     if (pool.queueSize >= maxQueuedTaskCount) {
       throw new ServerBusyError("The route queue is full");
     }
-    const signal = AbortSignal.timeout(timeoutMs);
+    const deadline = arrivalTime + deadlineMs;
+    const signal = AbortSignal.timeout(
+      Math.max(0, deadline - Date.now()) + overrunMs,
+    );
     const result = await pool
-      .run({ task, deadline: Date.now() + deadlineMs }, { signal })
+      .run({ task, deadline }, { signal })
       .catch((error: unknown): TaskResult => {
         if (!signal.aborted) throw error;
         return { status: "expired" };

@@ -1,12 +1,18 @@
 import { buildRequestSchema } from "@roundway/core/schemas/build-request";
 import { routeSchema } from "@roundway/core/schemas/route";
 import type { Region } from "@roundway/routing/regions/load-region";
-import { Router } from "express";
+import { Router, type RequestHandler } from "express";
 import { requireSession } from "../auth/require-session";
 import { parseInput } from "../http/validation";
 import type { ServerContext, ServerModule } from "../module";
 import { createBuildTask, createReverseTask } from "./create-tasks";
 import { startRoutePool } from "./route-pool";
+
+/** Under load the session lookup waits too, and that counts towards the deadline. */
+const recordArrivalTime: RequestHandler = (_request, response, next) => {
+  response.locals.arrivalTime = Date.now();
+  next();
+};
 
 export async function createRouteBuildingModule(
   { database }: ServerContext,
@@ -17,21 +23,27 @@ export async function createRouteBuildingModule(
 
   router.post(
     "/routes/build",
+    recordArrivalTime,
     requireSession(database),
     async (request, response) => {
       const buildRequest = parseInput(buildRequestSchema, request.body);
-      const routes = await pool.runTask(createBuildTask(regions, buildRequest));
+      const routes = await pool.runTask(
+        createBuildTask(regions, buildRequest),
+        response.locals.arrivalTime,
+      );
       response.json({ routes });
     },
   );
 
   router.post(
     "/routes/reverse",
+    recordArrivalTime,
     requireSession(database),
     async (request, response) => {
       const route = parseInput(routeSchema, request.body);
       const [reversedRoute] = await pool.runTask(
         createReverseTask(regions, route),
+        response.locals.arrivalTime,
       );
       response.json(reversedRoute);
     },

@@ -5,7 +5,7 @@ import { buildRequestSchema } from "@roundway/core/schemas/build-request";
 import { routeSchema } from "@roundway/core/schemas/route";
 import { loadRegions } from "@roundway/routing/regions/load-region";
 import { startRoutePool } from "@roundway/server/route-building/route-pool";
-import { afterAll, describe, expect, onTestFinished, test } from "vitest";
+import { afterAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import {
   SAMPLE_LANDMARK_NAMES,
   SAMPLE_REGION_ID,
@@ -200,6 +200,11 @@ describe("GET /regions", () => {
 });
 
 describe("route pool", () => {
+  const TASK = {
+    type: "build",
+    regionId: SAMPLE_REGION_ID,
+    request: buildRequestSchema.parse(REQUEST),
+  } as const;
   const BUSY_RESULT = {
     status: "rejected",
     reason: {
@@ -216,14 +221,9 @@ describe("route pool", () => {
       ...limits,
     });
     onTestFinished(pool.close);
-    const task = {
-      type: "build",
-      regionId: SAMPLE_REGION_ID,
-      request: buildRequestSchema.parse(REQUEST),
-    } as const;
     return (count: number) =>
       Promise.allSettled(
-        Array.from({ length: count }, () => pool.runTask(task)),
+        Array.from({ length: count }, () => pool.runTask(TASK, Date.now())),
       );
   }
 
@@ -239,8 +239,18 @@ describe("route pool", () => {
     expect(await submitTasks(1)).toMatchObject([BUSY_RESULT]);
   });
 
-  test("gives up on a task at the timeout", async () => {
-    const submitTasks = await startPool({ timeoutMs: 1 });
-    expect((await submitTasks(50)).at(-1)).toMatchObject(BUSY_RESULT);
+  test("abandons a search that overruns its deadline, and replaces the worker", async () => {
+    const pool = await startRoutePool(await loadRegions(regionsDirectory), {
+      threadCount: 1,
+      deadlineMs: 60_000,
+      overrunMs: 0,
+    });
+    onTestFinished(pool.close);
+    const timeout = new AbortController();
+    vi.spyOn(AbortSignal, "timeout").mockReturnValueOnce(timeout.signal);
+    const result = pool.runTask(TASK, Date.now());
+    timeout.abort();
+    await expect(result).rejects.toMatchObject(BUSY_RESULT.reason);
+    expect(await pool.runTask(TASK, Date.now())).toHaveLength(5);
   });
 });
