@@ -1,6 +1,9 @@
 import type { User } from "@roundway/core/schemas/user";
 import type { ServerModule } from "../module";
 
+/** Each write to the compressor is a round trip to the thread pool, so writes are large. */
+export const EXPORT_BLOCK_LENGTH = 512 * 1024;
+
 async function* serializeArray(
   elements: AsyncIterable<string>,
 ): AsyncGenerator<string> {
@@ -29,4 +32,18 @@ export async function* serializeAccount(
     }
   }
   yield "}\n";
+}
+
+/** Concatenates `fragments` into blocks of at least `EXPORT_BLOCK_LENGTH` characters. */
+export async function* joinFragments(
+  fragments: AsyncIterable<string>,
+): AsyncGenerator<string> {
+  let block = "";
+  for await (const fragment of fragments) {
+    block += fragment;
+    if (block.length < EXPORT_BLOCK_LENGTH) continue;
+    yield block;
+    block = "";
+  }
+  yield block;
 }
