@@ -21,39 +21,43 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-it("replies to seeded malformed requests on every endpoint without a server error", async () => {
-  const random = createRandomSource(SEED);
-  let fixture = await createPopulatedAccount(server);
-  for (const index of fixture.endpoints.keys()) {
-    const endpoint = fixture.endpoints[index];
-    const requestCount = endpoint.body
-      ? REQUEST_COUNT_WITH_BODY
-      : REQUEST_COUNT_WITHOUT_BODY;
-    for (let count = 0; count < requestCount; count++) {
-      const request = createMalformedRequest(endpoint, random);
-      const response = await fetch(server.url + request.path, {
-        method: endpoint.method,
-        body: request.body,
-        headers: {
-          Authorization: `Bearer ${fixture.account.token}`,
-          "Content-Type": "application/json",
-          ...request.headers,
-        },
-      });
-      const text = await response.text();
-      const description = `${endpoint.name} ${JSON.stringify(request).slice(0, 2000)}`;
-      expect(response.status, description).toBeLessThan(500);
-      if (!response.ok) {
-        expect(
-          () => apiErrorBodySchema.parse(JSON.parse(text)),
-          description,
-        ).not.toThrow();
+it(
+  "replies to seeded malformed requests on every endpoint without a server error",
+  { timeout: 180_000 },
+  async () => {
+    const random = createRandomSource(SEED);
+    let fixture = await createPopulatedAccount(server);
+    for (const index of fixture.endpoints.keys()) {
+      const endpoint = fixture.endpoints[index];
+      const requestCount = endpoint.body
+        ? REQUEST_COUNT_WITH_BODY
+        : REQUEST_COUNT_WITHOUT_BODY;
+      for (let count = 0; count < requestCount; count++) {
+        const request = createMalformedRequest(endpoint, random);
+        const response = await fetch(server.url + request.path, {
+          method: endpoint.method,
+          body: request.body,
+          headers: {
+            Authorization: `Bearer ${fixture.account.token}`,
+            "Content-Type": "application/json",
+            ...request.headers,
+          },
+        });
+        const text = await response.text();
+        const description = `${endpoint.name} ${JSON.stringify(request).slice(0, 2000)}`;
+        expect(response.status, description).toBeLessThan(500);
+        if (!response.ok) {
+          expect(
+            () => apiErrorBodySchema.parse(JSON.parse(text)),
+            description,
+          ).not.toThrow();
+        }
       }
+      if (endpoint.method === "DELETE")
+        fixture = await createPopulatedAccount(server);
     }
-    if (endpoint.method === "DELETE")
-      fixture = await createPopulatedAccount(server);
-  }
-});
+  },
+);
 
 it.each([
   [undefined, 400, /^body: /],

@@ -1,5 +1,6 @@
 import type { RandomSource } from "@roundway/core/math/random";
 import type { Endpoint } from "./endpoints";
+import { pickElement } from "./pick-element";
 
 const PLACEHOLDER = "<malformed>";
 
@@ -60,10 +61,6 @@ const HEADERS: Record<string, string>[] = [
   { "If-Match": '"other"' },
   { "X-Forwarded-For": "not an address" },
 ];
-
-function pickElement<Element>(elements: Element[], random: RandomSource) {
-  return elements[Math.floor(random() * elements.length)];
-}
 
 /** Returns a copy of `value` in which one randomly chosen descendant is `replacement`. */
 function replaceDescendant(
