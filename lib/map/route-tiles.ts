@@ -1,6 +1,6 @@
 import { padBounds } from "@roundway/core/geo/bounds";
 import { getBounds } from "@roundway/core/geo/coordinates";
-import { measureLine, sliceLine } from "@roundway/core/geo/measured-line";
+import { getPositionAt, measureLine } from "@roundway/core/geo/measured-line";
 import { decodePolyline } from "@roundway/core/geo/polyline";
 import type { Route } from "@roundway/core/schemas/route";
 import {
@@ -22,6 +22,7 @@ type RouteLine = Pick<Route, "id" | "polyline" | "updatedAt">;
 
 /** In points: half a phone's height, when a fractional zoom shrinks tiles the most. */
 const CORRIDOR_HALF_WIDTH = 600;
+const SAMPLE_SPACING = 64;
 /** Bounds the work for a line that spans continents, which only a faulty client can store. */
 const MAX_CACHED_LENGTH_M = 500_000;
 const CONCURRENT_DOWNLOAD_COUNT = 3;
@@ -33,17 +34,17 @@ export function listRouteTiles(polyline: string): TileAddress[] {
   const tilesByKey = new Map<string, TileAddress>();
   for (let z = MAX_TILE_ZOOM; z >= MIN_TILE_ZOOM; z--) {
     const mapZoom = z + TILE_ZOOM_OFFSET;
-    const stepM = (getMetersPerPoint(0, mapZoom) * CORRIDOR_HALF_WIDTH) / 2;
+    const stepM = getMetersPerPoint(0, mapZoom) * SAMPLE_SPACING;
     for (
-      let fromM = 0;
-      fromM < Math.min(line.lengthM, MAX_CACHED_LENGTH_M);
-      fromM += stepM
+      let distanceM = 0;
+      distanceM < Math.min(line.lengthM, MAX_CACHED_LENGTH_M);
+      distanceM += stepM
     ) {
-      const section = sliceLine(line, fromM, fromM + stepM);
+      const position = getPositionAt(line, distanceM);
       const paddingM =
-        CORRIDOR_HALF_WIDTH * getMetersPerPoint(section[0].lat, mapZoom);
+        CORRIDOR_HALF_WIDTH * getMetersPerPoint(position.lat, mapZoom);
       for (const address of listTiles(
-        padBounds(getBounds(section), paddingM),
+        padBounds(getBounds([position]), paddingM),
         z,
       )) {
         tilesByKey.set(getTileKey(address), address);

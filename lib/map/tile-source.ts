@@ -2,6 +2,7 @@ import { doBoundsIntersect, padBounds } from "@roundway/core/geo/bounds";
 import type { RegionSummary } from "@roundway/core/schemas/region";
 import {
   getTileBounds,
+  getTileKey,
   PACK_MARGIN_M,
   type TileAddress,
 } from "@roundway/core/tiles/tile-grid";
@@ -40,6 +41,7 @@ export class TileSource {
     readTile: PackReader;
   }[];
   private readonly serverReaders = new Map<string, PackReader>();
+  private readonly downloads = new Map<string, ReturnType<PackReader>>();
   private cacheRetryTimeMs = 0;
 
   constructor(
@@ -149,6 +151,11 @@ export class TileSource {
       this.serverReaders.get(key) ??
       createPackReader(createServerSource(this.services.apiUrl, region));
     this.serverReaders.set(key, readTile);
-    return { version: region.tilePackVersion, bytes: await readTile(address) };
+    const tileKey = `${key}/${getTileKey(address)}`;
+    const download =
+      this.downloads.get(tileKey) ??
+      readTile(address).finally(() => this.downloads.delete(tileKey));
+    this.downloads.set(tileKey, download);
+    return { version: region.tilePackVersion, bytes: await download };
   }
 }

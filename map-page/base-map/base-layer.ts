@@ -91,6 +91,8 @@ export class BaseLayer extends L.GridLayer {
   /** Requests the tiles in view again. Each keeps its picture until the reply arrives. */
   reloadTiles(): void {
     this.tileCache = new TileCache(this.source, DATA_TILE_SIZE);
+    // A new style discards the labels of the old data.
+    this.style = this.createStyle(this.style.colors, this.style.zoom);
     for (const tile of this.listCurrentTiles()) void this.loadTile(tile);
   }
 

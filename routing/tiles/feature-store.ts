@@ -5,7 +5,7 @@ import { NumberList } from "../collections/number-list";
 import { getCoordinateBounds } from "../osm/rings";
 import type { Position } from "./geometry";
 
-export interface FeatureAttributes {
+interface FeatureAttributes {
   geometryType: "point" | "line" | "polygon";
   layer: TileLayer;
   /** The lowest map zoom that shows the feature. */

@@ -100,6 +100,14 @@ test("a tile fails while offline and loads once the server is back", async () =>
   expect(await loadStreetNames()).toEqual(["Old Road"]);
 });
 
+test("simultaneous loads of a tile share one download", async () => {
+  const { server, loadStreetNames } = await createFixture();
+  await loadStreetNames(getPosition(1500, 0));
+  server.packRequestCount = 0;
+  await Promise.all([loadStreetNames(), loadStreetNames()]);
+  expect(server.packRequestCount).toBe(1);
+});
+
 test("a tile outside every region is empty and costs no request", async () => {
   const { server, loadStreetNames } = await createFixture();
   expect(await loadStreetNames({ lat: 0, lng: 0 })).toEqual([]);
@@ -222,4 +230,13 @@ test("a long route's tiles follow its line rather than fill its bounds", () => {
   expect(tiles).toContainEqual(getAddress(getPosition(15_000, 16_000)));
   expect(tiles).not.toContainEqual(getAddress(getPosition(25_000, 5000)));
   expect(tiles).toContainEqual(getAddress(getPosition(25_000, 5000), 9));
+});
+
+test("a line with impossible coordinates lists a bounded number of tiles", () => {
+  const polyline = encodePolyline([
+    ORIGIN,
+    { lat: ORIGIN.lat - 360, lng: ORIGIN.lng + 360 },
+    { lat: -45, lng: -170 },
+  ]);
+  expect(listRouteTiles(polyline).length).toBeLessThan(20_000);
 });
