@@ -1,5 +1,5 @@
 export interface ElevationModel {
-  /** Returns the ground elevation, which is finite on and near the network that the model was loaded for. */
+  /** Returns the ground elevation on and near the network that the model was loaded for, and `NaN` far from it. */
   getElevationM(lat: number, lng: number): number;
 }
 

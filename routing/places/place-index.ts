@@ -65,6 +65,8 @@ export class PlaceIndex {
     const wordQualities = queryWords.map((word) => this.matchWord(word));
     const best: ScoredRecord[] = [];
     this.records.forEach((record, index) => {
+      // The town that the user stands in is no suggestion.
+      if (query === "" && record.kind === "district") return;
       let qualitySum = 0;
       for (const qualities of wordQualities) {
         if (qualities[index] === MATCH_QUALITY.none) return;

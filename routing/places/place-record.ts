@@ -1,6 +1,6 @@
 import type { Place } from "@roundway/core/schemas/place";
 
-/** A landmark as a region stores it. Its `id` is the OSM element's, such as `w4711`. */
+/** A landmark as a region stores it. Its `id` is the OSM element's, such as `w4711`; a street's starts with `s`. */
 export interface PlaceRecord extends Place {
   /** The name, then its translations and variants, as `normalizeText` returns them. */
   searchNames: string[];

@@ -15,7 +15,7 @@ const MAX_ARTICLE_LENGTH = 3;
 
 /**
  * Ranks the places of the regions around `position` by text match, notability and
- * distance. A blank `query` matches every place.
+ * distance. A blank `query` gives suggestions.
  */
 export function searchPlaces(
   regions: readonly Region[],

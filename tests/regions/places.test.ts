@@ -150,6 +150,14 @@ describe("ranking", () => {
     ).toBe("n1");
   });
 
+  test("finds a town by name without suggesting it", () => {
+    const region = createRegion([{ name: "Oakham", tags: { place: "town" } }]);
+    expect([searchIds(region, "oak"), searchIds(region, "")]).toEqual([
+      ["n0"],
+      [],
+    ]);
+  });
+
   test("suggests the ten best places for a blank query", () => {
     const region = createRegion(
       Array.from({ length: 12 }, (_, index) => ({
