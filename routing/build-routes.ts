@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { BuildRequest } from "@roundway/core/schemas/build-request";
 import type { Route } from "@roundway/core/schemas/route";
 import type { Graph } from "./graph/graph";
-import { snapStart } from "./graph/snapping";
+import { snapStart, START_SNAP_RADIUS_M } from "./graph/snapping";
 import { planAutomaticRoutes } from "./modes/automatic";
 import { type Landmark, planLandmarkRoutes } from "./modes/landmark";
 import type { RoutePlan } from "./modes/route-plan";
@@ -12,8 +12,6 @@ import { describePath } from "./route/describe-path";
 import { chooseRouteName } from "./route/route-names";
 import { tracePath } from "./route/traced-path";
 import { RoutingError } from "./routing-error";
-
-export const START_SNAP_RADIUS_M = 500;
 
 export interface BuildOptions {
   /** The place that `landmarkId` names. Landmark mode requires it. */

@@ -15,7 +15,9 @@ export function buildEdgeElevations(
 > {
   const { arcHeads, edgeAttributes } = topology;
   const ground = new GroundSamples(topology, model);
+  interpolateStructureNodes(topology, ground.elevationsM);
   smoothTraverses(ground);
+  // Smoothing can move the ends of a structure.
   interpolateStructureNodes(topology, ground.elevationsM);
 
   const { edgeOffsets } = ground;

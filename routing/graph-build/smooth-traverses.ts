@@ -43,19 +43,18 @@ export function smoothTraverses(samples: GroundSamples): void {
     multiplier: number;
   }[] = [];
   topology.edgeAttributes.forEach((attributes, edge) => {
-    if (attributes & STRUCTURE) return;
     const intervalCount = samples.getIntervalCount(edge);
-    for (let index = 0; index < intervalCount; index++) {
+    // The DEM says nothing about a bridge or tunnel between its nodes.
+    const stride = attributes & STRUCTURE ? intervalCount : 1;
+    const lengthM = (topology.edgeLengthsM[edge] * stride) / intervalCount;
+    for (let index = 0; index < intervalCount; index += stride) {
       const from = samples.getSlot(edge, index);
-      const to = samples.getSlot(edge, index + 1);
+      const to = samples.getSlot(edge, index + stride);
       if (variances[from] + variances[to] === 0) continue;
       intervals.push({
         from,
         to,
-        compliance:
-          topology.edgeLengthsM[edge] /
-          intervalCount /
-          getStiffness(attributes),
+        compliance: lengthM / getStiffness(attributes),
         multiplier: 0,
       });
     }

@@ -33,34 +33,27 @@ function roundPosition({ lat, lng }: LatLng): LatLng {
   };
 }
 
-/** Appends the vertices of `arc` to `positions`, from its vertex `firstIndex` onwards. */
-function appendArcPositions(
-  {
-    edgeVertexOffsets,
-    vertices,
-  }: Pick<Graph, "edgeVertexOffsets" | "vertices">,
+type EdgeVertices = Pick<Graph, "edgeVertexOffsets" | "vertices">;
+
+function getArcPositions(
+  { edgeVertexOffsets, vertices }: EdgeVertices,
   arc: number,
-  firstIndex: number,
-  positions: LatLng[],
-): void {
+): LatLng[] {
   const first = edgeVertexOffsets[arc >> 1];
   const last = edgeVertexOffsets[(arc >> 1) + 1] - 1;
-  for (let index = firstIndex; index <= last - first; index++) {
+  const positions: LatLng[] = [];
+  for (let index = 0; index <= last - first; index++) {
     const vertex = arc & 1 ? last - index : first + index;
     positions.push({
       lat: vertices[2 * vertex + 1] / UNITS_PER_DEGREE,
       lng: vertices[2 * vertex] / UNITS_PER_DEGREE,
     });
   }
+  return positions;
 }
 
-export function getArcLine(
-  graph: Pick<Graph, "edgeVertexOffsets" | "vertices">,
-  arc: number,
-): MeasuredLine {
-  const positions: LatLng[] = [];
-  appendArcPositions(graph, arc, 0, positions);
-  return measureLine(positions);
+export function getArcLine(graph: EdgeVertices, arc: number): MeasuredLine {
+  return measureLine(getArcPositions(graph, arc));
 }
 
 /** Returns the distance along `line` of its nearest point to `position`, and how far away that is. */
@@ -98,23 +91,12 @@ function isWholeArc(graph: Graph, { arc, fromM, toM }: Span): boolean {
   return fromM === 0 && toM === graph.edgeLengthsM[arc >> 1];
 }
 
-export function getSpanPositions(
-  graph: Graph,
-  { arc, fromM, toM }: Span,
-): LatLng[] {
-  return sliceLine(getArcLine(graph, arc), fromM, toM).map(roundPosition);
-}
-
-/** Appends the vertices of `span` to `positions`, which is empty or ends at the span's start. */
-export function appendSpanPositions(
-  graph: Graph,
-  span: Span,
-  positions: LatLng[],
-): void {
-  const firstIndex = positions.length === 0 ? 0 : 1;
-  if (isWholeArc(graph, span))
-    appendArcPositions(graph, span.arc, firstIndex, positions);
-  else positions.push(...getSpanPositions(graph, span).slice(firstIndex));
+export function getSpanPositions(graph: Graph, span: Span): LatLng[] {
+  return isWholeArc(graph, span)
+    ? getArcPositions(graph, span.arc)
+    : sliceLine(getArcLine(graph, span.arc), span.fromM, span.toM).map(
+        roundPosition,
+      );
 }
 
 /** Appends the projected vertices of `span` to `points`, which is empty or ends at the span's start. */

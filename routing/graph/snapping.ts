@@ -1,4 +1,5 @@
 import type { LatLng } from "@roundway/core/geo/coordinates";
+import { findSegmentIndex } from "@roundway/core/geo/measured-line";
 import {
   getAccessMask,
   getRoadClass,
@@ -23,9 +24,9 @@ export interface SnapOptions {
   getPenaltyM(edge: number, component: number): number;
 }
 
+export const START_SNAP_RADIUS_M = 500;
 const INITIAL_RADIUS_M = 25;
-/** A point this close to a node moves to the node. */
-const NODE_TOLERANCE_M = 3;
+const VERTEX_TOLERANCE_M = 3;
 /** A position above a tunnel, or near a driveway or a trunk road, is seldom on it. */
 const TUNNEL_PENALTY_M = 150;
 const UNLIKELY_CLASS_PENALTY_M = 20;
@@ -40,9 +41,19 @@ function getWayPenaltyM(attributes: number): number {
     : 0;
 }
 
-function moveToNearNode(offsetM: number, lengthM: number): number {
-  if (Math.min(offsetM, lengthM - offsetM) >= NODE_TOLERANCE_M) return offsetM;
-  return offsetM < lengthM / 2 ? 0 : lengthM;
+/** Avoids a first segment that is too short to have a direction. */
+function moveToNearVertex(graph: Graph, point: SnappedPoint): SnappedPoint {
+  const line = getArcLine(graph, 2 * point.edge);
+  const index = findSegmentIndex(line, point.offsetM);
+  const [fromM, toM] = line.distancesM.slice(index, index + 2);
+  const vertexM = point.offsetM - fromM < toM - point.offsetM ? fromM : toM;
+  if (Math.abs(vertexM - point.offsetM) > VERTEX_TOLERANCE_M) return point;
+  // The stored length has single precision, and identifies the last node only if it is equal.
+  return {
+    ...point,
+    offsetM:
+      vertexM === line.lengthM ? graph.edgeLengthsM[point.edge] : vertexM,
+  };
 }
 
 /** Returns the point within `radiusM` of `position` whose distance plus penalty is least. */
@@ -74,18 +85,20 @@ export function snapPosition(
       bestRankM = distanceM + penaltyM;
       best = {
         edge,
-        offsetM: moveToNearNode(offsetM, graph.edgeLengthsM[edge]),
+        offsetM,
         distanceM,
         component,
       };
     }
-    if (searchRadiusM >= Math.min(bestRankM, radiusM)) return best;
+    if (searchRadiusM >= Math.min(bestRankM, radiusM))
+      return best && moveToNearVertex(graph, best);
   }
 }
 
 /** Components below this length are mostly fragments behind gates, unless nothing else is near. */
 const MIN_CONNECTED_LENGTH_M = 20_000;
 const FRAGMENT_PENALTY_M = 75;
+const MIN_ROUTE_LENGTH_RATIO = 0.9;
 
 /** Snaps the start of a route, preferring a component that has `routeLengthM` of ways. */
 export function snapStart(
@@ -100,7 +113,8 @@ export function snapStart(
     profile,
     radiusM,
     getPenaltyM: (_, component) => {
-      if (componentLengthsM[component] < routeLengthM) return radiusM;
+      if (componentLengthsM[component] < MIN_ROUTE_LENGTH_RATIO * routeLengthM)
+        return radiusM;
       return componentLengthsM[component] < MIN_CONNECTED_LENGTH_M
         ? FRAGMENT_PENALTY_M
         : 0;

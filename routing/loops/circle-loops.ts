@@ -4,7 +4,11 @@
  * of the two halves, and are chosen together so that the lengths sum to the target.
  */
 import { RADIANS_PER_DEGREE } from "@roundway/core/geo/coordinates";
-import { PathTree } from "../network/path-tree";
+import {
+  growRoundTripTrees,
+  PathTree,
+  type RoundTripTrees,
+} from "../network/path-tree";
 import { penalizeLinks, sumLinks } from "../network/search-network";
 import { getNorm } from "../planar/lines";
 import { pairHalfLoops } from "./half-loops";
@@ -24,10 +28,8 @@ const CIRCLE_OFFSET_WEIGHT = 6;
 const BEARINGS_DEG = [0, 72, 144, 216, 288, 36, 108, 180, 252, 324];
 
 /** The paths from the start, after the fixed `prefix`, and back to it. */
-export interface StartTrees {
+export interface StartTrees extends RoundTripTrees {
   prefix: number[];
-  outbound: PathTree;
-  inbound: PathTree;
 }
 
 export function growStartTrees({
@@ -35,19 +37,10 @@ export function growStartTrees({
   start,
   targetM,
 }: LoopSearch): StartTrees {
-  const options = {
-    root: start,
-    costs: network.linkCosts,
-    maxLengthM: (1 + MAX_DISTANCE_ERROR) * targetM,
+  return {
+    prefix: [],
+    ...growRoundTripTrees(network, start, (1 + MAX_DISTANCE_ERROR) * targetM),
   };
-  const outbound = new PathTree(network).grow({
-    ...options,
-    direction: "outbound",
-  });
-  const inbound = network.hasOneways
-    ? new PathTree(network).grow({ ...options, direction: "inbound" })
-    : outbound;
-  return { prefix: [], outbound, inbound };
 }
 
 /** Returns trees whose outbound paths lead through `waypoint` and avoid the way there. */
@@ -158,7 +151,6 @@ export function addLoopsThrough(
 export function addCircleLoops(search: LoopSearch, trees: StartTrees): void {
   const farNodes = new Set<number>();
   for (const bearingDeg of BEARINGS_DEG) {
-    if (search.candidates.length > 0 && search.isPastDeadline()) return;
     const farNode = findFarNode(search, trees, bearingDeg + search.rotationDeg);
     if (farNode === null || farNodes.has(farNode)) continue;
     farNodes.add(farNode);

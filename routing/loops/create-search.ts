@@ -9,6 +9,7 @@ import type { SearchNetwork } from "../network/search-network";
 import { findLevel, type SubgraphExtent } from "../network/select-subgraph";
 import { getNorm } from "../planar/lines";
 import type { CostModel } from "../profiles/cost-model";
+import { MAX_START_SHIFT_M } from "./enumerate-loops";
 import { LoopSearch } from "./loop-search";
 
 export interface LoopQuery {
@@ -22,6 +23,7 @@ export interface LoopQuery {
 }
 
 const DETAILED_NODE_COUNT = 300;
+const DETAILED_NODES_PER_WAYPOINT = 80;
 const HUBS_PER_LOOP = 10;
 /**
  * The search area limits the straight-line round trip through a node, as a share of the
@@ -54,14 +56,15 @@ export function getLoopExtent({
   );
   return {
     detailedNodeCount:
-      DETAILED_NODE_COUNT * (1 + Math.ceil(waypoints.length / 2)),
+      DETAILED_NODE_COUNT + DETAILED_NODES_PER_WAYPOINT * waypoints.length,
     coarsestLevel: findLevel(targetM / HUBS_PER_LOOP),
     isInside: (x, y, visitIndex) => {
       const roundTripM =
         viaM + getNorm(x - viaX, y - viaY) + getNorm(x - startX, y - startY);
       return (
         roundTripM <= maxRoundTripM ||
-        (visitIndex < SPARSE_NODE_COUNT && roundTripM <= targetM)
+        (visitIndex < SPARSE_NODE_COUNT &&
+          roundTripM <= targetM + 2 * MAX_START_SHIFT_M)
       );
     },
   };
@@ -85,13 +88,12 @@ function perturbCosts(
   }
 }
 
-export function createLoopSearch(query: LoopQuery): LoopSearch {
+export function createLoopSearch(
+  query: LoopQuery,
+  extent = getLoopExtent(query),
+): LoopSearch {
   const { costModel, start, waypoints, targetM, seed, deadline } = query;
-  const network = buildSearchNetwork(
-    costModel,
-    [start, ...waypoints],
-    getLoopExtent(query),
-  );
+  const network = buildSearchNetwork(costModel, [start, ...waypoints], extent);
   const random = createRandomSource(seed);
   if (seed !== 0) perturbCosts(network, SEED_PATCH_SHARE * targetM, random);
   return new LoopSearch(

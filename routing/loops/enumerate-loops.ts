@@ -1,3 +1,4 @@
+/** Exhaustive search for small networks, where a circle's waypoints have few junctions to choose from. */
 import { reverseLinks } from "../network/search-network";
 import { getNorm } from "../planar/lines";
 import { getDistanceError, MAX_DISTANCE_ERROR } from "./loop-score";
@@ -5,15 +6,24 @@ import type { LoopSearch } from "./loop-search";
 
 const MAX_STEP_COUNT = 20_000;
 const MAX_LOOP_COUNT = 100;
+export const MAX_START_SHIFT_M = 90;
 const NOT_ON_PATH = -1;
 
-/**
- * Adds the simple cycles of the target length by depth-first search, including those that
- * are reached from the start over a path that is then retraced. This is exhaustive on the
- * small networks where a circle's waypoints have too few junctions to choose from.
- */
-export function addEnumeratedLoops(search: LoopSearch): void {
-  const { network, start, targetM } = search;
+/** A path from the start whose last link ends on the path, after its first `approachLinkCount` links. */
+interface Cycle {
+  links: readonly number[];
+  approachLinkCount: number;
+  approachM: number;
+  cycleM: number;
+}
+
+/** Finds cycles by depth-first search, and adds the closed walks that `getWalk` makes of them. */
+function addCycles(
+  search: LoopSearch,
+  maxLengthM: number,
+  getWalk: (cycle: Cycle) => number[] | null,
+): void {
+  const { network, start } = search;
   const {
     nodeLinkOffsets,
     nodeLinks,
@@ -23,7 +33,6 @@ export function addEnumeratedLoops(search: LoopSearch): void {
     linkCosts,
     chainLengthsM,
   } = network;
-  const maxLengthM = (1 + MAX_DISTANCE_ERROR) * targetM;
   const links: number[] = [];
   const depths = new Int32Array(network.nodeCount).fill(NOT_ON_PATH);
   const distancesM = new Float64Array(network.nodeCount);
@@ -43,25 +52,23 @@ export function addEnumeratedLoops(search: LoopSearch): void {
       if (linkCosts[link] === Infinity || (link ^ 1) === links.at(-1)) continue;
       const head = linkHeads[link];
       const headDistanceM = distanceM + chainLengthsM[link >> 1];
-      if (
-        headDistanceM +
-          getNorm(nodeX[head] - nodeX[start], nodeY[head] - nodeY[start]) >
-        maxLengthM
-      )
-        continue;
+      const returnM = getNorm(
+        nodeX[head] - nodeX[start],
+        nodeY[head] - nodeY[start],
+      );
+      if (headDistanceM + returnM > maxLengthM) continue;
       links.push(link);
       if (depths[head] === NOT_ON_PATH) {
         visitNode(head, headDistanceM);
-      } else if (
-        getDistanceError(headDistanceM + distancesM[head], targetM) <=
-        MAX_DISTANCE_ERROR
-      ) {
-        if (
-          search.addCandidate(
-            links.concat(reverseLinks(links.slice(0, depths[head]))),
-          )
-        )
-          loopCount++;
+      } else {
+        const approachM = distancesM[head];
+        const walk = getWalk({
+          links,
+          approachLinkCount: depths[head],
+          approachM,
+          cycleM: headDistanceM - approachM,
+        });
+        if (walk && search.addCandidate(walk)) loopCount++;
       }
       links.pop();
     }
@@ -69,4 +76,31 @@ export function addEnumeratedLoops(search: LoopSearch): void {
   }
 
   visitNode(start, 0);
+}
+
+/** Adds the cycles that have the target length together with the way to them and back. */
+export function addEnumeratedLoops(search: LoopSearch): void {
+  const { targetM } = search;
+  addCycles(
+    search,
+    (1 + MAX_DISTANCE_ERROR) * targetM,
+    ({ links, approachLinkCount, approachM, cycleM }) =>
+      getDistanceError(cycleM + 2 * approachM, targetM) <= MAX_DISTANCE_ERROR
+        ? links.concat(reverseLinks(links.slice(0, approachLinkCount)))
+        : null,
+  );
+}
+
+/** Adds the cycles of the target length that begin a short walk from the start. */
+export function addNearbyLoops(search: LoopSearch): void {
+  const { targetM } = search;
+  addCycles(
+    search,
+    (1 + MAX_DISTANCE_ERROR) * targetM + 2 * MAX_START_SHIFT_M,
+    ({ links, approachLinkCount, approachM, cycleM }) =>
+      approachM <= MAX_START_SHIFT_M &&
+      getDistanceError(cycleM, targetM) <= MAX_DISTANCE_ERROR
+        ? links.slice(approachLinkCount)
+        : null,
+  );
 }

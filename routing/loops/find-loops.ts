@@ -4,11 +4,11 @@ import {
   growStartTrees,
   growWaypointTrees,
 } from "./circle-loops";
-import { addEnumeratedLoops } from "./enumerate-loops";
+import { addEnumeratedLoops, addNearbyLoops } from "./enumerate-loops";
 import type { Loop, LoopSearch } from "./loop-search";
 import { selectOptions } from "./select-options";
 
-const MAX_REPEATED_SHARE = 0.145;
+const MAX_REPEATED_SHARE = 0.148;
 /** Where no true loop fits, a loop at the end of a long approach still beats an out-and-back. */
 const FALLBACK_MAX_REPEATED_SHARE = 0.35;
 const MAX_ENUMERATED_NODE_COUNT = 150;
@@ -33,7 +33,10 @@ function addInitialCandidates(search: LoopSearch): void {
 export function findLoops(search: LoopSearch): Loop[] {
   addInitialCandidates(search);
   const loops = selectOptions(search, MAX_REPEATED_SHARE);
-  return loops.length > 0
-    ? loops
+  if (loops.length > 0) return loops;
+  addNearbyLoops(search);
+  const nearbyLoops = selectOptions(search, MAX_REPEATED_SHARE);
+  return nearbyLoops.length > 0
+    ? nearbyLoops
     : selectOptions(search, FALLBACK_MAX_REPEATED_SHARE);
 }

@@ -1,7 +1,7 @@
 /** What makes a loop good. A score is a cost per metre, so lower is better. */
 
 /** Slightly inside ±10%, which must also hold for the rounded distance. */
-export const MAX_DISTANCE_ERROR = 0.097;
+export const MAX_DISTANCE_ERROR = 0.098;
 export const MAX_OVERLAP_SHARE = 0.685;
 /** Lines closer than this are the same street, as are a street's two sidewalks. */
 export const SAME_STREET_DISTANCE_M = 15;

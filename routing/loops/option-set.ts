@@ -21,7 +21,10 @@ const VIOLATION_PER_SELF_CROSSING = 0.02;
 const MIN_SCORE_GAIN = 0.03;
 /** Options are compared in a corridor that spans an avenue, unless the loops are very short. */
 const MAX_CORRIDOR_RADIUS_M = 33;
+const MIN_CORRIDOR_RADIUS_M = 24;
 const CORRIDOR_RADIUS_SHARE = 0.016;
+/** How much more of a loop may run beside itself, as on switchbacks, than may repeat itself. */
+const ADJACENT_ALLOWANCE_SHARE = 0.1;
 
 export interface RatedLoop {
   loop: Loop;
@@ -94,7 +97,7 @@ export class OptionSet {
       const points = getLinkPoints(network, loop.links);
       const radiusM = clamp(
         CORRIDOR_RADIUS_SHARE * targetM,
-        SAME_STREET_DISTANCE_M,
+        MIN_CORRIDOR_RADIUS_M,
         MAX_CORRIDOR_RADIUS_M,
       );
       loop.corridor = new Corridor(points, radiusM);
@@ -136,7 +139,13 @@ export class OptionSet {
         getDistanceError(loop.lengthM, this.search.targetM) -
           MAX_DISTANCE_ERROR,
       ) +
-      Math.max(0, loop.repeatedShare - this.maxRepeatedShare) +
+      Math.max(
+        0,
+        Math.max(
+          loop.repeatedShare,
+          loop.adjacentShare - ADJACENT_ALLOWANCE_SHARE,
+        ) - this.maxRepeatedShare,
+      ) +
       Math.max(0, overlapShare - MAX_OVERLAP_SHARE) +
       Math.max(0, loop.selfCrossingCount - MAX_SELF_CROSSING_COUNT) *
         VIOLATION_PER_SELF_CROSSING;

@@ -1,5 +1,5 @@
 import { reversePath, type Span } from "../graph/edge-geometry";
-import { PathTree } from "../network/path-tree";
+import { growRoundTripTrees, type RoundTripTrees } from "../network/path-tree";
 import { expandLinks, type SearchNetwork } from "../network/search-network";
 import { estimateScore, MAX_DISTANCE_ERROR } from "./loop-score";
 
@@ -17,78 +17,97 @@ function truncatePath(path: readonly Span[], lengthM: number): Span[] {
   return truncated;
 }
 
-/** Returns the link on which a path from the root of `tree` best reaches `lengthM`, at most `toleranceM` short. */
-function findTurningLink(
-  tree: PathTree,
+/** A round trip that leaves the trees' paths on `link` and turns back after `spurM`. */
+interface TurningPoint {
+  link: number;
+  spurM: number;
+}
+
+function findTurningPoint(
+  { outbound, inbound }: RoundTripTrees,
   lengthM: number,
   toleranceM: number,
-): number | null {
-  const { linkHeads, chainLengthsM } = tree.network;
-  let bestLink: number | null = null;
+): TurningPoint | null {
+  const { linkHeads, linkCosts, chainLengthsM } = outbound.network;
+  let best: TurningPoint | null = null;
   let bestScore = Infinity;
   for (let link = 0; link < linkHeads.length; link++) {
     const tail = linkHeads[link ^ 1];
-    const usedM = Math.min(
-      chainLengthsM[link >> 1],
-      lengthM - tree.lengthsM[tail],
-    );
-    const reachedM = tree.lengthsM[tail] + usedM;
     if (
-      usedM <= 0 ||
-      reachedM < lengthM - toleranceM ||
-      (link ^ 1) === tree.parentLinks[tail]
+      (link ^ 1) === outbound.parentLinks[tail] ||
+      (link ^ 1) === inbound.parentLinks[tail]
     )
       continue;
-    const cost =
-      tree.costs[tail] +
-      (tree.linkCosts[link] * usedM) / chainLengthsM[link >> 1];
-    const score = estimateScore(reachedM, cost, 0, lengthM);
+    const treePathsM = outbound.lengthsM[tail] + inbound.lengthsM[tail];
+    const spurM = Math.min(
+      chainLengthsM[link >> 1],
+      (lengthM - treePathsM) / 2,
+    );
+    if (spurM <= 0 || treePathsM + 2 * spurM < lengthM - toleranceM) continue;
+    const spurCost =
+      ((linkCosts[link] + linkCosts[link ^ 1]) * spurM) /
+      chainLengthsM[link >> 1];
+    const score = estimateScore(
+      treePathsM + 2 * spurM,
+      outbound.costs[tail] + spurCost + inbound.costs[tail],
+      0,
+      lengthM,
+    );
     if (score >= bestScore) continue;
     bestScore = score;
-    bestLink = link;
+    best = { link, spurM };
   }
-  return bestLink;
+  return best;
+}
+
+function traceRoundTrip(
+  { outbound, inbound }: RoundTripTrees,
+  node: number,
+  middle: readonly Span[],
+): Span[] {
+  const { network } = outbound;
+  return [
+    ...expandLinks(network, outbound.getLinksFromRoot(node)),
+    ...middle,
+    ...expandLinks(network, inbound.getLinksToRoot(node)),
+  ];
 }
 
 /**
- * Finds the best two-way path that leads from the first anchor through the last one, and
- * turns back after half of `targetM`.
+ * Finds the best path of `targetM` that leads from the first anchor through the last one
+ * and turns back. The way back differs only around one-way streets.
  */
 export function findOutAndBack(
   network: SearchNetwork,
   targetM: number,
 ): Span[] | null {
-  const { anchorNodes, linkHeads, linkCosts } = network;
+  const { graph, anchorNodes, linkHeads } = network;
   const waypoint = anchorNodes[anchorNodes.length - 1];
-  const costs = linkCosts.map((cost, link) =>
-    Math.max(cost, linkCosts[link ^ 1]),
-  );
-  const tree = new PathTree(network).grow({
-    root: anchorNodes[0],
-    goal: waypoint,
-    stopsAtGoal: true,
-    direction: "outbound",
-    costs,
-  });
-  if (tree.costs[waypoint] === Infinity) return null;
-  const prefix = tree.getLinksFromRoot(waypoint);
-  const halfM = targetM / 2;
-  const remainingM = halfM - tree.lengthsM[waypoint];
-  tree.grow({
-    root: waypoint,
-    rootLink: prefix.at(-1),
-    direction: "outbound",
-    costs,
-  });
-  const link = findTurningLink(tree, remainingM, MAX_DISTANCE_ERROR * halfM);
-  if (link === null) return null;
-  const outbound = truncatePath(
-    expandLinks(network, [
-      ...prefix,
-      ...tree.getLinksFromRoot(linkHeads[link ^ 1]),
-      link,
-    ]),
-    halfM,
-  );
-  return [...outbound, ...reversePath(network.graph, outbound)];
+  const approach = growRoundTripTrees(network, anchorNodes[0]);
+  const remainingM =
+    targetM -
+    approach.outbound.lengthsM[waypoint] -
+    approach.inbound.lengthsM[waypoint];
+  if (remainingM <= 0) return null;
+  // Where too little lies beyond the waypoint, the path also turns back there.
+  for (const arrival of [approach, undefined]) {
+    const extension = growRoundTripTrees(network, waypoint, Infinity, arrival);
+    const turningPoint = findTurningPoint(
+      extension,
+      remainingM,
+      MAX_DISTANCE_ERROR * targetM,
+    );
+    if (!turningPoint) continue;
+    const spur = truncatePath(
+      expandLinks(network, [turningPoint.link]),
+      turningPoint.spurM,
+    );
+    const beyondWaypoint = traceRoundTrip(
+      extension,
+      linkHeads[turningPoint.link ^ 1],
+      [...spur, ...reversePath(graph, spur)],
+    );
+    return traceRoundTrip(approach, waypoint, beyondWaypoint);
+  }
+  return null;
 }

@@ -9,21 +9,24 @@ import {
   REPEAT_WEIGHT,
 } from "./loop-score";
 import type { Loop } from "./loop-search";
-import type { OptionSet } from "./option-set";
+import type { OptionSet, RatedLoop } from "./option-set";
 
 const REPLACEMENT_COUNT = 5;
+/** A valid loop does not improve by moving farther from the target than this. */
+const MAX_LENGTHENING_SHARE = 0.01;
 
 /**
- * Replaces `links[fromIndex, toIndex)` by the via paths that bring the loop nearest to the
+ * Replaces the links `[fromIndex, toIndex)` by the via paths that bring the loop nearest to the
  * target while they avoid the rest of the loop and the selected options. `avoidance`
  * multiplies both penalties. Returns the new candidates.
  */
 export function rerouteSection(
   options: OptionSet,
-  links: readonly number[],
+  { loop, isValid }: RatedLoop,
   [fromIndex, toIndex]: readonly [number, number],
   avoidance: number,
 ): Loop[] {
+  const { links } = loop;
   const { search } = options;
   const { network, targetM } = search;
   const [outbound, inbound] = search.scratchTrees;
@@ -31,7 +34,10 @@ export function rerouteSection(
   const after = links.slice(toIndex);
   const keptLinks = before.concat(after);
   const kept = sumLinks(network, keptLinks);
-  const maxLengthM = (1 + MAX_DISTANCE_ERROR) * targetM - kept.lengthM;
+  const maxLoopM = isValid
+    ? Math.max(loop.lengthM, targetM) + MAX_LENGTHENING_SHARE * targetM
+    : (1 + MAX_DISTANCE_ERROR) * targetM;
+  const maxLengthM = maxLoopM - kept.lengthM;
 
   const costs = network.linkCosts.slice();
   penalizeLinks(network, costs, keptLinks, avoidance * REPEAT_WEIGHT);

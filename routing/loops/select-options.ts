@@ -42,11 +42,12 @@ function improveSection(
   toShare: number,
   avoidance: number,
 ): RatedLoop {
-  if (options.search.isPastDeadline()) return rated;
+  const hasResult = rated.isValid || options.loops.length > 0;
+  if (hasResult && options.search.isPastDeadline()) return rated;
   const section = findSection(options.search, rated.loop, fromShare, toShare);
   return (
     options.findBestLoop(
-      rerouteSection(options, rated.loop.links, section, avoidance),
+      rerouteSection(options, rated, section, avoidance),
       rated,
     ) ?? rated
   );

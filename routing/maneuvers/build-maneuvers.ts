@@ -8,7 +8,7 @@ import { classifyJunction, type Decision } from "./decisions";
 import { formatInstruction, type Movement } from "./instruction";
 import { type Junction, listJunctions } from "./junctions";
 import { findRoundaboutSteps } from "./roundabouts";
-import { buildSteps } from "./steps";
+import { buildSteps, findCornerSteps, type Step } from "./steps";
 
 /** The street of a maneuver is the one this far beyond it, past any crossing. */
 const STREET_LOOKAHEAD_M = 25;
@@ -47,14 +47,21 @@ function createManeuver(
   return maneuver;
 }
 
-/** Lists one maneuver per decision along `path`, followed by the arrival. */
-export function buildManeuvers(path: TracedPath, profile: Profile): Maneuver[] {
-  const { graph, line } = path;
+function mergeSteps(
+  steps: readonly Step[],
+  otherSteps: readonly Step[],
+): Step[] {
+  return [...steps, ...otherSteps].sort(
+    (a, b) => a.first.spanIndex - b.first.spanIndex,
+  );
+}
+
+function listSteps(path: TracedPath, profile: Profile): Step[] {
   const junctions = listJunctions(path);
   const roundabouts = findRoundaboutSteps(path, junctions);
   const decisions: Decision[] = [];
   for (const junction of junctions) {
-    const kind = classifyJunction(graph, profile, junction);
+    const kind = classifyJunction(path, profile, junction);
     const { spanIndex } = junction;
     if (
       kind &&
@@ -66,17 +73,35 @@ export function buildManeuvers(path: TracedPath, profile: Profile): Maneuver[] {
       decisions.push({ junction, kind });
     }
   }
-  const steps = [...roundabouts, ...buildSteps(line, decisions)].sort(
-    (a, b) => a.first.spanIndex - b.first.spanIndex,
+  const steps = mergeSteps(roundabouts, buildSteps(path.line, decisions));
+  return mergeSteps(steps, findCornerSteps(path.line, junctions, steps));
+}
+
+/** Lists one maneuver per decision along `path`, followed by the arrival. */
+export function buildManeuvers(path: TracedPath, profile: Profile): Maneuver[] {
+  const { lengthM } = path.line;
+  const maneuvers: Maneuver[] = [];
+  listSteps(path, profile).forEach(
+    ({ first, last, movement }, index, steps) => {
+      if (!movement) return;
+      const nextStepM = steps[index + 1]?.first.distanceM ?? lengthM;
+      const streetName =
+        movement.action === "uturn"
+          ? ""
+          : findStreetName(path, last, nextStepM);
+      maneuvers.push(
+        createManeuver(
+          path,
+          maneuvers.length,
+          first.distanceM,
+          movement,
+          streetName,
+        ),
+      );
+    },
   );
-  const maneuvers = steps.map(({ first, last, movement }, index) => {
-    const nextStepM = steps[index + 1]?.first.distanceM ?? line.lengthM;
-    const streetName =
-      movement.action === "uturn" ? "" : findStreetName(path, last, nextStepM);
-    return createManeuver(path, index, first.distanceM, movement, streetName);
-  });
   maneuvers.push(
-    createManeuver(path, steps.length, line.lengthM, { action: "arrive" }, ""),
+    createManeuver(path, maneuvers.length, lengthM, { action: "arrive" }, ""),
   );
   return maneuvers;
 }

@@ -1,13 +1,15 @@
 /** Decides at which junctions the way on is not obvious. */
-import type { Graph } from "../graph/graph";
+import { getPositionAt } from "@roundway/core/geo/measured-line";
+import { getNorm } from "../planar/lines";
 import {
-  FORWARD_ACCESS,
   getRoadClass,
+  isArcOpen,
   isStreet,
   type Profile,
   RoadClass,
 } from "../profiles/attributes";
-import type { Branch, Junction } from "./junctions";
+import type { TracedPath } from "../route/traced-path";
+import { type Branch, type Junction, listBranches } from "./junctions";
 
 export type DecisionKind =
   "uturn" | "turn" | "keepLeft" | "keepRight" | "straight";
@@ -18,63 +20,87 @@ export interface Decision {
 }
 
 export const MIN_TURN_DEG = 45;
-export const MIN_SLIGHT_TURN_DEG = 22;
 /** Two ways that leave within this angle of each other form a fork. */
 const MAX_FORK_DEG = 45;
-/** At a fork, a way is the obvious one if it is this much straighter than the other. */
+/** Of two ways without a common name, one is obvious if it is this much straighter. */
 const OBVIOUS_MARGIN_DEG = 20;
+/** People follow their street around a bend of up to this angle. */
+const MAX_STREET_BEND_DEG = 75;
+/** A branch is harmless if, this far along it, it has ended or is still beside the route. */
+const BRANCH_LOOKAHEAD_M = 60;
+const MAX_HARMLESS_OFFSET_M = 15;
 
-/** Returns whether `branch` could be mistaken for the way on. */
-function isPlausible(
-  graph: Graph,
+/** Follows `branch` straight on, and returns whether it leads away from the route. */
+function isDiverging(
+  { graph, line }: TracedPath,
+  junction: Junction,
+  branch: Branch,
+): boolean {
+  let { arc } = branch;
+  let lengthM = graph.edgeLengthsM[arc >> 1];
+  while (lengthM < BRANCH_LOOKAHEAD_M) {
+    const [straightest] = listBranches(graph, arc).sort(
+      (a, b) => Math.abs(a.turnDeg) - Math.abs(b.turnDeg),
+    );
+    if (!straightest) return false;
+    arc = straightest.arc;
+    lengthM += graph.edgeLengthsM[arc >> 1];
+  }
+  const [x, y] = graph.projection.projectPositions([
+    getPositionAt(line, junction.distanceM + lengthM),
+  ]);
+  const node = graph.arcHeads[arc];
+  return (
+    getNorm(graph.nodeX[node] - x, graph.nodeY[node] - y) >
+    MAX_HARMLESS_OFFSET_M
+  );
+}
+
+/** Returns what has to be said so that `other` is not mistaken for the way on. */
+function compareBranch(
+  { graph }: TracedPath,
   profile: Profile,
   { incomingArc, taken }: Junction,
-  { arc }: Branch,
-): boolean {
-  const attributes = graph.edgeAttributes[arc >> 1];
-  if (!(attributes & (FORWARD_ACCESS[profile] << (arc & 1)))) return false;
-  const staysOnStreets =
-    isStreet(graph.edgeAttributes[incomingArc >> 1]) &&
-    isStreet(graph.edgeAttributes[taken.arc >> 1]);
-  return staysOnStreets
-    ? isStreet(attributes)
-    : getRoadClass(attributes) !== RoadClass.Crossing;
+  other: Branch,
+): DecisionKind | null {
+  const { edgeAttributes, edgeStreetNames } = graph;
+  const otherAttributes = edgeAttributes[other.arc >> 1];
+  const isOnStreet = isStreet(edgeAttributes[incomingArc >> 1]);
+  const isSideWay =
+    isOnStreet && isStreet(edgeAttributes[taken.arc >> 1])
+      ? !isStreet(otherAttributes)
+      : getRoadClass(otherAttributes) === RoadClass.Crossing;
+  if (isSideWay || !isArcOpen(otherAttributes, other.arc, profile)) return null;
+
+  const name = edgeStreetNames[incomingArc >> 1];
+  const takenKeepsName = name !== 0 && name === edgeStreetNames[taken.arc >> 1];
+  const otherKeepsName = name !== 0 && name === edgeStreetNames[other.arc >> 1];
+  const marginDeg = takenKeepsName && !otherKeepsName ? 0 : OBVIOUS_MARGIN_DEG;
+  if (Math.abs(other.turnDeg) < Math.abs(taken.turnDeg) + marginDeg) {
+    if (Math.abs(other.turnDeg - taken.turnDeg) > MAX_FORK_DEG) return "turn";
+    return taken.turnDeg < other.turnDeg ? "keepLeft" : "keepRight";
+  }
+  const streetBendsAway =
+    isOnStreet &&
+    isStreet(otherAttributes) &&
+    otherKeepsName &&
+    !takenKeepsName &&
+    Math.abs(other.turnDeg) <= MAX_STREET_BEND_DEG;
+  return streetBendsAway ? "straight" : null;
 }
 
 /** Returns `null` where someone without guidance would take the right way. */
 export function classifyJunction(
-  graph: Graph,
+  path: TracedPath,
   profile: Profile,
   junction: Junction,
 ): DecisionKind | null {
-  const { incomingArc, taken } = junction;
+  const { incomingArc, taken, alternatives } = junction;
   if (taken.arc === (incomingArc ^ 1)) return "uturn";
-  const turnDeg = Math.abs(taken.turnDeg);
-  if (turnDeg >= MIN_TURN_DEG) return "turn";
-
-  const name = graph.edgeStreetNames[incomingArc >> 1];
-  const keepsName =
-    name !== 0 && name === graph.edgeStreetNames[taken.arc >> 1];
-  let kind: DecisionKind | null = null;
-  for (const other of junction.alternatives) {
-    if (!isPlausible(graph, profile, junction, other)) continue;
-    const otherTurnDeg = Math.abs(other.turnDeg);
-    const isRival =
-      otherTurnDeg < turnDeg + (keepsName ? 0 : OBVIOUS_MARGIN_DEG);
-    const otherKeepsName =
-      name !== 0 && name === graph.edgeStreetNames[other.arc >> 1];
-    // Two ways of one name, such as a street and its sidewalk, lead to the same place.
-    if (keepsName && otherKeepsName) continue;
-    if (isRival && Math.abs(other.turnDeg - taken.turnDeg) <= MAX_FORK_DEG) {
-      return taken.turnDeg < other.turnDeg ? "keepLeft" : "keepRight";
-    }
-    if (isRival) kind = "turn";
-    const leavesStreet =
-      otherKeepsName &&
-      otherTurnDeg < 2 * MIN_TURN_DEG &&
-      isStreet(graph.edgeAttributes[incomingArc >> 1]) &&
-      isStreet(graph.edgeAttributes[other.arc >> 1]);
-    if (leavesStreet) kind ??= "straight";
+  if (Math.abs(taken.turnDeg) >= MIN_TURN_DEG) return "turn";
+  for (const other of alternatives) {
+    const kind = compareBranch(path, profile, junction, other);
+    if (kind && isDiverging(path, junction, other)) return kind;
   }
-  return kind;
+  return null;
 }

@@ -1,3 +1,4 @@
+import type { Graph } from "../graph/graph";
 import { convertHeadingToDeg, getTurn } from "../graph/heading";
 import { getRoadClass, RoadClass } from "../profiles/attributes";
 import type { TracedPath } from "../route/traced-path";
@@ -15,8 +16,41 @@ export interface Junction {
   distanceM: number;
   incomingArc: number;
   taken: Branch;
-  /** The other ways that leave the junction, including closed ones but no driveways. */
+  /** The other ways that leave the junction, including closed ones. Driveways count only among driveways. */
   alternatives: Branch[];
+}
+
+function getBranch(
+  { arcHeadings }: Graph,
+  incomingArc: number,
+  arc: number,
+): Branch {
+  return {
+    arc,
+    turnDeg: convertHeadingToDeg(
+      getTurn(arcHeadings[incomingArc ^ 1], arcHeadings[arc]),
+    ),
+  };
+}
+
+/** Lists the ways on from the end of `incomingArc`. */
+export function listBranches(graph: Graph, incomingArc: number): Branch[] {
+  const { nodeArcOffsets, nodeArcs } = graph;
+  const node = graph.arcHeads[incomingArc];
+  const branches: Branch[] = [];
+  for (
+    let slot = nodeArcOffsets[node];
+    slot < nodeArcOffsets[node + 1];
+    slot++
+  ) {
+    if (nodeArcs[slot] !== (incomingArc ^ 1))
+      branches.push(getBranch(graph, incomingArc, nodeArcs[slot]));
+  }
+  return branches;
+}
+
+function isDriveway(graph: Graph, arc: number): boolean {
+  return getRoadClass(graph.edgeAttributes[arc >> 1]) === RoadClass.Driveway;
 }
 
 export function listJunctions({
@@ -24,56 +58,23 @@ export function listJunctions({
   spans,
   spanStartsM,
 }: TracedPath): Junction[] {
-  const { arcHeads, arcHeadings, nodeArcOffsets, nodeArcs, edgeAttributes } =
-    graph;
   const junctions: Junction[] = [];
   for (let spanIndex = 1; spanIndex < spans.length; spanIndex++) {
     const { arc: takenArc, fromM } = spans[spanIndex];
     const incomingArc = spans[spanIndex - 1].arc;
-    const backArc = incomingArc ^ 1;
-    const distanceM = spanStartsM[spanIndex];
-    if (takenArc === backArc) {
-      junctions.push({
-        spanIndex,
-        distanceM,
-        incomingArc,
-        taken: { arc: takenArc, turnDeg: 180 },
-        alternatives: [],
-      });
-    }
-    if (takenArc === backArc || fromM > 0) continue;
-    const countsDriveways =
-      getRoadClass(edgeAttributes[takenArc >> 1]) === RoadClass.Driveway;
-    const node = arcHeads[incomingArc];
-    const alternatives: Branch[] = [];
-    for (
-      let slot = nodeArcOffsets[node];
-      slot < nodeArcOffsets[node + 1];
-      slot++
-    ) {
-      const arc = nodeArcs[slot];
-      if (arc === takenArc || arc === backArc) continue;
-      if (
-        !countsDriveways &&
-        getRoadClass(edgeAttributes[arc >> 1]) === RoadClass.Driveway
-      )
-        continue;
-      alternatives.push({
-        arc,
-        turnDeg: convertHeadingToDeg(
-          getTurn(arcHeadings[backArc], arcHeadings[arc]),
-        ),
-      });
-    }
-    if (alternatives.length === 0) continue;
-    const turnDeg = convertHeadingToDeg(
-      getTurn(arcHeadings[backArc], arcHeadings[takenArc]),
+    const alternatives = (
+      fromM === 0 ? listBranches(graph, incomingArc) : []
+    ).filter(
+      ({ arc }) =>
+        arc !== takenArc &&
+        (!isDriveway(graph, arc) || isDriveway(graph, takenArc)),
     );
+    if (alternatives.length === 0 && takenArc !== (incomingArc ^ 1)) continue;
     junctions.push({
       spanIndex,
-      distanceM,
+      distanceM: spanStartsM[spanIndex],
       incomingArc,
-      taken: { arc: takenArc, turnDeg },
+      taken: getBranch(graph, incomingArc, takenArc),
       alternatives,
     });
   }

@@ -1,19 +1,20 @@
 import {
-  FORWARD_ACCESS,
   getRoadClass,
+  isArcOpen,
   RoadClass,
   ROUNDABOUT,
 } from "../profiles/attributes";
 import type { TracedPath } from "../route/traced-path";
 import { MIN_TURN_DEG } from "./decisions";
 import type { Branch, Junction } from "./junctions";
-import { measureTurnDeg, type Step } from "./steps";
+import { measureTurnDeg } from "./line-angles";
+import type { Step } from "./steps";
 
 function isExit(edgeAttributes: Int32Array, { arc }: Branch): boolean {
   const attributes = edgeAttributes[arc >> 1];
   const isEntryOnly =
-    (attributes & (FORWARD_ACCESS.bicycle * 3)) ===
-    FORWARD_ACCESS.bicycle << (~arc & 1);
+    isArcOpen(attributes, arc ^ 1, "bicycle") &&
+    !isArcOpen(attributes, arc, "bicycle");
   return (
     getRoadClass(attributes) >= RoadClass.Service &&
     !(attributes & ROUNDABOUT) &&

@@ -1,69 +1,30 @@
 /** Merges decisions that are too close to announce one by one, and measures what remains. */
-import {
-  getAngleDeltaDeg,
-  getBearingDeg,
-  getDistanceM,
-  RADIANS_PER_DEGREE,
-} from "@roundway/core/geo/coordinates";
-import {
-  getPositionAt,
-  type MeasuredLine,
-} from "@roundway/core/geo/measured-line";
-import { type Decision, MIN_SLIGHT_TURN_DEG, MIN_TURN_DEG } from "./decisions";
+import type { MeasuredLine } from "@roundway/core/geo/measured-line";
+import { type Decision, MIN_TURN_DEG } from "./decisions";
 import type { Movement } from "./instruction";
 import type { Junction } from "./junctions";
+import { measureOffsetM, measureTurnDeg } from "./line-angles";
 
-/** One maneuver, which extends from the junction `first` to the junction `last`. */
+/** What happens from the junction `first` to the junction `last`. */
 export interface Step {
   first: Junction;
   last: Junction;
-  movement: Movement;
+  /** `null` for the small offset of a street crossing, which is not announced. */
+  movement: Movement | null;
 }
 
 /** Decisions are one step if each is within the first distance of the next and all are within the second. */
 const MAX_DECISION_GAP_M = 22;
 const MAX_STEP_LENGTH_M = 45;
-/** The length of line over which the directions before and after a step are measured. */
-const DIRECTION_CHORD_M = 20;
-/** A sideways shift of up to this distance is a street crossing, not two turns. */
+/** A sideways shift of up to this distance, measured a little beyond it, is a street crossing. */
 const MAX_CROSSING_OFFSET_M = 20;
+const CROSSING_LOOKAHEAD_M = 15;
+const MIN_SLIGHT_TURN_DEG = 22;
+const MIN_GROUP_TURN_DEG = 30;
 const MIN_SHARP_TURN_DEG = 130;
-
-function getLineBearingDeg(
-  line: MeasuredLine,
-  fromM: number,
-  toM: number,
-): number {
-  return getBearingDeg(getPositionAt(line, fromM), getPositionAt(line, toM));
-}
-
-/** Returns the clockwise change between the line's directions before `fromM` and after `toM`. */
-export function measureTurnDeg(
-  line: MeasuredLine,
-  fromM: number,
-  toM: number,
-): number {
-  return getAngleDeltaDeg(
-    getLineBearingDeg(line, fromM - DIRECTION_CHORD_M, fromM),
-    getLineBearingDeg(line, toM, toM + DIRECTION_CHORD_M),
-  );
-}
-
-/** Returns how far to the right of its direction before `fromM` the line lies at `toM`. */
-function measureOffsetM(
-  line: MeasuredLine,
-  fromM: number,
-  toM: number,
-): number {
-  const angleDeg = getAngleDeltaDeg(
-    getLineBearingDeg(line, fromM - DIRECTION_CHORD_M, fromM),
-    getLineBearingDeg(line, fromM, toM),
-  );
-  return (
-    Math.sin(angleDeg * RADIANS_PER_DEGREE) *
-    getDistanceM(getPositionAt(line, fromM), getPositionAt(line, toM))
-  );
-}
+/** A rounded corner shows its whole angle over chords of this length. */
+const CORNER_CHORD_M = 30;
+const MIN_CORNER_SPACING_M = 35;
 
 function describeTurn(turnDeg: number): Movement {
   const action = turnDeg < 0 ? "left" : "right";
@@ -76,40 +37,47 @@ function describeTurn(turnDeg: number): Movement {
 function describeDecision(
   line: MeasuredLine,
   { junction, kind }: Decision,
-): Movement {
-  if (kind === "uturn") return { action: "uturn" };
+): Movement | null {
+  if (kind === "uturn" || kind === "straight") return { action: kind };
   if (kind === "keepLeft") return { action: "left", modifier: "keep" };
   if (kind === "keepRight") return { action: "right", modifier: "keep" };
   const turnDeg = measureTurnDeg(line, junction.distanceM, junction.distanceM);
-  if (Math.abs(turnDeg) >= MIN_SLIGHT_TURN_DEG) return describeTurn(turnDeg);
-  return { action: "straight" };
+  return Math.abs(turnDeg) >= MIN_SLIGHT_TURN_DEG
+    ? describeTurn(turnDeg)
+    : null;
 }
 
 function describeGroup(line: MeasuredLine, group: readonly Decision[]): Step[] {
   const first = group[0].junction;
   const last = group[group.length - 1].junction;
-  if (group.length === 1) {
-    const movement = describeDecision(line, group[0]);
-    const isKink = group[0].kind === "turn" && movement.action === "straight";
-    return isKink ? [] : [{ first, last, movement }];
-  }
-  const turnDeg = measureTurnDeg(line, first.distanceM, last.distanceM);
-  const offsetM = measureOffsetM(line, first.distanceM, last.distanceM);
+  if (group.length === 1)
+    return [{ first, last, movement: describeDecision(line, group[0]) }];
+  const turnDeg = measureTurnDeg(
+    line,
+    first.distanceM,
+    last.distanceM,
+    CORNER_CHORD_M,
+  );
+  const offsetM = measureOffsetM(
+    line,
+    first.distanceM,
+    last.distanceM + CROSSING_LOOKAHEAD_M,
+  );
   if (Math.abs(turnDeg) >= MIN_SHARP_TURN_DEG) {
     // Near 180° the sign of the angle is arbitrary, but the side of the offset is not.
     return [
       {
         first,
         last,
-        movement: describeTurn((Math.sign(offsetM) || 1) * Math.abs(turnDeg)),
+        movement: { action: offsetM < 0 ? "left" : "right", modifier: "sharp" },
       },
     ];
   }
-  if (Math.abs(turnDeg) >= MIN_SLIGHT_TURN_DEG + 8)
+  if (Math.abs(turnDeg) >= MIN_GROUP_TURN_DEG)
     return [{ first, last, movement: describeTurn(turnDeg) }];
-  return Math.abs(offsetM) <= MAX_CROSSING_OFFSET_M
-    ? []
-    : group.flatMap((decision) => describeGroup(line, [decision]));
+  if (Math.abs(offsetM) <= MAX_CROSSING_OFFSET_M)
+    return [{ first, last, movement: null }];
+  return group.flatMap((decision) => describeGroup(line, [decision]));
 }
 
 export function buildSteps(
@@ -131,4 +99,34 @@ export function buildSteps(
     else groups.push([decision]);
   });
   return groups.flatMap((group) => describeGroup(line, group));
+}
+
+/** Finds the junctions between the ordered `steps` that lie in a rounded corner, where no single angle is a turn. */
+export function findCornerSteps(
+  line: MeasuredLine,
+  junctions: readonly Junction[],
+  steps: readonly Step[],
+): Step[] {
+  const cornerSteps: Step[] = [];
+  let nextIndex = 0;
+  let previousEndM = 0;
+  for (const junction of junctions) {
+    const { distanceM } = junction;
+    while (
+      nextIndex < steps.length &&
+      steps[nextIndex].first.distanceM < distanceM + MIN_CORNER_SPACING_M
+    ) {
+      previousEndM = steps[nextIndex++].last.distanceM;
+    }
+    if (distanceM < previousEndM + MIN_CORNER_SPACING_M) continue;
+    const turnDeg = measureTurnDeg(line, distanceM, distanceM, CORNER_CHORD_M);
+    if (Math.abs(turnDeg) < MIN_TURN_DEG) continue;
+    cornerSteps.push({
+      first: junction,
+      last: junction,
+      movement: describeTurn(turnDeg),
+    });
+    previousEndM = distanceM;
+  }
+  return cornerSteps;
 }

@@ -1,11 +1,50 @@
+import { getEdgePointPosition } from "../graph/edge-geometry";
+import {
+  type SnappedPoint,
+  snapPosition,
+  START_SNAP_RADIUS_M,
+} from "../graph/snapping";
 import { createLoopSearch, type LoopQuery } from "../loops/create-search";
+import { isTwoWay } from "../profiles/attributes";
 import { planLaps, planLoops, planOutAndBack } from "./plan-loops";
 import type { RoutePlan } from "./route-plan";
 
+const MAX_OUT_AND_BACK_START_COUNT = 30;
+
+/** An out-and-back cannot start on a one-way street, so it tries the nearest two-way edges in turn. */
+function planNearestOutAndBack(query: LoopQuery): RoutePlan[] {
+  const { graph, profile } = query.costModel;
+  const position = getEdgePointPosition(graph, query.start);
+  const triedEdges = new Set<number>();
+  while (triedEdges.size < MAX_OUT_AND_BACK_START_COUNT) {
+    const start: SnappedPoint | null = snapPosition(graph, position, {
+      profile,
+      radiusM: START_SNAP_RADIUS_M - query.start.distanceM,
+      getPenaltyM: (edge, component) =>
+        component === query.start.component &&
+        isTwoWay(graph.edgeAttributes[edge], profile) &&
+        !triedEdges.has(edge)
+          ? 0
+          : Infinity,
+    });
+    if (!start) break;
+    const plans = planOutAndBack({ ...query, start });
+    if (plans.length > 0) return plans;
+    triedEdges.add(start.edge);
+  }
+  return [];
+}
+
+function planLap(query: LoopQuery): RoutePlan[] {
+  const search = createLoopSearch(query);
+  const loops = planLoops(search);
+  if (loops.length > 0) return loops;
+  return search.network.hasOneways
+    ? planNearestOutAndBack(query)
+    : planOutAndBack(query);
+}
+
 /** Plans up to five loops of the target distance, or one out-and-back where no loop fits. */
 export function planAutomaticRoutes(query: LoopQuery): RoutePlan[] {
-  return planLaps(query, (lapQuery) => {
-    const loops = planLoops(createLoopSearch(lapQuery));
-    return loops.length > 0 ? loops : planOutAndBack(lapQuery);
-  });
+  return planLaps(query, planLap);
 }

@@ -1,11 +1,19 @@
 import type { LatLng } from "@roundway/core/geo/coordinates";
-import { MAX_TARGET_KM } from "@roundway/core/schemas/build-request";
+import {
+  MAX_TARGET_KM,
+  ROUTE_OPTION_COUNT,
+} from "@roundway/core/schemas/build-request";
 import { type EdgePoint, getEdgePointPosition } from "../graph/edge-geometry";
-import { createLoopSearch, type LoopQuery } from "../loops/create-search";
+import {
+  createLoopSearch,
+  getLoopExtent,
+  type LoopQuery,
+} from "../loops/create-search";
 import { MAX_DISTANCE_ERROR } from "../loops/loop-score";
 import { connectAnchors } from "../network/connect-anchors";
 import { findLinksWithin, routeLegs } from "../network/route-legs";
 import { expandLinks, scaleLinks, sumLinks } from "../network/search-network";
+import { findLevel, type SubgraphExtent } from "../network/select-subgraph";
 import { RoutingError } from "../routing-error";
 import { LANDMARK_SNAP_RADIUS_M, LandmarkArea } from "./landmark-area";
 import { planLaps, planLoops, planOutAndBack } from "./plan-loops";
@@ -19,10 +27,11 @@ export interface Landmark extends LatLng {
 
 /** Draws loops through a park or along a lake instead of past one corner of it. */
 const LANDMARK_AREA_COST_FACTOR = 0.65;
-/** Where the way to the landmark takes this share of the target, comfort yields to directness. */
-const DISTANT_ROUND_TRIP_SHARE = 0.8;
-const DISTANT_COMFORT_WEIGHT = 0.35;
+/** Where the way to the landmark takes this share of the target, comfort may yield to directness. */
+const DISTANT_ROUND_TRIP_SHARE = 0.6;
 const SHORTEST_COMFORT_WEIGHT = 0.05;
+const DIRECT_COMFORT_WEIGHTS = [0.3, SHORTEST_COMFORT_WEIGHT];
+const DIRECT_HUBS_PER_LOOP = 80;
 
 interface RoundTrip {
   plan: RoutePlan;
@@ -56,6 +65,21 @@ function createTooFarError(targetM: number, requiredM: number): RoutingError {
   );
 }
 
+function planLoopsThrough(
+  query: LoopQuery,
+  area: LandmarkArea,
+  extent: SubgraphExtent,
+): RoutePlan[] {
+  const search = createLoopSearch(query, extent);
+  const { network } = search;
+  scaleLinks(
+    network.linkCosts,
+    findLinksWithin(network, (x, y) => area.isNear(x, y)),
+    LANDMARK_AREA_COST_FACTOR,
+  );
+  return planLoops(search);
+}
+
 function planRoutesThrough(
   query: LoopQuery,
   area: LandmarkArea,
@@ -63,23 +87,39 @@ function planRoutesThrough(
 ): RoutePlan[] {
   const roundTripShare = roundTrip.lengthM / query.targetM;
   if (roundTripShare > 1 + MAX_DISTANCE_ERROR) return [];
-  const comfortWeight =
-    roundTripShare > DISTANT_ROUND_TRIP_SHARE ? DISTANT_COMFORT_WEIGHT : 1;
-  const search = createLoopSearch({
-    ...query,
-    costModel: query.costModel.withComfortWeight(comfortWeight),
-  });
-  const { network } = search;
-  scaleLinks(
-    network.linkCosts,
-    findLinksWithin(network, (x, y) => area.isNear(x, y)),
-    LANDMARK_AREA_COST_FACTOR,
-  );
-  const loops = planLoops(search);
+  const extent = getLoopExtent(query);
+  let loops = planLoopsThrough(query, area, extent);
+  // The backbone holds pleasant ways, so direct ones need its finer levels.
+  const detailedExtent = {
+    ...extent,
+    coarsestLevel: findLevel(query.targetM / DIRECT_HUBS_PER_LOOP),
+  };
+  for (const comfortWeight of DIRECT_COMFORT_WEIGHTS) {
+    if (
+      loops.length === ROUTE_OPTION_COUNT ||
+      roundTripShare < DISTANT_ROUND_TRIP_SHARE
+    )
+      break;
+    const costModel = query.costModel.withComfortWeight(comfortWeight);
+    const directLoops = planLoopsThrough(
+      { ...query, costModel },
+      area,
+      detailedExtent,
+    );
+    if (directLoops.length > loops.length) loops = directLoops;
+  }
   if (loops.length > 0) return loops;
+  const outAndBack = planOutAndBack(query);
+  if (outAndBack.length > 0) return outAndBack;
   return roundTripShare >= 1 - MAX_DISTANCE_ERROR
     ? [roundTrip.plan]
-    : planOutAndBack(query);
+    : planOutAndBack(
+        {
+          ...query,
+          costModel: query.costModel.withComfortWeight(SHORTEST_COMFORT_WEIGHT),
+        },
+        detailedExtent,
+      );
 }
 
 /** Plans routes of the target distance that pass `landmark`. */

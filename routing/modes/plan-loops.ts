@@ -24,17 +24,15 @@ export function planLoops(search: LoopSearch): RoutePlan[] {
 }
 
 /** Returns at most one plan. Its network keeps the dead ends that no loop can use. */
-export function planOutAndBack(query: LoopQuery): RoutePlan[] {
+export function planOutAndBack(
+  query: LoopQuery,
+  extent = getLoopExtent(query),
+): RoutePlan[] {
   const { costModel, start, targetM } = query;
   const { graph, profile } = costModel;
   const waypoints = query.waypoints.slice(0, 1);
   const anchors = [start, ...waypoints];
-  const subgraph = selectSubgraph(
-    graph,
-    profile,
-    anchors,
-    getLoopExtent(query),
-  );
+  const subgraph = selectSubgraph(graph, profile, anchors, extent);
   const path = findOutAndBack(
     contractSubgraph(subgraph, anchors, costModel),
     targetM,

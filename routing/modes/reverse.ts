@@ -15,7 +15,7 @@ import { buildSearchNetwork } from "../network/build-search-network";
 import { findLinksWithin, routeLegs, trimSpur } from "../network/route-legs";
 import { expandLinks, scaleLinks } from "../network/search-network";
 import { Corridor } from "../planar/corridor";
-import { getAccessMask } from "../profiles/attributes";
+import { isTwoWay } from "../profiles/attributes";
 import { CostModel } from "../profiles/cost-model";
 import { assertRouteLength, describePath } from "../route/describe-path";
 import { type TracedPath, tracePath } from "../route/traced-path";
@@ -23,12 +23,14 @@ import { RoutingError } from "../routing-error";
 
 const COMFORT_WEIGHT = 0.5;
 /** The new route passes guide points on the old line. Fewer of them allow a shorter route. */
-const GUIDE_COUNTS = [16, 10, 6, 3];
+const GUIDE_COUNTS = [16, 24, 12, 9, 6, 4, 2];
 const MIN_GUIDE_SPACING_M = 200;
 const ON_LINE_DISTANCE_M = 3;
 /** Each of these corridors around the old line lowers the cost of the links inside it. */
 const CORRIDOR_RADII_M = [30, 250];
 const CORRIDOR_COST_FACTOR = 0.6;
+/** A Snap route has no target, but one that changes more than this is another route. */
+const MAX_SNAP_DISTANCE_CHANGE = 0.5;
 const SEARCH_RADIUS_M = 600;
 const SPARSE_NODE_COUNT = 5000;
 
@@ -46,13 +48,12 @@ function listGuides(
   route: Route,
   guideCount: number,
 ): Guide[] | null {
-  const accessMask = getAccessMask(profile);
   const findGuide = (distanceM: number, isRequired: boolean): Guide[] => {
     const point = snapPosition(graph, getPositionAt(line, distanceM), {
       profile,
       radiusM: ON_LINE_DISTANCE_M,
       getPenaltyM: (edge) =>
-        isRequired || (graph.edgeAttributes[edge] & accessMask) === accessMask
+        isRequired || isTwoWay(graph.edgeAttributes[edge], profile)
           ? 0
           : Infinity,
     });
@@ -142,14 +143,14 @@ export function rerouteReversed(graph: Graph, route: Route): Route {
   const costModel = new CostModel(graph, route.activity).withComfortWeight(
     COMFORT_WEIGHT,
   );
+  const maxError =
+    route.mode === "snap" ? MAX_SNAP_DISTANCE_CHANGE : MAX_DISTANCE_ERROR;
   for (const guideCount of GUIDE_COUNTS) {
     const guides = listGuides(costModel, line, route, guideCount);
     const path = guides && followLine(costModel, line, guides);
     if (
       path &&
-      (route.mode === "snap" ||
-        getDistanceError(path.line.lengthM, route.targetKm * 1000) <=
-          MAX_DISTANCE_ERROR)
+      getDistanceError(path.line.lengthM, route.targetKm * 1000) <= maxError
     ) {
       return { ...route, ...describePath(path, route.activity) };
     }

@@ -6,7 +6,7 @@ import { buildSearchNetwork } from "./build-search-network";
 import type { SearchNetwork } from "./search-network";
 import { findLevel, type SubgraphExtent } from "./select-subgraph";
 
-const DETAILED_NODES_PER_ANCHOR = 1000;
+const DETAILED_NODES_PER_ANCHOR = 400;
 const HUBS_PER_LEG = 8;
 /** The first search area of a leg is the ellipse that allows this detour. */
 const DETOUR_RATIO = 1.2;

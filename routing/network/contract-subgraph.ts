@@ -6,7 +6,7 @@ import {
 import type { Graph } from "../graph/graph";
 import { getHeading, getTurn } from "../graph/heading";
 import { buildAdjacency } from "../graph/offsets";
-import { FORWARD_ACCESS } from "../profiles/attributes";
+import { isArcOpen } from "../profiles/attributes";
 import type { CostModel } from "../profiles/cost-model";
 import type { SearchNetwork } from "./search-network";
 import type { Subgraph } from "./subgraph";
@@ -197,17 +197,21 @@ class NetworkBuilder {
   ): void {
     const { graph, network, costModel, chainCount } = this;
     const edge = arc >> 1;
-    const direction = arc & 1;
     const attributes = graph.edgeAttributes[edge];
-    const forwardAccess = FORWARD_ACCESS[costModel.profile];
+    const { profile } = costModel;
     const cost = fraction * costModel.getEdgeCost(edge) + turnCost;
-    network.linkCosts[2 * chainCount] +=
-      attributes & (forwardAccess << direction) ? cost : Infinity;
-    network.linkCosts[2 * chainCount + 1] +=
-      attributes & (forwardAccess << (direction ^ 1)) ? cost : Infinity;
+    network.linkCosts[2 * chainCount] += isArcOpen(attributes, arc, profile)
+      ? cost
+      : Infinity;
+    network.linkCosts[2 * chainCount + 1] += isArcOpen(
+      attributes,
+      arc ^ 1,
+      profile,
+    )
+      ? cost
+      : Infinity;
     network.linkAreasM2[2 * chainCount] +=
-      chordAreaM2 +
-      (direction ? -fraction : fraction) * graph.edgeAreasM2[edge];
+      chordAreaM2 + (arc & 1 ? -fraction : fraction) * graph.edgeAreasM2[edge];
     network.chainLengthsM[chainCount] += fraction * graph.edgeLengthsM[edge];
   }
 

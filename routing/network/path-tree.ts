@@ -156,3 +156,31 @@ export class PathTree {
     queue.push(root, 0);
   }
 }
+
+/** The paths from one node and back to it. Without one-ways, a single tree serves as both. */
+export interface RoundTripTrees {
+  outbound: PathTree;
+  inbound: PathTree;
+}
+
+/** If `root` was reached by `approach`, the new paths do not turn back on it. */
+export function growRoundTripTrees(
+  network: SearchNetwork,
+  root: number,
+  maxLengthM = Infinity,
+  approach?: RoundTripTrees,
+): RoundTripTrees {
+  const growTree = (direction: TreeOptions["direction"]): PathTree =>
+    new PathTree(network).grow({
+      root,
+      direction,
+      costs: network.linkCosts,
+      maxLengthM,
+      rootLink: approach?.[direction].parentLinks[root],
+    });
+  const outbound = growTree("outbound");
+  return {
+    outbound,
+    inbound: network.hasOneways ? growTree("inbound") : outbound,
+  };
+}

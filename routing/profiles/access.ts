@@ -9,6 +9,10 @@ export enum Access {
   Closed,
 }
 
+const ACCESS_KEYS: Record<Profile, readonly string[]> = {
+  foot: ["foot", "access"],
+  bicycle: ["bicycle", "vehicle", "access"],
+};
 const OPEN_VALUES = [
   "yes",
   "designated",
@@ -51,17 +55,16 @@ const CLOSED_HIGHWAYS: Record<Profile, readonly string[]> = {
   ],
 };
 
-/** Evaluates the most specific access key of a node or a way. */
+/** The most specific key of a node or a way that grants or denies access decides. */
 export function parseAccessTags(tags: OsmTags, profile: Profile): Access {
-  const value =
-    profile === "foot"
-      ? (tags.foot ?? tags.access)
-      : (tags.bicycle ?? tags.vehicle ?? tags.access);
-  if (hasTagValue(value, OPEN_VALUES)) return Access.Open;
-  if (hasTagValue(value, CLOSED_VALUES)) return Access.Closed;
-  return hasTagValue(value, DISCOURAGED_VALUES[profile])
-    ? Access.Discouraged
-    : Access.Open;
+  let access = Access.Open;
+  for (const key of ACCESS_KEYS[profile]) {
+    if (hasTagValue(tags[key], OPEN_VALUES)) break;
+    if (hasTagValue(tags[key], CLOSED_VALUES)) return Access.Closed;
+    if (hasTagValue(tags[key], DISCOURAGED_VALUES[profile]))
+      access = Access.Discouraged;
+  }
+  return access;
 }
 
 /** Returns whether the `foot` or `bicycle` key itself grants access. */

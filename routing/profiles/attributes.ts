@@ -102,3 +102,19 @@ export function isStreet(attributes: number): boolean {
 export function isUnpaved(attributes: number): boolean {
   return getSurface(attributes) >= Surface.Gravel;
 }
+
+export function isTwoWay(attributes: number, profile: Profile): boolean {
+  return (attributes & getAccessMask(profile)) === getAccessMask(profile);
+}
+
+/** Returns whether `profile` may follow `arc`, whose edge has `attributes`. */
+export function isArcOpen(
+  attributes: number,
+  arc: number,
+  profile: Profile,
+): boolean {
+  // A computed property name is slow in the loops that call this.
+  const forwardAccess =
+    profile === "foot" ? FORWARD_ACCESS.foot : FORWARD_ACCESS.bicycle;
+  return (attributes & (forwardAccess << (arc & 1))) !== 0;
+}

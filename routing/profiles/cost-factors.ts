@@ -48,8 +48,8 @@ const SURFACE_FACTORS: Record<Surface, ActivityFactors> = {
 };
 
 const BESIDE_MAJOR_ROAD_FACTORS: ActivityFactors = {
-  run: 1.35,
-  walk: 1.4,
+  run: 1.45,
+  walk: 1.5,
   ride: 1.2,
 };
 const NOT_GREEN_FACTORS: ActivityFactors = { run: 1.45, walk: 1.45, ride: 1.3 };

@@ -18,9 +18,9 @@ const DEFAULT_PREFERENCES = routePreferencesSchema.parse({});
 
 /** Costs are in metres of park path. */
 const RIGHT_ANGLE_TURN_COSTS: Record<ActivityType, number> = {
-  run: 60,
-  walk: 45,
-  ride: 100,
+  run: 75,
+  walk: 55,
+  ride: 130,
 };
 const MAJOR_ROAD_CROSSING_COSTS: Record<ActivityType, number> = {
   run: 50,

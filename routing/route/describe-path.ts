@@ -5,7 +5,7 @@ import { estimateDurationSec } from "@roundway/core/routes/estimate-duration";
 import type { ActivityType } from "@roundway/core/schemas/fields";
 import { MAX_ROUTE_KM, type Route } from "@roundway/core/schemas/route";
 import { buildManeuvers } from "../maneuvers/build-maneuvers";
-import { FORWARD_ACCESS, getProfile } from "../profiles/attributes";
+import { getProfile, isArcOpen } from "../profiles/attributes";
 import { RoutingError } from "../routing-error";
 import { measureComposition } from "./composition";
 import { sampleElevations } from "./elevations";
@@ -43,9 +43,8 @@ export function describePath(
   const { graph, spans, line } = path;
   assertRouteLength(line.lengthM);
   const profile = getProfile(activity);
-  const forwardAccess = FORWARD_ACCESS[profile];
-  const isReversible = spans.every(
-    ({ arc }) => graph.edgeAttributes[arc >> 1] & (forwardAccess << (~arc & 1)),
+  const isReversible = spans.every(({ arc }) =>
+    isArcOpen(graph.edgeAttributes[arc >> 1], arc ^ 1, profile),
   );
   const actualKm = roundTo(line.lengthM / 1000, 3);
   const elevations = sampleElevations(path, actualKm * 1000);

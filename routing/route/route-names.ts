@@ -1,23 +1,24 @@
 import { getBearingDeg } from "@roundway/core/geo/coordinates";
 import { getPositionAt } from "@roundway/core/geo/measured-line";
-import { MAX_NAME_LENGTH } from "@roundway/core/schemas/fields";
 import { getName } from "../graph/graph";
 import type { TracedPath } from "./traced-path";
 
 /** A park or a river says more about a route than a street of the same length. */
 const SCENERY_WEIGHT = 2.5;
 /** A feature with a lower weighted share of the route does not name it. */
-const MIN_FEATURE_SHARE = 0.05;
+const MIN_FEATURE_SHARE = 0.03;
 const MAX_FEATURE_COUNT = 6;
+/** A longer name does not fit an option card. */
+const MAX_ROUTE_NAME_LENGTH = 36;
 const COMPASS_POINTS = [
-  "North",
-  "Northeast",
-  "East",
-  "Southeast",
-  "South",
-  "Southwest",
-  "West",
-  "Northwest",
+  "north",
+  "northeast",
+  "east",
+  "southeast",
+  "south",
+  "southwest",
+  "west",
+  "northwest",
 ];
 
 /** Lists the names of the parks, waters and streets along a route, most prominent first. */
@@ -55,28 +56,34 @@ function getCompassPoint({ line }: TracedPath): string {
   ];
 }
 
-/** Names a route after what it passes. `noun` says what it is, such as "loop". */
+function addNoun(feature: string, noun: string): string {
+  const [initial, ...rest] = feature;
+  const name = initial.toUpperCase() + rest.join("");
+  return name.toLowerCase().endsWith(` ${noun}`) ? name : `${name} ${noun}`;
+}
+
+/**
+ * Names a route after the most prominent feature that none of `usedNames` mentions.
+ * `noun` says what the route is, such as "loop".
+ */
 export function chooseRouteName(
   path: TracedPath,
   noun: string,
   usedNames: readonly string[],
 ): string {
   const features = listFeatureNames(path);
-  const compassName = `${getCompassPoint(path)} ${noun}`;
+  const compassPoint = getCompassPoint(path);
   const names = [
-    ...features.flatMap((feature, index) => [
-      feature.toLowerCase().endsWith(` ${noun}`)
-        ? feature
-        : `${feature} ${noun}`,
-      ...(noun === "loop" ? features.slice(index + 1) : []).map(
-        (other) => `${feature} via ${other}`,
-      ),
-    ]),
-    compassName,
-  ];
+    ...features.filter(
+      (feature) => !usedNames.some((name) => name.includes(feature)),
+    ),
+    ...features.map((feature) => `${feature} ${compassPoint}`),
+    compassPoint,
+  ].map((feature) => addNoun(feature, noun));
   return (
     names.find(
-      (name) => name.length <= MAX_NAME_LENGTH && !usedNames.includes(name),
-    ) ?? `${compassName} ${usedNames.length + 1}`
+      (name) =>
+        name.length <= MAX_ROUTE_NAME_LENGTH && !usedNames.includes(name),
+    ) ?? addNoun(compassPoint, `${noun} ${usedNames.length + 1}`)
   );
 }

@@ -4,7 +4,7 @@ import {
   measureLine,
 } from "@roundway/core/geo/measured-line";
 import {
-  appendSpanPositions,
+  getSpanPositions,
   reversePath,
   type Span,
 } from "../graph/edge-geometry";
@@ -23,7 +23,11 @@ export function tracePath(graph: Graph, spans: readonly Span[]): TracedPath {
   const positions: LatLng[] = [];
   const vertexIndices = [0];
   for (const span of spans) {
-    appendSpanPositions(graph, span, positions);
+    for (const position of getSpanPositions(graph, span)) {
+      const previous = positions.at(-1);
+      if (position.lat !== previous?.lat || position.lng !== previous.lng)
+        positions.push(position);
+    }
     vertexIndices.push(positions.length - 1);
   }
   const line = measureLine(positions);
