@@ -17,7 +17,7 @@ import { SAMPLE_LANDMARK_NAMES, SAMPLE_TOWN_NAME } from "./sample-region";
 import { VILLAGES } from "./zones";
 
 /** Takes the first polygon around `point` that is no larger than `maxSizeM`. */
-export interface Site {
+interface Site {
   name: string;
   point: Point;
   maxSizeM: number;

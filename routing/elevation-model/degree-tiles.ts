@@ -1,7 +1,7 @@
 import type { Bounds } from "@roundway/core/geo/coordinates";
 
 /** A 1° tile, identified by its south-west corner. */
-export interface DegreeTile {
+interface DegreeTile {
   south: number;
   west: number;
 }

@@ -83,7 +83,7 @@ const NOTABILITY_PER_RADIUS_DOUBLING = 0.35;
 const REFERENCE_RADIUS_M = 100;
 const MAX_SIZE_NOTABILITY = 1.2;
 
-export interface PlaceClass {
+interface PlaceClass {
   kind: PlaceKind;
   baseNotability: number;
 }

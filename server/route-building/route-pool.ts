@@ -24,7 +24,7 @@ const DEFAULT_LIMITS = {
   overrunMs: 3000,
 };
 
-export interface RoutePool {
+interface RoutePool {
   /**
    * @param arrivalTime When the request arrived, in epoch milliseconds.
    * @throws ApiError 422 if there is no such route, or 503 if the pool cannot complete `task` in time.
