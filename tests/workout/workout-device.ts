@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { decodePolyline } from "@roundway/core/geo/polyline";
+import type { Route } from "@roundway/core/schemas/route";
 import {
   getWorkoutMetrics,
   getWorkoutStatus,
@@ -10,18 +11,14 @@ import type { Services } from "@/lib/platform/services";
 import { createRuntime, type Runtime } from "@/lib/runtime";
 import { defineTrackingTask } from "@/lib/workout/tracking-task";
 import { createTestServices } from "../support/test-device";
-import { createRoute, START_TIME_MS } from "../tracking/workout-simulation";
+import { createPolygonLoop } from "./polygon-loop";
 
-export const ROUTE = createRoute("0,0 0,1500 1500,1500 1500,0 0,0");
+const START_TIME_MS = Date.UTC(2026, 4, 1, 7);
 const SPEED_MPS = 3;
 
-/** A signed-in device without a server, whose athlete runs along `ROUTE` at 3 m/s. */
+/** A signed-in device without a server, whose athlete runs along `route` at 3 m/s. */
 export class WorkoutDevice {
-  readonly simulator = new MovementSimulator({
-    positions: decodePolyline(ROUTE.polyline),
-    startTimeMs: START_TIME_MS,
-    speedMps: SPEED_MPS,
-  });
+  readonly simulator: MovementSimulator;
   readonly spokenTexts: string[] = [];
   readonly signInReply = {
     token: "token",
@@ -41,8 +38,19 @@ export class WorkoutDevice {
   shouldWriteFail: (sql: string) => boolean = () => false;
   private trackingHandler!: TrackingHandler;
 
-  static async openDevice(overrides: Partial<Services> = {}) {
-    const device = new WorkoutDevice();
+  constructor(private readonly route: Route) {
+    this.simulator = new MovementSimulator({
+      positions: decodePolyline(route.polyline),
+      startTimeMs: START_TIME_MS,
+      speedMps: SPEED_MPS,
+    });
+  }
+
+  static async openDevice(
+    overrides: Partial<Services> = {},
+    route = createPolygonLoop(4, 1500),
+  ) {
+    const device = new WorkoutDevice(route);
     const services = await createTestServices();
     const connection = await services.openDatabase();
     device.services = {
@@ -116,7 +124,11 @@ export class WorkoutDevice {
   }
 
   async startRun(plan = {}) {
-    await this.workout.startWorkout({ route: ROUTE, activity: "run", ...plan });
+    await this.workout.startWorkout({
+      route: this.route,
+      activity: "run",
+      ...plan,
+    });
     await this.trackingHandler([this.simulator.getFix()]);
   }
 
