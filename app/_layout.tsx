@@ -9,6 +9,7 @@ import { ConfirmationHost } from "@/components/shell/confirmation-host";
 import { CrashScreen } from "@/components/shell/crash-screen";
 import { NavigationTheme } from "@/components/shell/navigation-theme";
 import { RootStack } from "@/components/shell/root-stack";
+import { SheetBackground } from "@/components/shell/sheet-background";
 import { ToastHost } from "@/components/shell/toast-host";
 import { ICON_FONT } from "@/components/ui/icon";
 import { AccountContext } from "@/hooks/use-account";
@@ -41,7 +42,9 @@ export default function RootLayout(): ReactNode {
       <StatusBar style="auto" />
       <AccountContext value={sessionState.account}>
         <Portal.Host>
-          <RootStack {...sessionState} />
+          <SheetBackground>
+            <RootStack {...sessionState} />
+          </SheetBackground>
           <ConfirmationHost />
         </Portal.Host>
         <ToastHost />

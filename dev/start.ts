@@ -22,14 +22,9 @@ async function startDevelopment(): Promise<void> {
 
   const regionsDirectory =
     process.env.REGIONS_DIRECTORY || DEFAULT_REGIONS_DIRECTORY;
-  if (
-    (await listRegionIds(regionsDirectory)).every(
-      (id) => id === SAMPLE_REGION_ID,
-    )
-  ) {
-    console.log(
-      "No real region is imported. Preparing the generated sample town…",
-    );
+  const regionIds = await listRegionIds(regionsDirectory);
+  if (regionIds.length === 0 || regionIds.includes(SAMPLE_REGION_ID)) {
+    console.log("Preparing the generated sample town…");
     await ensureSampleRegion(regionsDirectory);
   }
 

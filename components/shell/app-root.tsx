@@ -1,3 +1,4 @@
+import "@/lib/configure-zod";
 import { ExpoRoot } from "expo-router";
 import type { ComponentType, PropsWithChildren, ReactNode } from "react";
 import { Fragment } from "react";

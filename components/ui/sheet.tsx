@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_COLUMN, RADIUS, SPACING } from "@/constants/layout";
 import { AccountContext } from "@/hooks/use-account";
 import { usePalette } from "@/hooks/use-app-theme";
+import { registerOpenSheet } from "@/lib/feedback/open-sheets";
 import { AppText } from "./app-text";
 import { RoundButton } from "./round-button";
 
@@ -50,6 +51,8 @@ function SheetContent({
   const insets = useSafeAreaInsets();
   const dialogRef = useRef<View>(null);
 
+  useEffect(() => registerOpenSheet(), []);
+
   useEffect(() => {
     if (!hasAutoFocusInput) dialogRef.current?.focus();
   }, [hasAutoFocusInput]);
@@ -65,6 +68,10 @@ function SheetContent({
     );
     return () => subscription.remove();
   }, [onClose]);
+
+  const browserProps = {
+    onKeyUp: ({ key }: { key: string }) => key === "Escape" && onClose(),
+  };
 
   return (
     <KeyboardAvoidingView
@@ -82,6 +89,7 @@ function SheetContent({
         style={StyleSheet.absoluteFill}
       />
       <View
+        {...(Platform.OS === "web" && browserProps)}
         ref={dialogRef}
         role="dialog"
         aria-modal

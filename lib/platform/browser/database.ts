@@ -6,26 +6,36 @@ import {
 } from "../storage";
 
 /** Long enough for a reloading tab to release its own previous lock. */
-const LOCK_TIMEOUT_MS = 1000;
+const LOCK_RETRY_DELAY_MS = 1000;
 
-/** Takes a lock that lasts until this tab closes. */
-function acquireTabLock(): Promise<void> {
+/** Tries to take a lock that lasts until this tab closes. */
+function tryAcquireTabLock(): Promise<boolean> {
   return new Promise((resolve, reject) => {
     navigator.locks
-      .request(
-        DATABASE_NAME,
-        { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) },
-        () => {
-          resolve();
-          return new Promise(() => {});
-        },
-      )
-      .catch(() => reject(new DatabaseLockedError()));
+      .request(DATABASE_NAME, { ifAvailable: true }, (lock) => {
+        resolve(lock !== null);
+        return lock && new Promise(() => {});
+      })
+      .catch(reject);
   });
+}
+
+/** After a reload, the previous page's SQLite worker can outlive the lock, and expo-sqlite cannot retry a failed start. */
+function waitForFileRelease(): Promise<unknown> {
+  const worker = new Worker(
+    new URL("./file-release-worker", window.location.href),
+  );
+  return new Promise((resolve) => {
+    worker.onmessage = worker.onerror = resolve;
+  }).finally(() => worker.terminate());
 }
 
 /** The origin-private file system admits one tab to the database file. */
 export async function openBrowserDatabase(): Promise<SqlConnection> {
-  await acquireTabLock();
+  if (!(await tryAcquireTabLock())) {
+    await new Promise((resolve) => setTimeout(resolve, LOCK_RETRY_DELAY_MS));
+    if (!(await tryAcquireTabLock())) throw new DatabaseLockedError();
+  }
+  await waitForFileRelease();
   return openDatabaseAsync(DATABASE_NAME);
 }

@@ -1,4 +1,4 @@
-// Fails if a production export contains a module from dev/.
+// Fails if a production export contains a module from dev/, or a phone export lacks the expected tile pack.
 import assert from "node:assert/strict";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
@@ -25,4 +25,17 @@ for (const platform of ["ios", "android", "web"]) {
     `The ${platform} export contains modules from dev/`,
   );
   console.log(`${platform}: ${sources.length} project modules, none from dev/`);
+}
+
+if (process.argv.includes("--expect-tile-pack")) {
+  const { fileMetadata } = JSON.parse(
+    readFileSync(path.join(process.argv[2], "metadata.json"), "utf8"),
+  );
+  for (const platform of ["ios", "android"]) {
+    assert(
+      fileMetadata[platform].assets.some(({ ext }) => ext === "pmtiles"),
+      `The ${platform} export contains no tile pack`,
+    );
+    console.log(`${platform}: the tile pack is bundled`);
+  }
 }
