@@ -1,6 +1,8 @@
 import type { LatLng } from "@roundway/core/geo/coordinates";
 import { useMutation } from "@tanstack/react-query";
 import { router, useNavigation } from "expo-router";
+import { useEffect } from "react";
+import { ConnectionError } from "@/lib/api/errors";
 import {
   createBuildRequest,
   type ResolvedDraft,
@@ -28,7 +30,7 @@ export function useBuildRoutes(
   position: LatLng | null,
 ): RouteBuild {
   const { api, routeBuilder } = useAccount();
-  const { location } = useServices();
+  const { location, subscribeToReconnect } = useServices();
   const { isGranted, requestAccess } = useLocationAccess();
   const navigation = useNavigation();
 
@@ -52,16 +54,24 @@ export function useBuildRoutes(
     },
   });
 
+  useEffect(
+    () =>
+      error instanceof ConnectionError
+        ? subscribeToReconnect(reset)
+        : undefined,
+    [error, subscribeToReconnect, reset],
+  );
+  const isErrorCurrent =
+    JSON.stringify(variables) === JSON.stringify(currentDraft) &&
+    !(position && error instanceof NoPositionError);
+
   return {
     status: !isPending
       ? "idle"
       : createBuildRequest(variables, position)
         ? "building"
         : "locating",
-    error:
-      error && JSON.stringify(variables) === JSON.stringify(currentDraft)
-        ? error
-        : null,
+    error: isErrorCurrent ? error : null,
     buildRoutes: mutate,
     clearError: reset,
   };

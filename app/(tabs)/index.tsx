@@ -9,6 +9,7 @@ import { StartSheet } from "@/components/build/start-sheet";
 import { MapPill } from "@/components/routes/map-pill";
 import { MapScreen } from "@/components/routes/map-screen";
 import { RoundButton } from "@/components/ui/round-button";
+import { TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useBuildDraft } from "@/hooks/use-build-draft";
 import { useBuildCamera, useBuildScene } from "@/hooks/use-build-map";
 import { useBuildRoutes } from "@/hooks/use-build-routes";
@@ -46,7 +47,8 @@ export default function BuildScreen(): ReactNode {
   return (
     <MapScreen
       kind="tab"
-      maxPanelShare={0.64}
+      maxPanelShare={0.75}
+      controlInsets={{ top: TOUCH_TARGET_SIZE }}
       map={{
         accessibilityLabel: t("build.map"),
         camera,
@@ -92,13 +94,15 @@ export default function BuildScreen(): ReactNode {
         snapEditor={snapEditor}
         onChooseLandmark={chooseLandmark}
         notice={
-          <BuildNotice
-            build={build}
-            snapEditor={snapEditor}
-            start={start}
-            onChooseStart={chooseStart}
-            onChooseLandmark={chooseLandmark}
-          />
+          picker !== "startOnMap" && (
+            <BuildNotice
+              build={build}
+              snapEditor={snapEditor}
+              start={start}
+              onChooseStart={chooseStart}
+              onChooseLandmark={chooseLandmark}
+            />
+          )
         }
       />
       {picker === "landmark" && (

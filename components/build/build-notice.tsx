@@ -19,6 +19,7 @@ import {
   type Remedy,
 } from "@/lib/route-builder/failures";
 import { formatTargetDistance } from "@/lib/route-builder/target-distance";
+import { NoPositionError } from "@/lib/route-builder/wait-for-position";
 
 /** A start this close to a region's bounds can still reach its paths. */
 const COVERAGE_MARGIN_M = 500;
@@ -43,6 +44,7 @@ export function BuildNotice({
   const { units } = useUser();
   const [draft, updateDraft] = useBuildDraft();
   const { data: regions } = useRegions();
+  const { isGranted } = useLocationAccess();
   const error = build.error ?? snapEditor.error;
   const snapStart = draft.mode === "snap" ? draft.snapPoints.at(0) : undefined;
   const routeStart = snapStart ?? start;
@@ -116,7 +118,7 @@ export function BuildNotice({
       />
     );
   }
-  if (error) {
+  if (error && (isGranted || !(error instanceof NoPositionError))) {
     const { message, remedy } = describeBuildFailure(error, draft, units);
     const isOffline = error instanceof ConnectionError;
     return (
@@ -130,13 +132,22 @@ export function BuildNotice({
   }
   return (
     !draft.customStart &&
-    draft.mode !== "snap" && <LocationNotice onChooseStart={onChooseStart} />
+    draft.mode !== "snap" && (
+      <LocationNotice
+        isBlockingBuild={error !== null}
+        onChooseStart={onChooseStart}
+      />
+    )
   );
 }
 
 function LocationNotice({
+  isBlockingBuild,
   onChooseStart,
-}: Pick<BuildNoticeProps, "onChooseStart">): ReactNode {
+}: {
+  isBlockingBuild: boolean;
+  onChooseStart(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();
   const { access, isGranted, requestAccess } = useLocationAccess();
@@ -159,7 +170,7 @@ function LocationNotice({
   );
   return (
     <Notice
-      tone="warning"
+      tone={isBlockingBuild ? "error" : "warning"}
       icon="crosshairs-off"
       message={isGranted ? t("build.location.approximate") : deniedMessage}
       action={

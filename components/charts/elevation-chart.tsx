@@ -61,7 +61,7 @@ export function ElevationChart({
         formatXTick={(x) =>
           x === 0 ? "0" : `${x} ${getUnitLabel("distance")}`
         }
-        formatYTick={(y) => formatNumber(y)}
+        formatYTick={(y) => `${formatNumber(y)} ${getUnitLabel("length")}`}
         formatPoint={(_, index) =>
           t("routes.elevation.point", {
             distance: formatDistance(samples[index].distanceM).text,

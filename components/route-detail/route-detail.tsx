@@ -6,8 +6,9 @@ import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MapScreen } from "@/components/routes/map-screen";
 import { RoundButton } from "@/components/ui/round-button";
+import { SPACING } from "@/constants/layout";
 import { useUser } from "@/hooks/use-account";
-import { usePalette } from "@/hooks/use-app-theme";
+import { useAppTheme } from "@/hooks/use-app-theme";
 import { useCurrentFix } from "@/hooks/use-location";
 import { navigateBack } from "@/lib/navigation/navigate-back";
 import {
@@ -21,7 +22,7 @@ const TURN_ZOOM = 17;
 
 export function RouteDetail({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const { palette, routeColors } = useAppTheme();
   const { units } = useUser();
   const position = useCurrentFix();
   const line = useMemo(
@@ -54,6 +55,7 @@ export function RouteDetail({ route }: { route: Route }): ReactNode {
     <MapScreen
       kind="stack"
       maxPanelShare={0.61}
+      controlInsets={{ right: SPACING.xl }}
       map={{
         accessibilityLabel: t("routes.detail.map", { name: route.name }),
         camera:
@@ -80,6 +82,7 @@ export function RouteDetail({ route }: { route: Route }): ReactNode {
                   id: "cursor",
                   kind: "cursor",
                   position: cursorPosition,
+                  color: routeColors[1],
                 } as const,
               ]
             : []),

@@ -14,7 +14,7 @@ import { MapPill } from "@/components/routes/map-pill";
 import { MapScreen } from "@/components/routes/map-screen";
 import { Notice } from "@/components/ui/notice";
 import { RoundButton } from "@/components/ui/round-button";
-import { SPACING } from "@/constants/layout";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useAccount } from "@/hooks/use-account";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useCurrentFix } from "@/hooks/use-location";
@@ -88,6 +88,7 @@ export function RouteOptions({
     <MapScreen
       kind="stack"
       maxPanelShare={0.6}
+      controlInsets={{ top: TOUCH_TARGET_SIZE }}
       map={{
         accessibilityLabel: t("routes.options.map"),
         camera: { kind: "fit", bounds },

@@ -7,13 +7,9 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MapView, type MapViewProps } from "@/components/map/map-view";
-import {
-  CONTENT_COLUMN,
-  RADIUS,
-  SPACING,
-  TOUCH_TARGET_SIZE,
-} from "@/constants/layout";
+import { CONTENT_COLUMN, RADIUS, SPACING } from "@/constants/layout";
 import { usePalette } from "@/hooks/use-app-theme";
+import type { MapInsets } from "@/lib/map/map-scene";
 
 const MIN_WIDE_WINDOW_WIDTH = 760;
 const SIDE_PANEL_WIDTH = 390;
@@ -30,6 +26,8 @@ interface MapScreenProps {
   leadingControls: ReactNode;
   /** Controls down the map's right edge. */
   trailingControls: ReactNode;
+  /** Keeps a fitted camera clear of the controls. */
+  controlInsets: Partial<Pick<MapInsets, "top" | "right">>;
   /** The share of the screen's height that a bottom panel may cover. */
   maxPanelShare: number;
   children: ReactNode;
@@ -41,6 +39,7 @@ export function MapScreen({
   map,
   leadingControls,
   trailingControls,
+  controlInsets: { top = 0, right = 0 },
   maxPanelShare,
   children,
 }: MapScreenProps): ReactNode {
@@ -48,7 +47,7 @@ export function MapScreen({
   const safeArea = useSafeAreaInsets();
   const hasSidePanel = useHasSidePanel();
   const [panelHeight, setPanelHeight] = useState(0);
-  const top = safeArea.top + TOUCH_TARGET_SIZE;
+
   const bottom = kind === "stack" ? safeArea.bottom : 0;
   return (
     <View style={styles.screen}>
@@ -56,11 +55,12 @@ export function MapScreen({
         {...map}
         // The first camera waits for the panel's height, so that the map is framed once.
         camera={panelHeight > 0 ? map.camera : null}
-        insets={
-          hasSidePanel
-            ? { top, bottom, left: SIDE_PANEL_WIDTH + SPACING.md }
-            : { top, bottom: panelHeight }
-        }
+        insets={{
+          top: safeArea.top + top,
+          right,
+          bottom: hasSidePanel ? bottom : panelHeight,
+          left: hasSidePanel ? SIDE_PANEL_WIDTH + SPACING.md : 0,
+        }}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAvoidingView

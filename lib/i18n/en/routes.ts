@@ -2,7 +2,7 @@ export const routes = {
   elevation: {
     label: "Elevation profile",
     range: "Lowest {{lowest}} · Highest {{highest}}",
-    point: "At {{distance}} · {{elevation}} · {{grade}}%",
+    point: "At {{distance}} · {{elevation}} · {{grade}}% grade",
     gradeBelow: "Under {{grade}}%",
     gradeFrom: "{{grade}}%+",
   },
