@@ -20,7 +20,7 @@ import {
   OFFLINE_MESSAGE,
   readMarkerPosition,
   saveFirstOption,
-  seedRoutes,
+  seedRoutes, waitForCachedTiles,
   transformNextBuild,
   waitForMap,
 } from "./support/routes";
@@ -116,8 +116,7 @@ test("offline, Build says so and a saved route opens with its map", async ({
 }) => {
   await openSignedIn(page);
   const route = await saveFirstOption(page);
-  await waitForMap(page);
-  await page.waitForLoadState("networkidle");
+  await waitForCachedTiles(page);
 
   // A browser needs the network to load the app, so the restart has every request but the API's.
   await page.route(/\/(regions|routes|me)\b/, (interception) =>

@@ -1,22 +1,15 @@
 import type { Route } from "@roundway/core/schemas/route";
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import { pendingDeletionStore } from "@/lib/feedback/undoable-deletion";
 import type { BuildResult } from "@/lib/route-builder/route-builder";
 import { resolveOptions } from "@/lib/routes/route-records";
 import { getRouteStats, type RouteStat } from "@/lib/routes/route-stats";
 import { useAccount, useFormatter } from "./use-account";
 import { useEstimateDuration } from "./use-estimate-duration";
-import { useRecords } from "./use-records";
+import { useVisibleRecords } from "./use-visible-records";
 
-/** Returns the saved routes, without those whose deletion is pending. */
 export function useSavedRoutes(): readonly Route[] {
-  const routes = useRecords(useAccount().routes);
-  const { ids } = useStore(pendingDeletionStore);
-  return useMemo(
-    () => routes.filter(({ id }) => !ids.includes(id)),
-    [routes, ids],
-  );
+  return useVisibleRecords(useAccount().routes);
 }
 
 export function useBuildResult(): BuildResult {

@@ -88,12 +88,20 @@ export async function tapSnapPoints(page: Page, taps = SNAP_TAPS) {
 /** Stores `routes` on the device, as if the user had saved them. */
 export function seedRoutes(page: Page, routes: Route[]) {
   return page.evaluate(
-    (json) =>
-      window.roundwayDev.runtime.session.store
-        .getState()
-        .account!.routes.saveRecords(JSON.parse(json)),
+    async (json) => {
+// An evaluated script may call eval and the page may not, so zod has to probe for it in a later task.
+await new Promise((resolve) => setTimeout(resolve));
+await window.roundwayDev.runtime.session.store.getState().account!.routes.saveRecords(JSON.parse(json));
+},
     JSON.stringify(routes.map((route) => ({ ...route, saved: true }))),
   );
+}
+
+/** Waits until the tiles along a saved route are on the device. */
+export async function waitForCachedTiles(page: Page) {
+  const readCompletePins = () =>
+    page.evaluate(() => window.roundwayDev.runtime.database.queryRows("SELECT id FROM map_tile_pins WHERE fingerprint IS NOT NULL", []));
+  await expect.poll(readCompletePins).not.toEqual([]);
 }
 
 /** Passes the routes of the next build reply through `transformRoutes`. */
