@@ -8,9 +8,11 @@ import { useBuildResult } from "@/hooks/use-routes";
 
 export default function OptionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { request, routes } = useBuildResult();
+  const { request, routes, builtCount } = useBuildResult();
   if (request && routes.length > 0)
-    return <RouteOptions request={request} routes={routes} />;
+    return (
+      <RouteOptions request={request} routes={routes} builtCount={builtCount} />
+    );
   return (
     <Screen kind="stack" title={t("routes.options.label")}>
       <EmptyState

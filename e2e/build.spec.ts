@@ -200,12 +200,12 @@ test("a draft in miles is validated, remembered and sent in kilometres", async (
 
   await page.reload();
   await expect(input).toHaveValue("2.5");
-  await getButton(page, "Hide the route settings").hover();
+  await getButton(page, "Enlarge the map").hover();
   await page.mouse.down();
   await page.mouse.move(160, 400, { steps: 12 });
   await page.mouse.up();
   await expect(page.getByRole("slider")).toHaveCount(0);
-  await getButton(page, "Show the route settings").click();
+  await getButton(page, "Shrink the map").click();
   await expect(page.getByRole("slider")).toBeVisible();
 
   const request = page.waitForRequest("**/routes/build");

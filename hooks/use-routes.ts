@@ -6,26 +6,32 @@ import { resolveOptions } from "@/lib/routes/route-records";
 import { getRouteStats, type RouteStat } from "@/lib/routes/route-stats";
 import { useAccount, useFormatter } from "./use-account";
 import { useEstimateDuration } from "./use-estimate-duration";
+import { useRecord } from "./use-records";
 import { useVisibleRecords } from "./use-visible-records";
 
 export function useSavedRoutes(): readonly Route[] {
   return useVisibleRecords(useAccount().routes);
 }
 
-export function useBuildResult(): BuildResult {
+/** `builtCount` includes the options that were saved and then deleted. */
+export function useBuildResult(): BuildResult & { builtCount: number } {
   const result = useStore(useAccount().routeBuilder.resultStore);
   const savedRoutes = useSavedRoutes();
   return useMemo(
-    () => ({ ...result, routes: resolveOptions(result.routes, savedRoutes) }),
+    () => ({
+      request: result.request,
+      builtCount: result.routes.length,
+      routes: resolveOptions(result.routes, savedRoutes),
+    }),
     [result, savedRoutes],
   );
 }
 
 /** Finds a saved route or an option of the latest build. */
 export function useRoute(routeId: string): Route | undefined {
-  return [...useSavedRoutes(), ...useBuildResult().routes].find(
-    ({ id }) => id === routeId,
-  );
+  const savedRoute = useRecord(useAccount().routes, routeId);
+  const { routes } = useBuildResult();
+  return savedRoute ?? routes.find(({ id }) => id === routeId);
 }
 
 export function useRouteStats(route: Route): RouteStat[] {

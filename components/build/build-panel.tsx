@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { useHasSidePanel } from "@/components/routes/map-screen";
+import { PanelHandle } from "@/components/routes/panel-handle";
 import { Button } from "@/components/ui/button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SPACING } from "@/constants/layout";
@@ -13,7 +14,6 @@ import { useDistanceField } from "@/hooks/use-distance-field";
 import type { SnapEditor } from "@/hooks/use-snap-editor";
 import { DistanceInput, DistancePickers } from "./distance-controls";
 import { LandmarkButton } from "./landmark-picker";
-import { PanelHandle } from "./panel-handle";
 import { PreferencesButton } from "./preferences-button";
 import { SnapSummary } from "./snap-summary";
 
@@ -47,9 +47,7 @@ export function BuildPanel({
 
   return (
     <>
-      {!hasSidePanel && (
-        <PanelHandle isExpanded={isExpanded} onChange={setIsExpanded} />
-      )}
+      <PanelHandle isExpanded={isExpanded} onChange={setIsExpanded} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}

@@ -5,6 +5,7 @@ import type { Maneuver, Route } from "@roundway/core/schemas/route";
 import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MapScreen } from "@/components/routes/map-screen";
+import { PanelHandle } from "@/components/routes/panel-handle";
 import { RoundButton } from "@/components/ui/round-button";
 import { SPACING } from "@/constants/layout";
 import { useUser } from "@/hooks/use-account";
@@ -35,6 +36,7 @@ export function RouteDetail({ route }: { route: Route }): ReactNode {
     isTurn: boolean;
   } | null>(null);
   const [requestId, setRequestId] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(true);
   const showProfilePoint = useCallback(
     (distanceM: number) => setCursor({ distanceM, isTurn: false }),
     [],
@@ -54,7 +56,7 @@ export function RouteDetail({ route }: { route: Route }): ReactNode {
   return (
     <MapScreen
       kind="stack"
-      maxPanelShare={0.61}
+      maxPanelShare={isExpanded ? 0.61 : 0.3}
       controlInsets={{ right: SPACING.xl }}
       map={{
         accessibilityLabel: t("routes.detail.map", { name: route.name }),
@@ -106,6 +108,7 @@ export function RouteDetail({ route }: { route: Route }): ReactNode {
         </>
       }
     >
+      <PanelHandle isExpanded={isExpanded} onChange={setIsExpanded} />
       <RouteFacts
         route={route}
         onProfileCursorChange={showProfilePoint}

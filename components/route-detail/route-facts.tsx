@@ -7,7 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { ACTIVITY_ICONS, IconTile } from "@/components/ui/icon";
 import { Metric } from "@/components/ui/metric";
-import { SPACING } from "@/constants/layout";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useRouteStats } from "@/hooks/use-routes";
 import { getRouteElevationSamples } from "@/lib/charts/elevation-samples";
 import { navigateBack } from "@/lib/navigation/navigate-back";
@@ -64,7 +64,7 @@ export const RouteFacts = memo(function RouteFacts({
 });
 
 const styles = StyleSheet.create({
-  body: { marginTop: SPACING.md },
+  body: { marginTop: SPACING.gutter },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
-    minHeight: 44,
+    minHeight: TOUCH_TARGET_SIZE,
   },
   title: { flex: 1 },
   stats: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.sm },

@@ -41,7 +41,8 @@ interface RouteOptionsProps {
 export function RouteOptions({
   request,
   routes,
-}: RouteOptionsProps): ReactNode {
+  builtCount,
+}: RouteOptionsProps & { builtCount: number }): ReactNode {
   const { t } = useTranslation();
   const { palette, routeColors } = useAppTheme();
   const position = useCurrentFix();
@@ -119,12 +120,12 @@ export function RouteOptions({
       }
     >
       <View style={styles.panel}>
-        {request.mode !== "snap" && routes.length < ROUTE_OPTION_COUNT && (
+        {request.mode !== "snap" && builtCount < ROUTE_OPTION_COUNT && (
           <Notice
             message={
               routes[0].shape === "outAndBack"
                 ? t("routes.options.outAndBack")
-                : t("routes.options.few", { count: routes.length })
+                : t("routes.options.few", { count: builtCount })
             }
             style={styles.notice}
           />

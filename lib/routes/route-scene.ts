@@ -1,4 +1,8 @@
-import { getDistanceM, type LatLng } from "@roundway/core/geo/coordinates";
+import {
+  getDistanceM,
+  getLngScale,
+  type LatLng,
+} from "@roundway/core/geo/coordinates";
 import {
   getPositionAt,
   type MeasuredLine,
@@ -23,22 +27,35 @@ export function findLabelPositions(lines: readonly MeasuredLine[]): LatLng[] {
       getPositionAt(line, (index * line.lengthM) / LABEL_SAMPLE_COUNT),
     ),
   );
-  const getClearanceM = (position: LatLng, others: readonly LatLng[]): number =>
-    Math.min(
-      getDistanceM(position, lines[0].positions[0]),
-      ...others.map((other) => getDistanceM(position, other)),
+  const start = lines[0].positions[0];
+  const lngScale = getLngScale(start.lat);
+  // This runs on 20,000 pairs before the screen's first paint, so it uses no trigonometry.
+  const getClearanceDeg = (
+    { lat, lng }: LatLng,
+    others: readonly LatLng[],
+  ): number =>
+    Math.sqrt(
+      others.reduce(
+        (minSquare, other) =>
+          Math.min(
+            minSquare,
+            (other.lat - lat) ** 2 + ((other.lng - lng) * lngScale) ** 2,
+          ),
+        Infinity,
+      ),
     );
   const labelPositions: LatLng[] = [];
   for (const samples of samplesByLine) {
-    const otherSamples = samplesByLine
-      .filter((other) => other !== samples)
-      .flat();
+    const otherSamples = [start].concat(
+      ...samplesByLine.filter((other) => other !== samples),
+    );
+    const markedPositions = [start, ...labelPositions];
     labelPositions.push(
       greatest(
         samples,
         (sample) =>
-          getClearanceM(sample, otherSamples) +
-          LABEL_SEPARATION_WEIGHT * getClearanceM(sample, labelPositions),
+          getClearanceDeg(sample, otherSamples) +
+          LABEL_SEPARATION_WEIGHT * getClearanceDeg(sample, markedPositions),
       )!,
     );
   }

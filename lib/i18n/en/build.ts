@@ -5,8 +5,6 @@ export const build = {
   locating: "Finding you…",
   startWithoutRoute: "Start without a route",
   showPosition: "Go to my location",
-  collapsePanel: "Hide the route settings",
-  expandPanel: "Show the route settings",
   targetPace: "Target {{pace}}",
   removeTag: "Remove: {{name}}",
   distance: {

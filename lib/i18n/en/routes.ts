@@ -14,6 +14,8 @@ export const routes = {
     preview: "Preview of the image for {{name}}",
   },
   position: "Your location",
+  collapsePanel: "Enlarge the map",
+  expandPanel: "Shrink the map",
   stat: {
     distance: "Distance",
     climb: "Climb",

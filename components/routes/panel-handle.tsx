@@ -4,6 +4,7 @@ import { PanResponder, StyleSheet, View } from "react-native";
 import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { usePalette } from "@/hooks/use-app-theme";
+import { useHasSidePanel } from "./map-screen";
 
 const DRAG_THRESHOLD = 8;
 
@@ -28,10 +29,13 @@ export function PanelHandle({
       }),
     [onChange],
   );
+  if (useHasSidePanel()) return null;
   return (
     <View {...panHandlers} style={styles.handle}>
       <Touchable
-        aria-label={t(isExpanded ? "build.collapsePanel" : "build.expandPanel")}
+        aria-label={t(
+          isExpanded ? "routes.collapsePanel" : "routes.expandPanel",
+        )}
         onPress={() => onChange(!isExpanded)}
         style={styles.target}
       >
