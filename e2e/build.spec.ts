@@ -185,6 +185,7 @@ test("a draft in miles is validated, remembered and sent in kilometres", async (
   await openSignedIn(page, { profile: { units: "mi" } });
   const input = getDistanceInput(page);
   await expect(input).toHaveValue("3.1");
+  await waitForMap(page);
   await page.getByRole("slider").click({ position: { x: 1, y: 20 } });
   await expect(input).toHaveValue("0.5");
   await input.fill("40");

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import {
   createTargetKmFieldSchema,
   formatTargetDistance,
@@ -32,6 +32,14 @@ export function useDistanceField(): DistanceField {
   const error =
     edit && createTargetKmFieldSchema(units).safeParse(edit.text).error;
 
+  const setTargetKm = useCallback(
+    (chosenKm: number) => {
+      setEdit(null);
+      updateDraft({ targetKm: chosenKm });
+    },
+    [updateDraft],
+  );
+
   return {
     text: edit?.text ?? target.value,
     errorMessage: edit?.isErrorVisible ? error?.issues[0].message : undefined,
@@ -45,9 +53,6 @@ export function useDistanceField(): DistanceField {
       setEdit(error ? { ...edit, isErrorVisible: true } : null);
       return !error;
     },
-    setTargetKm(chosenKm) {
-      setEdit(null);
-      updateDraft({ targetKm: chosenKm });
-    },
+    setTargetKm,
   };
 }

@@ -1,6 +1,7 @@
 import Slider from "@react-native-community/slider";
+import type { Units } from "@roundway/core/schemas/user";
 import { bisectCenter } from "d3-array";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
@@ -55,6 +56,7 @@ export function DistanceInput({ field }: { field: DistanceField }): ReactNode {
           <TextInput
             aria-label={t("build.distance.label")}
             inputMode="decimal"
+            autoComplete="off"
             enterKeyHint="done"
             selectTextOnFocus
             maxLength={MAX_TEXT_LENGTH}
@@ -65,7 +67,10 @@ export function DistanceInput({ field }: { field: DistanceField }): ReactNode {
             cursorColor={palette.accent}
             style={[
               styles.input,
-              { color: field.errorMessage ? palette.error : palette.text },
+              {
+                color: field.errorMessage ? palette.error : palette.text,
+                outlineColor: palette.accent,
+              },
             ]}
           />
         </View>
@@ -79,39 +84,55 @@ export function DistanceInput({ field }: { field: DistanceField }): ReactNode {
   );
 }
 
-export function DistancePickers({
-  onChange,
-}: {
+interface DistanceSliderProps {
+  targetKm: number;
+  units: Units;
   onChange(targetKm: number): void;
-}): ReactNode {
+}
+
+/** Memoised, because in a browser the slider misses its own position if it renders again during its first layout. */
+const DistanceSlider = memo(function DistanceSlider({
+  targetKm,
+  units,
+  onChange,
+}: DistanceSliderProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { units } = useUser();
-  const [{ activity, targetKm }] = useBuildDraft();
   const targetsKm = getSliderTargetsKm(units);
   const stepIndex = bisectCenter(targetsKm, targetKm);
   return (
+    <Slider
+      aria-label={t("build.distance.slider")}
+      aria-valuemin={0}
+      aria-valuemax={targetsKm.length - 1}
+      aria-valuenow={stepIndex}
+      aria-valuetext={formatTargetDistance(targetKm, units).text}
+      minimumValue={0}
+      maximumValue={targetsKm.length - 1}
+      step={1}
+      value={stepIndex}
+      // An echo of `value` must not round a typed distance to its step.
+      onValueChange={(index) =>
+        index === stepIndex || onChange(targetsKm[Math.round(index)])
+      }
+      tapToSeek
+      minimumTrackTintColor={palette.accent}
+      maximumTrackTintColor={palette.border}
+      thumbTintColor={palette.accent}
+      style={styles.slider}
+    />
+  );
+});
+
+export function DistancePickers({
+  onChange,
+}: Pick<DistanceSliderProps, "onChange">): ReactNode {
+  const { t } = useTranslation();
+  const { units } = useUser();
+  const [{ activity, targetKm }] = useBuildDraft();
+  return (
     <View>
-      <Slider
-        aria-label={t("build.distance.slider")}
-        aria-valuemin={0}
-        aria-valuemax={targetsKm.length - 1}
-        aria-valuenow={stepIndex}
-        aria-valuetext={formatTargetDistance(targetKm, units).text}
-        minimumValue={0}
-        maximumValue={targetsKm.length - 1}
-        step={1}
-        value={stepIndex}
-        // An echo of `value` must not round a typed distance to its step.
-        onValueChange={(index) =>
-          index === stepIndex || onChange(targetsKm[Math.round(index)])
-        }
-        tapToSeek
-        minimumTrackTintColor={palette.accent}
-        maximumTrackTintColor={palette.border}
-        thumbTintColor={palette.accent}
-        style={styles.slider}
-      />
+      <DistanceSlider targetKm={targetKm} units={units} onChange={onChange} />
       <ChipGroup
         label={t("build.distance.presets")}
         choices={getTargetPresets(activity, units)}
