@@ -20,7 +20,8 @@ import {
   OFFLINE_MESSAGE,
   readMarkerPosition,
   saveFirstOption,
-  seedRoutes, waitForCachedTiles,
+  seedRoutes,
+  waitForCachedTiles,
   transformNextBuild,
   waitForMap,
 } from "./support/routes";
@@ -215,4 +216,6 @@ test("a swipe deletes a route unless it is undone", async ({ page }) => {
   await syncDevice(page);
   expect((await account.get(`/routes/${routes[0].id}`)).status).toBe(200);
   expect((await account.get(`/routes/${routes[1].id}`)).status).toBe(404);
+  await getButton(page, /^Canal loop/).press("Enter");
+  await expect(page).toHaveURL(`/route/${routes[0].id}`);
 });

@@ -10,6 +10,7 @@ import { SwipeToDelete } from "@/components/ui/swipe-to-delete";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/layout";
 import { useAccount, useFormatter } from "@/hooks/use-account";
+import { useTapHandlers } from "@/hooks/use-tap-handlers";
 import { formatApproximateDuration } from "@/lib/i18n/formatter";
 import { deleteRouteWithUndo } from "@/lib/routes/route-records";
 import { SavedRouteMenu } from "./saved-route-menu";
@@ -25,6 +26,9 @@ export const SavedRouteCard = memo(function SavedRouteCard({
   const { t } = useTranslation();
   const account = useAccount();
   const { formatDistance, formatLength } = useFormatter();
+  const tapHandlers = useTapHandlers(() =>
+    router.navigate(`/route/${route.id}`),
+  );
   const distance = formatDistance(route.actualKm * 1000).text;
   const details = t("routes.list.details", {
     climb: formatLength(route.climbM).text,
@@ -40,7 +44,7 @@ export const SavedRouteCard = memo(function SavedRouteCard({
             distance,
             details,
           ].join(", ")}
-          onPress={() => router.navigate(`/route/${route.id}`)}
+          {...tapHandlers}
           style={styles.summary}
         >
           <TraceThumbnail
