@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { MapPill } from "@/components/routes/map-pill";
 import { RoundButton } from "@/components/ui/round-button";
+import { SPACING } from "@/constants/layout";
 import { useUser } from "@/hooks/use-account";
 import { useBuildDraft } from "@/hooks/use-build-draft";
 import type { SnapEditor } from "@/hooks/use-snap-editor";
@@ -15,25 +17,30 @@ export function BuildPills(): ReactNode {
   const [{ activity, mode, customStart, targetPaceSecPerKm }, updateDraft] =
     useBuildDraft();
   const startRoute = useStartRoute();
+  const startProps = {
+    icon: "play",
+    label: t("build.startWithoutRoute"),
+    onPress: () => startRoute(null),
+  } as const;
   if (mode === "snap") return null;
   return (
     <>
-      <MapPill
-        icon="play"
-        label={t("build.startWithoutRoute")}
-        onPress={() => startRoute(null)}
-      />
-      {customStart && (
-        <MapPill
-          isRemovable
-          icon="map-marker"
-          label={
-            customStart.name
-              ? t("build.start.named", { name: customStart.name })
-              : t("build.start.pinned")
-          }
-          onPress={() => updateDraft({ customStart: null })}
-        />
+      {customStart ? (
+        <View style={styles.row}>
+          <RoundButton {...startProps} />
+          <MapPill
+            isRemovable
+            icon="map-marker"
+            label={
+              customStart.name
+                ? t("build.start.named", { name: customStart.name })
+                : t("build.start.pinned")
+            }
+            onPress={() => updateDraft({ customStart: null })}
+          />
+        </View>
+      ) : (
+        <MapPill {...startProps} />
       )}
       {targetPaceSecPerKm !== null && (
         <MapPill
@@ -70,3 +77,7 @@ export function SnapTools({ editor }: { editor: SnapEditor }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACING.sm, maxWidth: "100%" },
+});

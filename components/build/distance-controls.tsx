@@ -155,6 +155,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: -SUFFIX_WIDTH,
     padding: 0,
+    paddingRight: SUFFIX_WIDTH - SPACING.xs,
     borderRadius: SPACING.xs,
     fontVariant: ["tabular-nums"],
   },

@@ -57,7 +57,7 @@ export function RouteDetail({ route }: { route: Route }): ReactNode {
     <MapScreen
       kind="stack"
       maxPanelShare={isExpanded ? 0.61 : 0.3}
-      controlInsets={{ right: SPACING.xl }}
+      controlInsets={{ left: SPACING.xl, right: SPACING.xl }}
       map={{
         accessibilityLabel: t("routes.detail.map", { name: route.name }),
         camera:

@@ -1,7 +1,7 @@
 import type { Route } from "@roundway/core/schemas/route";
 import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ElevationSparkline } from "@/components/charts/elevation-sparkline";
 import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
@@ -13,9 +13,11 @@ import { RADIUS, SPACING } from "@/constants/layout";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useRouteStats } from "@/hooks/use-routes";
 import type { RouteBadge } from "@/lib/routes/badges";
+import { getCompositionText } from "@/lib/routes/route-stats";
 
 const STAT_COUNT = 4;
-const SPARKLINE_HEIGHT = 44;
+const SPARKLINE_HEIGHT = 36;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 const BADGE_ICONS: Record<RouteBadge, IconName> = {
   flattest: "arrow-collapse-vertical",
   hilliest: "image-filter-hdr",
@@ -63,6 +65,7 @@ export const OptionCard = memo(function OptionCard({
   const { t } = useTranslation();
   const color = useAppTheme().routeColors[index];
   const stats = useRouteStats(route).slice(0, STAT_COUNT);
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const [width, setWidth] = useState(0);
   const description = [
     t("routes.options.option", { number: index + 1 }),
@@ -71,51 +74,66 @@ export const OptionCard = memo(function OptionCard({
     ...badges.map((badge) => t(`routes.options.badge.${badge}`)),
   ].join(", ");
   return (
-    <Card isFlush style={[styles.card, isSelected && { borderColor: color }]}>
-      <Touchable
-        aria-label={description}
-        onPress={() => onOpen(index)}
-        onHoverIn={() => onHighlight?.(index)}
-        onFocus={() => onHighlight?.(index)}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={styles.content}
-      >
-        <View style={styles.heading}>
-          <OptionNumber index={index} />
-          <AppText variant="header" numberOfLines={1} style={styles.name}>
-            {route.name}
-          </AppText>
-          <Icon name="chevron-right" color="mutedText" />
-        </View>
-        <View style={styles.stats}>
-          {stats.map((stat) => (
-            <Metric key={stat.label} {...stat} variant="header" />
-          ))}
-        </View>
-        <View style={styles.profile}>
-          <ElevationSparkline
-            elevations={route.elevations}
-            color={color}
-            width={width}
-            height={SPARKLINE_HEIGHT}
-            minSpanM={elevationSpanM}
-          />
-          <View style={styles.badges}>
-            {badges.map((badge) => (
-              <Badge
-                key={badge}
-                icon={BADGE_ICONS[badge]}
-                label={t(`routes.options.badge.${badge}`)}
+    <View style={styles.frame}>
+      <Card isFlush style={[styles.card, isSelected && { borderColor: color }]}>
+        <Touchable
+          aria-label={description}
+          onPress={() => onOpen(index)}
+          onHoverIn={() => onHighlight?.(index)}
+          onFocus={() => onHighlight?.(index)}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.content}
+        >
+          <View style={styles.heading}>
+            <OptionNumber index={index} />
+            <View style={styles.name}>
+              <AppText variant="header" numberOfLines={1}>
+                {route.name}
+              </AppText>
+              {route.composition && (
+                <AppText variant="caption" color="mutedText" numberOfLines={1}>
+                  {getCompositionText(route.composition)}
+                </AppText>
+              )}
+            </View>
+            <Icon name="chevron-right" color="mutedText" />
+          </View>
+          <View style={styles.stats}>
+            {stats.map((stat) => (
+              <Metric
+                key={stat.label}
+                {...stat}
+                variant={isNarrow ? "label" : "header"}
               />
             ))}
           </View>
-        </View>
-      </Touchable>
-    </Card>
+          <View style={styles.profile}>
+            <ElevationSparkline
+              elevations={route.elevations}
+              color={color}
+              width={width}
+              height={SPARKLINE_HEIGHT}
+              minSpanM={elevationSpanM}
+            />
+          </View>
+        </Touchable>
+      </Card>
+      <View aria-hidden style={styles.badges}>
+        {badges.map((badge) => (
+          <Badge
+            key={badge}
+            icon={BADGE_ICONS[badge]}
+            label={t(`routes.options.badge.${badge}`)}
+          />
+        ))}
+      </View>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  // The badges lie across the card's top edge.
+  frame: { flexGrow: 1, paddingTop: SPACING.md },
   card: { flexGrow: 1 },
   content: {
     flexGrow: 1,
@@ -150,7 +168,8 @@ const styles = StyleSheet.create({
   badges: {
     position: "absolute",
     top: 0,
-    left: SPACING.md,
+    right: SPACING.sm,
+    pointerEvents: "none",
     flexDirection: "row",
     gap: SPACING.xs,
   },

@@ -184,8 +184,8 @@ function Carousel({
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  rows: { gap: SPACING.sm },
+  column: { paddingHorizontal: SPACING.md },
+  rows: { gap: 2 },
   picker: { flexDirection: "row", paddingHorizontal: SPACING.md },
   choice: {
     flex: 1,

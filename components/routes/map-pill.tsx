@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
+    flexShrink: 1,
     maxWidth: "100%",
     minHeight: TOUCH_TARGET_SIZE,
     paddingLeft: SPACING.md,

@@ -27,7 +27,7 @@ interface MapScreenProps {
   /** Controls down the map's right edge. */
   trailingControls: ReactNode;
   /** Keeps a fitted camera clear of the controls. */
-  controlInsets: Partial<Pick<MapInsets, "top" | "right">>;
+  controlInsets: Partial<Omit<MapInsets, "bottom">>;
   /** The share of the screen's height that a bottom panel may cover. */
   maxPanelShare: number;
   children: ReactNode;
@@ -39,7 +39,7 @@ export function MapScreen({
   map,
   leadingControls,
   trailingControls,
-  controlInsets: { top = 0, right = 0 },
+  controlInsets: { top = 0, left = 0, right = 0 },
   maxPanelShare,
   children,
 }: MapScreenProps): ReactNode {
@@ -59,7 +59,7 @@ export function MapScreen({
           top: safeArea.top + top,
           right,
           bottom: hasSidePanel ? bottom : panelHeight,
-          left: hasSidePanel ? SIDE_PANEL_WIDTH + SPACING.md : 0,
+          left: hasSidePanel ? SIDE_PANEL_WIDTH + SPACING.md : left,
         }}
         style={StyleSheet.absoluteFill}
       />

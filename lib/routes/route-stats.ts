@@ -1,4 +1,4 @@
-import type { Route } from "@roundway/core/schemas/route";
+import type { Route, RouteComposition } from "@roundway/core/schemas/route";
 import {
   createQuantity,
   formatApproximateDuration,
@@ -7,6 +7,8 @@ import {
   type Quantity,
 } from "@/lib/i18n/formatter";
 import { i18n } from "@/lib/i18n/i18n";
+
+const MIN_WHOLE_SHARE = 0.01;
 
 export interface RouteStat {
   label: string;
@@ -20,8 +22,27 @@ function createPercentage(value: string): Quantity {
 /** A small share, such as one flight of steps, does not round to nothing. */
 export function formatShare(share: number): Quantity {
   return createPercentage(
-    share > 0 && share < 0.01 ? "<1" : formatNumber(100 * share),
+    share > 0 && share < MIN_WHOLE_SHARE ? "<1" : formatNumber(100 * share),
   );
+}
+
+/** "51% green · 12% unpaved · 3% major roads" */
+export function getCompositionText({
+  greenShare,
+  unpavedShare,
+  wayTypeShares,
+}: RouteComposition): string {
+  const shares = [
+    ["green", greenShare],
+    ["unpaved", unpavedShare],
+    ["majorRoad", wayTypeShares.majorRoad],
+  ] as const;
+  const parts = shares
+    .filter(([, share]) => share >= MIN_WHOLE_SHARE)
+    .map(([kind, share]) =>
+      i18n.t(`routes.composition.${kind}`, { share: formatShare(share).text }),
+    );
+  return parts.join(" · ") || i18n.t("routes.composition.plain");
 }
 
 export function countTurns({ maneuvers }: Route): number {

@@ -18,7 +18,11 @@ import {
   storeRouteLine,
 } from "@/lib/routes/route-records";
 import { createStartScene, findLabelPositions } from "@/lib/routes/route-scene";
-import { formatShare, getRouteStats } from "@/lib/routes/route-stats";
+import {
+  formatShare,
+  getCompositionText,
+  getRouteStats,
+} from "@/lib/routes/route-stats";
 import { createKeyValueEntryStorage } from "@/lib/storage/entry-storage";
 import { Collection } from "@/lib/sync/collection";
 import { createRouteRecord } from "../support/records";
@@ -94,6 +98,30 @@ test("a route's figures follow the user's units", () => {
     "<1%",
     "35%",
   ]);
+});
+
+test("a card names only the shares that a route has", () => {
+  const wayTypeShares = {
+    path: 0,
+    cycleway: 0,
+    street: 1,
+    majorRoad: 0,
+    steps: 0,
+  };
+  const composition = {
+    greenShare: 0,
+    unpavedShare: 0.004,
+    litShare: 1,
+    wayTypeShares,
+  };
+  expect(getCompositionText(composition)).toBe("Paved, away from major roads");
+  expect(
+    getCompositionText({
+      ...composition,
+      greenShare: 0.5,
+      wayTypeShares: { ...wayTypeShares, majorRoad: 0.03 },
+    }),
+  ).toBe("50% green · 3% major roads");
 });
 
 test("a search ignores case, accents, apostrophes and word order, and lists the newest first", () => {

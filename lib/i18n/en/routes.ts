@@ -29,6 +29,12 @@ export const routes = {
     loop: "{{activity}} · Loop",
     outAndBack: "{{activity}} · Out-and-back",
   },
+  composition: {
+    green: "{{share}} green",
+    unpaved: "{{share}} unpaved",
+    majorRoad: "{{share}} major roads",
+    plain: "Paved, away from major roads",
+  },
   options: {
     map: "Map of the route options",
     label: "Route options",
