@@ -22,7 +22,7 @@ export function BuildPills(): ReactNode {
     label: t("build.startWithoutRoute"),
     onPress: () => startRoute(null),
   } as const;
-  if (mode === "snap") return null;
+  if (mode === "snap") return <RoundButton {...startProps} />;
   return (
     <>
       {customStart ? (

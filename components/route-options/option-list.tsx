@@ -185,7 +185,7 @@ function Carousel({
 
 const styles = StyleSheet.create({
   column: { paddingHorizontal: SPACING.md },
-  rows: { gap: 2 },
+  rows: { gap: SPACING.xs },
   picker: { flexDirection: "row", paddingHorizontal: SPACING.md },
   choice: {
     flex: 1,

@@ -89,10 +89,12 @@ export async function tapSnapPoints(page: Page, taps = SNAP_TAPS) {
 export function seedRoutes(page: Page, routes: Route[]) {
   return page.evaluate(
     async (json) => {
-// An evaluated script may call eval and the page may not, so zod has to probe for it in a later task.
-await new Promise((resolve) => setTimeout(resolve));
-await window.roundwayDev.runtime.session.store.getState().account!.routes.saveRecords(JSON.parse(json));
-},
+      // An evaluated script may call eval and the page may not, so zod has to probe for it in a later task.
+      await new Promise((resolve) => setTimeout(resolve));
+      await window.roundwayDev.runtime.session.store
+        .getState()
+        .account!.routes.saveRecords(JSON.parse(json));
+    },
     JSON.stringify(routes.map((route) => ({ ...route, saved: true }))),
   );
 }
@@ -100,7 +102,12 @@ await window.roundwayDev.runtime.session.store.getState().account!.routes.saveRe
 /** Waits until the tiles along a saved route are on the device. */
 export async function waitForCachedTiles(page: Page) {
   const readCompletePins = () =>
-    page.evaluate(() => window.roundwayDev.runtime.database.queryRows("SELECT id FROM map_tile_pins WHERE fingerprint IS NOT NULL", []));
+    page.evaluate(() =>
+      window.roundwayDev.runtime.database.queryRows(
+        "SELECT id FROM map_tile_pins WHERE fingerprint IS NOT NULL",
+        [],
+      ),
+    );
   await expect.poll(readCompletePins).not.toEqual([]);
 }
 
