@@ -115,6 +115,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
         locationAlwaysPermission: BACKGROUND_LOCATION_PURPOSE,
+        // The library links Core Motion, so App Store validation requires this key.
+        motionUsagePermission: "Roundway never reads your motion activity.",
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -1,5 +1,7 @@
 import type { CoachSettings } from "@roundway/core/schemas/coach-settings";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useCallback, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
 import { useStore } from "zustand";
 import { getCoachSettings } from "@/lib/account/records";
 import { showErrorToast, showToast } from "@/lib/feedback/toast";
@@ -10,6 +12,7 @@ import type {
   WorkoutSnapshot,
 } from "@/lib/workout/workout-controller";
 import { useAccount } from "./use-account";
+import { useServices } from "./use-runtime";
 
 /** Replays the journal. Until this succeeds, an empty snapshot does not mean that no workout exists. */
 export function useWorkoutRestoration(): UseQueryResult<boolean> {
@@ -20,9 +23,24 @@ export function useWorkoutRestoration(): UseQueryResult<boolean> {
   });
 }
 
+/** Causes no render in the background, where most of a workout takes place. */
 export function useWorkoutSnapshot(): WorkoutSnapshot {
   useWorkoutRestoration();
-  return useStore(useAccount().workout.store);
+  const { store } = useAccount().workout;
+  const { subscribeToForeground } = useServices();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const subscriptions = [
+        subscribeToForeground(listener),
+        store.subscribe(() => {
+          if (AppState.currentState !== "background") listener();
+        }),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [store, subscribeToForeground],
+  );
+  return useSyncExternalStore(subscribe, store.getState);
 }
 
 export function showTrackingError(error: unknown): void {
