@@ -6,12 +6,13 @@ import { useStore } from "zustand";
 import { getCoachSettings } from "@/lib/account/records";
 import { showErrorToast, showToast } from "@/lib/feedback/toast";
 import { i18n } from "@/lib/i18n/i18n";
+import { adaptCoachInterval } from "@/lib/workout/coach-interval";
 import type { WorkoutPreferences } from "@/lib/workout/preferences";
 import type {
   WorkoutCommand,
   WorkoutSnapshot,
 } from "@/lib/workout/workout-controller";
-import { useAccount } from "./use-account";
+import { useAccount, useUser } from "./use-account";
 import { useServices } from "./use-runtime";
 
 /** Replays the journal. Until this succeeds, an empty snapshot does not mean that no workout exists. */
@@ -55,7 +56,10 @@ export function useWorkoutCommand(): (command: WorkoutCommand) => void {
 
 export function useCoachSettings(): CoachSettings {
   const account = useAccount();
-  return useStore(account.coachSettings.store, () => getCoachSettings(account));
+  const settings = useStore(account.coachSettings.store, () =>
+    getCoachSettings(account),
+  );
+  return adaptCoachInterval(settings, useUser().units);
 }
 
 export function useWorkoutPreferences(): [

@@ -12,7 +12,7 @@ import { usePalette } from "@/hooks/use-app-theme";
 import type { MapInsets } from "@/lib/map/map-scene";
 
 const MIN_WIDE_WINDOW_WIDTH = 760;
-const SIDE_PANEL_WIDTH = 390;
+export const SIDE_PANEL_WIDTH = 390;
 
 export function useHasSidePanel(): boolean {
   return useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;

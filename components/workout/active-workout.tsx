@@ -83,7 +83,7 @@ export function ActiveWorkout({
       map={{
         ...createWorkoutScene(state, guidance, {
           route: routeColors[0],
-          trail: palette.accent,
+          trail: guidance ? `${palette.mutedText}80` : palette.accent,
           rejoin: palette.warning,
         }),
         camera,

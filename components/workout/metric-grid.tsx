@@ -4,6 +4,10 @@ import type { WorkoutMetrics } from "@roundway/core/workout/selectors";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  SIDE_PANEL_WIDTH,
+  useHasSidePanel,
+} from "@/components/routes/map-screen";
 import { AppText } from "@/components/ui/app-text";
 import { MAX_CONTENT_WIDTH, SPACING } from "@/constants/layout";
 import { DARK_PALETTE } from "@/constants/palette";
@@ -30,11 +34,13 @@ export function MetricGrid({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { width, height, fontScale } = useWindowDimensions();
+  const panelWidth = useHasSidePanel()
+    ? SIDE_PANEL_WIDTH
+    : Math.min(width, MAX_CONTENT_WIDTH);
   const columnCount = fontScale >= TWO_COLUMN_FONT_SCALE ? 2 : 3;
   const isShort = height < SHORT_WINDOW_HEIGHT;
   const maxFontSize = (isShort ? 28 : 38) * Math.max(1, fontScale);
-  const valueWidth =
-    Math.min(width, MAX_CONTENT_WIDTH) / columnCount - SPACING.sm;
+  const valueWidth = panelWidth / columnCount - SPACING.sm;
   const tiles = [
     ["time", createQuantity(formatDuration(Math.floor(metrics.movingSec)))],
     ["distance", formatter.formatDistance(metrics.distanceM)],

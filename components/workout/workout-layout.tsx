@@ -5,6 +5,10 @@ import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MapView, type MapViewProps } from "@/components/map/map-view";
 import {
+  SIDE_PANEL_WIDTH,
+  useHasSidePanel,
+} from "@/components/routes/map-screen";
+import {
   CONTENT_COLUMN,
   RADIUS,
   SPACING,
@@ -44,6 +48,8 @@ export function WorkoutLayout({
 }: WorkoutLayoutProps): ReactNode {
   const { t } = useTranslation();
   const safeArea = useSafeAreaInsets();
+  const hasSidePanel = useHasSidePanel();
+  const columnStyle = [styles.column, hasSidePanel && styles.sideColumn];
   const [bannerHeight, setBannerHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   return (
@@ -51,21 +57,25 @@ export function WorkoutLayout({
       <MapView
         {...map}
         accessibilityLabel={t("workout.mapLabel")}
-        insets={{
-          top: bannerHeight + (banner ? 0 : TOUCH_TARGET_SIZE),
-          bottom: panelHeight,
-        }}
+        insets={
+          hasSidePanel
+            ? { left: SIDE_PANEL_WIDTH + SPACING.md }
+            : {
+                top: bannerHeight + (banner ? 0 : TOUCH_TARGET_SIZE),
+                bottom: panelHeight,
+              }
+        }
         style={StyleSheet.absoluteFill}
       />
       <View
         onLayout={({ nativeEvent }) =>
           setBannerHeight(nativeEvent.layout.height)
         }
-        style={[styles.column, styles.gutter, { paddingTop: safeArea.top }]}
+        style={[columnStyle, styles.gutter, { paddingTop: safeArea.top }]}
       >
         <ThemeProvider theme={DARK_THEME}>{banner}</ThemeProvider>
       </View>
-      <View style={[styles.column, styles.gutter, styles.tools]}>
+      <View style={[columnStyle, styles.gutter, styles.tools]}>
         {leftTool}
         <View style={styles.rightTools}>{rightTools}</View>
       </View>
@@ -74,7 +84,7 @@ export function WorkoutLayout({
           onLayout={({ nativeEvent }) =>
             setPanelHeight(nativeEvent.layout.height)
           }
-          style={[styles.column, styles.bottom]}
+          style={[columnStyle, styles.bottom]}
         >
           <View style={[styles.gutter, styles.notices]}>{notices}</View>
           <View
@@ -97,6 +107,11 @@ export function WorkoutLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   column: { ...CONTENT_COLUMN, pointerEvents: "box-none" },
+  sideColumn: {
+    width: SIDE_PANEL_WIDTH,
+    alignSelf: "flex-start",
+    marginLeft: SPACING.md,
+  },
   gutter: { paddingHorizontal: SPACING.md },
   tools: {
     flexGrow: 1,

@@ -42,6 +42,8 @@ const INITIAL_STATE: GpsState = {
 
 const TICK_INTERVAL_MS = 200;
 const FIX_INTERVAL_MS = 1000;
+/** Shorter than any prompt's lifetime, so that none expires inside its batch. */
+const DEFAULT_BATCH_SEC = 6;
 /** A longer jump of the clock is a change of date, and produces no movement. */
 const MAX_CATCH_UP_MS = 10 * 60_000;
 
@@ -52,6 +54,7 @@ export class SimulatedGps implements LocationService {
   );
   private readonly listeners = new Set<(fix: LocationFix) => void>();
   private trackingHandler: TrackingHandler | null = null;
+  private isTickRunning = false;
   private isTracking = false;
   private athlete: SimulatedAthlete | null = null;
   private nextFixMs = 0;
@@ -63,7 +66,7 @@ export class SimulatedGps implements LocationService {
     private readonly getAccount: () => WorkoutModule | null,
   ) {
     this.applySource();
-    setInterval(() => this.handleTick(), TICK_INTERVAL_MS);
+    setInterval(() => void this.handleTick(), TICK_INTERVAL_MS);
   }
 
   setControls(controls: Partial<GpsControls>): void {
@@ -82,10 +85,19 @@ export class SimulatedGps implements LocationService {
   }
 
   /** Advances the clock and reports the fixes in batches of `batchSec`, as Android does in the background. */
-  async advanceSimulation(durationSec: number, batchSec = 5): Promise<void> {
+  async advanceSimulation(
+    durationSec: number,
+    batchSec = DEFAULT_BATCH_SEC,
+  ): Promise<void> {
     await this.reportDueFixes();
-    for (let leftSec = durationSec; leftSec > 0; leftSec -= batchSec) {
-      this.clock.advanceTime(1000 * Math.min(batchSec, leftSec));
+    for (
+      let remainingSec = durationSec;
+      remainingSec > 0;
+      remainingSec -= batchSec
+    ) {
+      this.clock.advanceTime(
+        Math.round(1000 * Math.min(batchSec, remainingSec)),
+      );
       await this.reportDueFixes();
     }
   }
@@ -142,15 +154,17 @@ export class SimulatedGps implements LocationService {
     }
   }
 
-  private handleTick(): void {
+  private async handleTick(): Promise<void> {
     const { speedUp, source } = this.store.getState();
-    if (source === "browser") return;
-    if (speedUp > 1 && this.canAccelerate())
-      this.clock.advanceTime((speedUp - 1) * TICK_INTERVAL_MS);
-    void this.reportDueFixes();
+    if (source === "browser" || this.isTickRunning) return;
+    const extraMs = this.canAccelerate() ? (speedUp - 1) * TICK_INTERVAL_MS : 0;
+    this.isTickRunning = true;
+    await this.advanceSimulation(extraMs / 1000).finally(
+      () => (this.isTickRunning = false),
+    );
   }
 
-  /** Time runs normally while the athlete stands, and during a voice dialog. */
+  /** Time runs normally in a pause, after the arrival and during a voice dialog. */
   private canAccelerate(): boolean {
     const account = this.getAccount();
     const state = account?.workout.store.getState().state;

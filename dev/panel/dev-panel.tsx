@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { useStore } from "zustand";
 import { DARK_THEME } from "@/constants/theme";
@@ -36,12 +36,15 @@ export function DevPanel(environment: DevEnvironment): ReactNode {
         </View>
         {isExpanded && (
           <>
-            <View style={styles.row}>
+            <ScrollView
+              style={styles.controls}
+              contentContainerStyle={styles.row}
+            >
               <GpsControls {...environment} />
               <VoiceControls {...environment} />
               <HealthControls {...environment} />
               <ClockControls {...environment} />
-            </View>
+            </ScrollView>
             <TranscriptView {...environment} />
           </>
         )}
@@ -56,5 +59,6 @@ const styles = StyleSheet.create({
     padding: 4,
     backgroundColor: DARK_THEME.palette.insetSurface,
   },
+  controls: { maxHeight: 192, flexGrow: 0 },
   row: { flexDirection: "row", flexWrap: "wrap", gap: 4 },
 });

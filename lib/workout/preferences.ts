@@ -4,6 +4,7 @@ import type { Route } from "@roundway/core/schemas/route";
 import type { WorkoutSettings } from "@roundway/core/workout/events";
 import type { AccountData } from "@/lib/account/account-data";
 import { getCoachSettings, getUser } from "@/lib/account/records";
+import { adaptCoachInterval } from "./coach-interval";
 
 /** The settings that stay on this device. */
 export const DEFAULT_WORKOUT_PREFERENCES = {
@@ -34,9 +35,10 @@ export function getWorkoutSettings(
   { isAutoPauseEnabled }: WorkoutPreferences,
   { activity, targetPaceSecPerKm }: WorkoutPlan,
 ): WorkoutSettings {
-  const coach = getCoachSettings(data);
+  const { units } = getUser(data);
+  const coach = adaptCoachInterval(getCoachSettings(data), units);
   return {
-    units: getUser(data).units,
+    units,
     autoPause: isAutoPauseEnabled,
     coach: targetPaceSecPerKm
       ? { ...coach, [TARGET_PACE_FIELDS[activity]]: targetPaceSecPerKm }

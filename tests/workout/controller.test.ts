@@ -112,6 +112,16 @@ describe("recording", () => {
     expect(getCoachSettings(device.account).targetPaceSecPerKm).toBe(360);
   });
 
+  test("coaches a user of miles at each mile", async () => {
+    await updateProfile(device.account, { units: "mi" });
+    await device.startRun({ route: null });
+    await device.advanceTime(550);
+    expect(device.spokenTexts).toEqual([
+      "Run started.",
+      expect.stringMatching(/^1 mile\./),
+    ]);
+  });
+
   test("speaks only while the voice is on", async () => {
     await device.account.workoutPreferences.updateValues({
       isVoiceEnabled: false,

@@ -1,11 +1,10 @@
 import { getTargetPaceSecPerKm } from "@roundway/core/coach/coach";
-import { roundTo } from "@roundway/core/math/numbers";
 import type { CoachSettings } from "@roundway/core/schemas/coach-settings";
 import {
   ACTIVITY_TYPES,
   type ActivityType,
 } from "@roundway/core/schemas/fields";
-import { toDistanceUnits, toKm } from "@roundway/core/units/conversion";
+import { toKm } from "@roundway/core/units/conversion";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CoachPreview } from "@/components/coach/coach-preview";
@@ -23,10 +22,8 @@ import { useCoachSettings, useWorkoutPreferences } from "@/hooks/use-workout";
 import { updateCoachSettings } from "@/lib/account/records";
 import { showErrorToast } from "@/lib/feedback/toast";
 import { formatTargetPace } from "@/lib/forms/pace-input";
+import { COACH_INTERVALS } from "@/lib/workout/coach-interval";
 import { TARGET_PACE_FIELDS } from "@/lib/workout/preferences";
-
-/** In kilometres or miles. */
-const INTERVAL_PRESETS = [0.5, 1, 2, 5];
 
 export default function CoachScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,14 +36,6 @@ export default function CoachScreen(): ReactNode {
   );
   const updateSettings = (patch: Partial<CoachSettings>): void =>
     void updateCoachSettings(account, patch).catch(showErrorToast);
-  // An interval that was chosen in the other units gets a chip of its own.
-  const interval = roundTo(
-    toDistanceUnits(settings.promptEveryKm * 1000, units),
-    2,
-  );
-  const intervals = [...new Set([...INTERVAL_PRESETS, interval])].sort(
-    (left, right) => left - right,
-  );
 
   return (
     <SectionScrollView>
@@ -78,14 +67,12 @@ export default function CoachScreen(): ReactNode {
         <ChipGroup
           isStretched
           label={t("workout.coach.interval")}
-          choices={intervals.map((value) => ({
-            value,
-            label: `${value} ${getUnitLabel("distance")}`,
+          choices={COACH_INTERVALS.map((interval) => ({
+            value: toKm(interval, units),
+            label: `${interval} ${getUnitLabel("distance")}`,
           }))}
-          value={interval}
-          onChange={(value) =>
-            updateSettings({ promptEveryKm: toKm(value, units) })
-          }
+          value={settings.promptEveryKm}
+          onChange={(promptEveryKm) => updateSettings({ promptEveryKm })}
         />
       </Field>
       <CoachPreview settings={settings} />
