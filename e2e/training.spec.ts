@@ -36,6 +36,7 @@ const NOW = "2026-03-28T10:00+01:00";
 async function openAtFixedTime(page: Page) {
   const account = await openSignedIn(page);
   await freezeClock(page, NOW);
+  await syncDevice(page);
   return account;
 }
 
@@ -129,7 +130,6 @@ test("acceptance check 11: tomorrow's 30 min reminder fires at its time, and fol
         .delivered.map(({ timeMs, title, body }) => ({ timeMs, title, body })),
     );
   await openAtFixedTime(page);
-  await syncDevice(page);
   await context.setOffline(true);
   await openSection(page, "Schedule");
   for (const distance of ["5", "8", "12"]) {
@@ -218,7 +218,7 @@ test("a planned workout passes its route and pace on, is done after the run, and
 test("an activity is exported, shared and run again along its own track", async ({
   page,
 }) => {
-  const account = await openSignedIn(page);
+  const account = await openAtFixedTime(page);
   const [route] = await buildLoops(page, account, { targetKm: 2 });
   await openWorkoutSetup(page, route);
   await connectWatch(page);
