@@ -63,11 +63,12 @@ export function createActivityEntryStorage(
   return {
     async readAll() {
       // One concatenated value crosses the native or worker boundary faster than thousands of rows.
+      // A table scan reads each page once, where the index would read them repeatedly in random order.
       const [row] = await database.queryRows<{
         entries: string | null;
         revision: number | null;
       }>(
-        `SELECT (SELECT group_concat(entry) FROM activities WHERE user_id = ?1) AS entries,
+        `SELECT (SELECT group_concat(entry) FROM activities NOT INDEXED WHERE user_id = ?1) AS entries,
                 (SELECT revision FROM activity_revisions WHERE user_id = ?1) AS revision`,
         [userId],
       );

@@ -37,5 +37,8 @@ export async function openBrowserDatabase(): Promise<SqlConnection> {
     if (!(await tryAcquireTabLock())) throw new DatabaseLockedError();
   }
   await waitForFileRelease();
-  return openDatabaseAsync(DATABASE_NAME);
+  const connection = await openDatabaseAsync(DATABASE_NAME);
+  // Each page is one file read, and in a browser a read costs far more than its bytes.
+  await connection.execAsync("PRAGMA page_size = 32768");
+  return connection;
 }
