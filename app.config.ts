@@ -1,14 +1,29 @@
 import type { ExpoConfig } from "expo/config";
 
-const APP_ID = process.env.APP_ID ?? "app.roundway.mobile";
 const BRAND_COLOR = "#06382A";
+const DEFAULT_APP_IDENTIFIER = "app.roundway.mobile";
 
-if (process.env.EAS_BUILD && !process.env.PUBLIC_URL) {
+// PUBLIC_URL, IOS_APP_ID and ANDROID_PACKAGE_NAME are the server's settings; see .env.example.
+const serverUrl = new URL(process.env.PUBLIC_URL || "http://localhost:3000");
+// Both platforms block plain HTTP in a release build.
+if (
+  process.env.EAS_BUILD &&
+  process.env.EAS_BUILD_PROFILE !== "development" &&
+  serverUrl.protocol !== "https:"
+) {
   throw new Error(
-    "PUBLIC_URL must name the server that this build connects to",
+    `PUBLIC_URL must be the server's HTTPS origin, got "${process.env.PUBLIC_URL ?? ""}"`,
   );
 }
-const serverUrl = new URL(process.env.PUBLIC_URL ?? "http://localhost:3000");
+
+const iosAppId = process.env.IOS_APP_ID;
+const [, appleTeamId, bundleIdentifier = DEFAULT_APP_IDENTIFIER] =
+  iosAppId?.match(/^([A-Z\d]{10})\.(.+)$/) ?? [];
+if (iosAppId && !appleTeamId) {
+  throw new Error(
+    `IOS_APP_ID must be the team ID and the bundle identifier, joined by a dot, got "${iosAppId}"`,
+  );
+}
 
 const LOCATION_PURPOSE =
   "Roundway starts each loop where you stand, guides you along it and records your workout.";
@@ -25,8 +40,10 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
+  primaryColor: BRAND_COLOR,
   ios: {
-    bundleIdentifier: APP_ID,
+    appleTeamId,
+    bundleIdentifier,
     // Passkeys, and live-share links that open the app.
     associatedDomains: [
       `webcredentials:${serverUrl.hostname}`,
@@ -37,7 +54,7 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APP_ID,
+    package: process.env.ANDROID_PACKAGE_NAME || DEFAULT_APP_IDENTIFIER,
     // Tracks stay out of cloud backups; the account restores them.
     allowBackup: false,
     adaptiveIcon: {
@@ -61,6 +78,14 @@ const config: ExpoConfig = {
       // The watch's heart rate.
       "android.permission.health.READ_HEART_RATE",
     ],
+    // Libraries and Expo's template declare these, and the app uses none of them.
+    blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_CONTACTS",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
     intentFilters: [
       {
         action: "VIEW",
@@ -78,6 +103,8 @@ const config: ExpoConfig = {
     themeColor: BRAND_COLOR,
   },
   plugins: [
+    // The first plugin's changes apply last.
+    "./plugins/without-unused-ios-capabilities.cjs",
     ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
@@ -138,6 +165,14 @@ const config: ExpoConfig = {
         microphonePermission: MICROPHONE_PURPOSE,
         speechRecognitionPermission:
           "Roundway turns your spoken commands into actions, on this phone where it can.",
+      },
+    ],
+    // Lists the friends whom the user can invite to live share.
+    [
+      "expo-contacts",
+      {
+        contactsPermission:
+          "Roundway lists your contacts so that you can invite friends to follow a workout. Only the addresses that you invite leave your phone.",
       },
     ],
     // Health Connect needs API level 26.
