@@ -1,5 +1,8 @@
 import type { TextStyle } from "react-native";
 
+/** Android's largest text size. iOS goes on to 3.6, at which a title's words no longer fit a line. */
+export const MAX_FONT_SCALE = 2;
+
 export const TEXT_VARIANTS = {
   display: {
     fontSize: 40,

@@ -61,7 +61,8 @@ export function RootStack({ status, account }: SessionState): ReactNode {
   );
   return (
     <Stack
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 the back swipe starts anywhere by default, also on a map or a chart.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={renderScreenLayout}
     >
       <Stack.Protected guard={!isSignedIn}>

@@ -24,6 +24,7 @@ export function SheetBackground({ children }: PropsWithChildren): ReactNode {
     <View
       {...(Platform.OS === "web" && browserProps)}
       collapsable={false}
+      accessibilityElementsHidden={isCovered}
       importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
       style={styles.fill}
     >

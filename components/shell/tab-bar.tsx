@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
@@ -50,7 +50,8 @@ export function TabBar({
           return (
             <Touchable
               key={name}
-              role="tab"
+              // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+              role={Platform.OS === "ios" ? "button" : "tab"}
               aria-selected={isSelected}
               onPress={handlePress}
               style={styles.tab}

@@ -1,8 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "@/constants/palette";
-import { TEXT_VARIANTS, type TextVariant } from "@/constants/typography";
+import {
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from "@/constants/typography";
 import { usePalette } from "@/hooks/use-app-theme";
+import { Announcement } from "./announcement";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,17 +23,25 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const palette = usePalette();
+  const isLive = props.role === "alert" || props.role === "status";
+  const spokenText = props["aria-label"] ?? props.children;
   return (
-    <Text
-      {...props}
-      style={[
-        styles.text,
-        TEXT_VARIANTS[variant],
-        { color: palette[color] },
-        isCentered && styles.centered,
-        style,
-      ]}
-    />
+    <>
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...props}
+        style={[
+          styles.text,
+          TEXT_VARIANTS[variant],
+          { color: palette[color] },
+          isCentered && styles.centered,
+          style,
+        ]}
+      />
+      {isLive && typeof spokenText === "string" && (
+        <Announcement text={spokenText} />
+      )}
+    </>
   );
 }
 

@@ -93,7 +93,8 @@ export function SwitchRow({
         style={StyleSheet.absoluteFill}
       />
       <Switch
-        aria-label={props.label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={props.label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

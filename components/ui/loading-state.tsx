@@ -11,7 +11,7 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
   return (
     <View style={styles.container}>
       <ActivityIndicator
-        aria-label={t("common.loading")}
+        accessibilityLabel={t("common.loading")}
         size="large"
         color={palette.accent}
       />

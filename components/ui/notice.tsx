@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { usePalette } from "@/hooks/use-app-theme";
+import { Announcement } from "./announcement";
 import { AppText } from "./app-text";
 import { Button } from "./button";
 import { Icon, type IconName } from "./icon";
@@ -17,6 +18,8 @@ interface NoticeProps {
   icon?: IconName;
   message: string;
   action?: { label: string; onPress(): void };
+  /** Keeps a phone's screen reader from announcing the message. */
+  isSilent?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,13 +29,13 @@ export function Notice({
   icon = DEFAULT_ICONS[tone],
   message,
   action,
+  isSilent,
   style,
 }: NoticeProps): ReactNode {
   const palette = usePalette();
   return (
     <View
       role={tone === "accent" ? "status" : "alert"}
-      aria-live="polite"
       style={[
         styles.notice,
         {
@@ -49,6 +52,7 @@ export function Notice({
         </AppText>
       </View>
       {action && <Button {...action} variant="secondary" />}
+      {!isSilent && <Announcement text={message} />}
     </View>
   );
 }

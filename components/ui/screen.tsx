@@ -49,9 +49,12 @@ export function Screen({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isTab = kind === "tab";
+  const bottomInset = isTab ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
       style={[
         styles.fill,
         { backgroundColor: palette.background, paddingTop: insets.top },
@@ -78,7 +81,7 @@ export function Screen({
           {headerActions}
         </View>
       )}
-      <View style={[styles.fill, !isTab && { paddingBottom: insets.bottom }]}>
+      <View style={[styles.fill, { paddingBottom: bottomInset }]}>
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

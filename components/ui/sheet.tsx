@@ -1,7 +1,14 @@
-import { useContext, useEffect, useRef, type ReactNode } from "react";
+import {
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import {
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
@@ -31,6 +38,8 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactNode {
   // A portal unmounts one render after its owner, so its content keeps the owner's account through a sign-out.
   const account = useContext(AccountContext);
+  // `KeyboardAvoidingView` ignores a keyboard that is already open, which would cover the sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <AccountContext value={account}>
@@ -76,6 +85,7 @@ function SheetContent({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[
         StyleSheet.absoluteFill,
         styles.overlay,

@@ -8,6 +8,7 @@ import {
 import { StyleSheet, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 import { RADIUS, SPACING } from "@/constants/layout";
+import { MAX_FONT_SCALE } from "@/constants/typography";
 import { usePalette } from "@/hooks/use-app-theme";
 import { AppText } from "./app-text";
 import { Field, type FieldProps } from "./field";
@@ -32,6 +33,7 @@ export function TextField({
       <View style={styles.container}>
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...props}
           mode="outlined"
           error={Boolean(errorMessage)}

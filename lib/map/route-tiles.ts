@@ -14,6 +14,7 @@ import {
   MIN_TILE_ZOOM,
   TILE_ZOOM_OFFSET,
 } from "@roundway/core/tiles/tile-schema";
+import { descending } from "d3-array";
 import type { RegionCatalog } from "./region-catalog";
 import type { TileCache } from "./tile-cache";
 import type { TileSource } from "./tile-source";
@@ -77,7 +78,7 @@ export class RouteTiles {
       (region) => region.tilePackVersion,
     );
     const newestFirst = [...routes].sort((a, b) =>
-      b.updatedAt.localeCompare(a.updatedAt),
+      descending(a.updatedAt, b.updatedAt),
     );
     for (const { id, polyline, updatedAt } of newestFirst) {
       const fingerprint = [updatedAt, ...packVersions].join();

@@ -3,7 +3,7 @@ import { openDatabaseAsync } from "expo-sqlite";
 import { Linking } from "react-native";
 import { commonServices } from "../common-services";
 import type { Services } from "../services";
-import { DATABASE_NAME } from "../storage";
+import { DATABASE_NAME, type SqlConnection } from "../storage";
 import { listBundledTilePacks } from "./bundled-tile-packs";
 import { getCalendarPreferences } from "./calendar";
 import { playHaptic } from "./haptics";
@@ -16,6 +16,13 @@ import { createNativeSpeechOutput } from "./speech-output";
 import { nativeSpeechRecognizer } from "./speech-recognizer";
 import { secureTokenStore } from "./token-store";
 
+async function openDatabase(): Promise<SqlConnection> {
+  const connection = await openDatabaseAsync(DATABASE_NAME);
+  // A workout commits once a second; this mode flushes one file per commit instead of two.
+  await connection.execAsync("PRAGMA journal_mode = WAL");
+  return connection;
+}
+
 export function createNativeServices(): Services {
   return {
     ...commonServices,
@@ -26,7 +33,7 @@ export function createNativeServices(): Services {
     location: nativeLocation,
     MapFrame: NativeMapFrame,
     notifications: createNativeNotifications(),
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    openDatabase,
     openSystemSettings: () => Linking.openSettings(),
     playHaptic,
     sharing: nativeSharing,
