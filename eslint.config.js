@@ -1,5 +1,6 @@
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
+import hermesGaps from "./tests/phone/support/hermes-gaps.cjs";
 
 const APP_LAYERS = ["app", "components", "hooks", "lib", "constants"];
 const SERVER_LAYERS = ["server", "routing"];
@@ -19,6 +20,8 @@ const FORBIDDEN_IMPORTS = {
   routing: [...APP_LAYERS, "server"],
   core: [...APP_LAYERS, ...SERVER_LAYERS],
 };
+
+const message = "Phones lack it; see tests/phone/support/hermes-gaps.cjs.";
 
 export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "data", "generated", "test-results"]),
@@ -40,6 +43,33 @@ export default defineConfig([
           })),
         },
       ],
+    },
+  },
+  {
+    files: [...APP_LAYERS, "core"].map((layer) => `${layer}/**`),
+    ignores: ["lib/platform/browser/**", "**/*.web.*"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        // React Native defines these two without their browser members.
+        ...["window", "navigator", ...hermesGaps.MISSING_GLOBALS].map(
+          (name) => ({ name, message }),
+        ),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...Object.entries(hermesGaps.MISSING_STATIC_MEMBERS).flatMap(
+          ([object, properties]) =>
+            properties.map((property) => ({ object, property, message })),
+        ),
+        ...[
+          "toSorted",
+          "formatRange",
+          "formatRangeToParts",
+          "throwIfAborted",
+        ].map((property) => ({ property, message })),
+      ],
+      "import/no-nodejs-modules": "error",
     },
   },
   {
