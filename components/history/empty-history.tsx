@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { SectionScrollView } from "@/components/shell/section-layout";
 import { EmptyState } from "@/components/ui/empty-state";
-import { LoadingState } from "@/components/ui/loading-state";
 import { Notice } from "@/components/ui/notice";
 import { useAccount } from "@/hooks/use-account";
 
@@ -15,10 +14,15 @@ export function EmptyHistory(
   const { t } = useTranslation();
   const { syncQueue } = useAccount();
   const { hasCompleted, error } = useStore(syncQueue.store);
-  if (!hasCompleted && !error) return <LoadingState />;
   return (
     <SectionScrollView>
-      {!hasCompleted && (
+      {!hasCompleted && error === null && (
+        <Notice
+          icon="cloud-sync-outline"
+          message={t("training.history.syncing")}
+        />
+      )}
+      {!hasCompleted && error !== null && (
         <Notice
           tone="warning"
           icon="cloud-off-outline"

@@ -3,8 +3,8 @@ import { getReminderTimeMs } from "@roundway/core/schedule/reminder-time";
 import { getWallClock } from "@roundway/core/stats/calendar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ChipGroup } from "@/components/ui/chip-group";
 import { Field } from "@/components/ui/field";
+import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useCalendar } from "@/hooks/use-calendar";
 import type { PlannedWorkoutFormInput } from "@/lib/forms/planned-workout-form";
 
@@ -39,8 +39,7 @@ export function ReminderField({
             })
       }
     >
-      <ChipGroup<number | null>
-        isStretched
+      <SegmentedControl<number | null>
         label={label}
         choices={REMINDER_CHOICES_MIN.map((value) => ({
           value,

@@ -8,7 +8,7 @@ const ZONE_CENTER_DECIMAL_COUNT = 3;
 const ZONE_RADIUS_M = 280;
 const STEP_M = 10;
 
-/** Removes every part of non-empty `lines` that lies near their start or end, including a pass in mid-run. */
+/** Removes every part of `lines` that lies near their start or end, including a pass in mid-run. */
 export function hideTraceEnds(
   lines: readonly (readonly LatLng[])[],
 ): LatLng[][] {

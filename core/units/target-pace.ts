@@ -5,7 +5,7 @@ const PACE_PATTERN =
   /^(\d{1,2}?)(?:\s*[:.,'’′m ]\s*(\d{1,2})|(\d{2}))?\s*(?:["”'’′]{1,2}|s|min)?\s*(?:(?:\/|per)\s*(km|mi)(?:le)?)?$/;
 const ROUND_PACE_STEP_SEC = 5;
 
-export type ParsedPace =
+type ParsedPace =
   | { paceSecPerKm: number }
   | { error: "empty" | "notPace" | "ambiguous" | "secondsOutOfRange" };
 

@@ -7,7 +7,7 @@ import type {
 } from "@/lib/platform/notifications";
 import type { DevClock } from "./dev-clock";
 
-export interface DeliveredNotification {
+interface DeliveredNotification {
   /** The clock's time at delivery. */
   timeMs: number;
   title: string;

@@ -34,7 +34,7 @@ interface HealthSettings {
   lastImportMs: number | null;
 }
 
-export type HealthFailure = "unavailable" | "denied" | "interrupted";
+type HealthFailure = "unavailable" | "denied" | "interrupted";
 
 export type HealthState =
   | { status: "idle"; result: ImportResult | null }

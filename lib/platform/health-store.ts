@@ -9,13 +9,13 @@ export interface ListedWorkout extends HealthWorkout {
   readDetails(): Promise<HealthWorkoutDetails>;
 }
 
-export interface WorkoutPage {
+interface WorkoutPage {
   /** Only runs, rides and walks, so a page can be empty while more follow. */
   workouts: ListedWorkout[];
   nextCursor: string | null;
 }
 
-export interface LatestHeartRate extends HeartRateSample {
+interface LatestHeartRate extends HeartRateSample {
   /** The device or app that measured it. */
   sourceName: string | null;
 }

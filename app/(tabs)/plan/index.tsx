@@ -36,7 +36,6 @@ export default function ScheduleScreen(): ReactNode {
     useStore(shownWeekStore).date ?? today,
     calendar.firstWeekday,
   );
-  const isCurrentWeek = isInPeriod(today, week);
   const log = filterLog(useTrainingLog(), { period: week });
   const allWorkouts = useVisibleRecords(useAccount().plannedWorkouts);
   const workouts = allWorkouts.filter(({ date }) => isInPeriod(date, week));
@@ -95,7 +94,7 @@ export default function ScheduleScreen(): ReactNode {
           />
         ))}
       </View>
-      {!isCurrentWeek && (
+      {!isInPeriod(today, week) && (
         <Button
           variant="text"
           label={t("schedule.showCurrentWeek")}

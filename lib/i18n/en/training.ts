@@ -55,6 +55,7 @@ export const training = {
   history: {
     all: "All",
     missing: "Activity not found",
+    syncing: "Checking for activities from your other devices…",
     notSynced:
       "Can't reach Roundway. Activities from your other devices appear once you're back online.",
     imported: "Imported",
