@@ -7,9 +7,9 @@ import { getRoadClass, isMajorRoad, RoadClass } from "../profiles/attributes";
 import { type GroundSamples, MAX_SAMPLE_SPACING_M } from "./ground-samples";
 import { STRUCTURE } from "./structure-elevations";
 
-const MAX_RELIABLE_CROSS_SLOPE = 0.15;
+const MAX_RELIABLE_CROSS_SLOPE = 0.22;
 /** The length over which a footpath is smoothed, per unit of cross slope above the reliable one. */
-const SMOOTHING_M_PER_SLOPE = 250;
+const SMOOTHING_M_PER_SLOPE = 400;
 const MINOR_ROAD_STIFFNESS = 6;
 const MAJOR_ROAD_STIFFNESS = 60;
 const ITERATION_COUNT = 100;

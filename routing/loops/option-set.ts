@@ -67,9 +67,11 @@ export class OptionSet {
     incumbent: RatedLoop | null = null,
   ): RatedLoop | null {
     let best = incumbent;
-    for (const { loop, score } of this.rankLoops(candidates)) {
-      if (best && score >= best.score - MIN_SCORE_GAIN) break;
-      const rated = this.measureLoop(loop);
+    for (const estimate of this.rankLoops(candidates)) {
+      if (best && estimate.score >= best.score - MIN_SCORE_GAIN) break;
+      const rated = estimate.isValid
+        ? this.measureLoop(estimate.loop)
+        : estimate;
       if (!best || rated.score < best.score) best = rated;
     }
     return best;

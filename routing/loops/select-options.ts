@@ -12,7 +12,7 @@ const IMPROVED_SECTIONS = [
 ];
 
 /** Where no candidate is valid, random sections of the nearest misses are rerouted. */
-const REPAIRED_LOOP_COUNT = 12;
+const REPAIRED_LOOP_COUNT = 24;
 const REPAIR_STEP_COUNT = 6;
 const MIN_REPAIRED_SHARE = 0.2;
 const MAX_REPAIRED_SHARE = 0.8;
@@ -35,19 +35,44 @@ function findSection(
   return [fromIndex, toIndex];
 }
 
-function improveSection(
-  options: OptionSet,
-  rated: RatedLoop,
-  fromShare: number,
-  toShare: number,
-  avoidance: number,
-): RatedLoop {
-  const hasResult = rated.isValid || options.loops.length > 0;
-  if (hasResult && options.search.isPastDeadline()) return rated;
-  const section = findSection(options.search, rated.loop, fromShare, toShare);
+/** Reroutes each section in turn. Only the results that can win have their geometry measured. */
+function improveLoop(options: OptionSet, rated: RatedLoop): RatedLoop {
+  const variants = [rated.loop];
+  for (const [fromShare, toShare] of IMPROVED_SECTIONS) {
+    if (options.search.isPastDeadline()) break;
+    const [current] = options.rankLoops(variants);
+    variants.push(
+      ...rerouteSection(
+        options,
+        current,
+        findSection(options.search, current.loop, fromShare, toShare),
+        1,
+      ),
+    );
+  }
+  return options.findBestLoop(variants, rated) ?? rated;
+}
+
+function repairSection(options: OptionSet, rated: RatedLoop): RatedLoop {
+  const { search } = options;
+  const share =
+    MIN_REPAIRED_SHARE +
+    search.random() * (MAX_REPAIRED_SHARE - MIN_REPAIRED_SHARE);
+  const centerShare = search.random();
+  const section = findSection(
+    search,
+    rated.loop,
+    centerShare - share / 2,
+    centerShare + share / 2,
+  );
   return (
     options.findBestLoop(
-      rerouteSection(options, rated, section, avoidance),
+      rerouteSection(
+        options,
+        rated,
+        section,
+        MAX_REPAIR_AVOIDANCE ** search.random(),
+      ),
       rated,
     ) ?? rated
   );
@@ -63,18 +88,11 @@ function repairCandidates(options: OptionSet): RatedLoop | null {
     );
     let rated = options.measureLoop(ranked[index].loop);
     for (let step = 0; step < REPAIR_STEP_COUNT; step++) {
-      const share =
-        MIN_REPAIRED_SHARE +
-        random() * (MAX_REPAIRED_SHARE - MIN_REPAIRED_SHARE);
-      const centerShare = random();
-      rated = improveSection(
-        options,
-        rated,
-        centerShare - share / 2,
-        centerShare + share / 2,
-        MAX_REPAIR_AVOIDANCE ** random(),
-      );
-      if (rated.isValid) return rated;
+      if (options.loops.length > 0 && options.search.isPastDeadline())
+        return null;
+      rated = repairSection(options, rated);
+      // A repaired loop is rougher than a fitted one, so it gets an additional pass.
+      if (rated.isValid) return improveLoop(options, rated);
     }
   }
   return null;
@@ -90,8 +108,7 @@ export function selectOptions(
     let best = options.findBestLoop(search.candidates);
     if (best && !best.isValid) best = repairCandidates(options);
     if (!best) break;
-    for (const [fromShare, toShare] of IMPROVED_SECTIONS)
-      best = improveSection(options, best, fromShare, toShare, 1);
+    best = improveLoop(options, best);
     options.addLoop(best.loop);
   }
   return options.loops.sort((a, b) => getOwnScore(a) - getOwnScore(b));

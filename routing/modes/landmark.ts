@@ -154,7 +154,13 @@ export function planLandmarkRoutes(
       Math.max(straightRoundTripM, roundTrip.lengthM),
     );
   }
-  return planLaps({ ...query, waypoints }, (lapQuery) =>
+  const plans = planLaps({ ...query, waypoints }, (lapQuery) =>
     planRoutesThrough(lapQuery, area, roundTrip),
+  );
+  if (plans.length > 0 || roundTrip.lengthM === 0) return plans;
+  // Among one-way streets, whole laps of the round trip can be all that there is.
+  throw createTooFarError(
+    targetM,
+    Math.ceil(targetM / roundTrip.lengthM) * roundTrip.lengthM,
   );
 }

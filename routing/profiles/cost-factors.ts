@@ -10,6 +10,7 @@ import {
   GREEN,
   HAS_CYCLE_FACILITY,
   HAS_SIDEWALK,
+  isMajorRoad,
   isStreet,
   isUnpaved,
   LIT,
@@ -75,7 +76,9 @@ function getBaseFactor(attributes: number, activity: ActivityType): number {
   } else if (attributes & HAS_SIDEWALK && roadClass >= RoadClass.Tertiary) {
     factor *= SIDEWALK_FACTOR;
   }
-  if (!(attributes & GREEN)) factor *= NOT_GREEN_FACTORS[activity];
+  if (!(attributes & GREEN) || isMajorRoad(attributes)) {
+    factor *= NOT_GREEN_FACTORS[activity];
+  }
   if (attributes & BESIDE_MAJOR_ROAD)
     factor *= BESIDE_MAJOR_ROAD_FACTORS[activity];
   if (attributes & DISCOURAGED[getProfile(activity)])

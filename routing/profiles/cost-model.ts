@@ -9,6 +9,7 @@ import {
   COST_FACTOR_MASK,
   ENDS_AT_MAJOR_ROAD,
   getProfile,
+  isUnpaved,
   type Profile,
   STARTS_AT_MAJOR_ROAD,
 } from "./attributes";
@@ -41,6 +42,9 @@ const STEEP_COSTS_PER_ELEVATION_M: Record<ActivityType, number> = {
   walk: 2,
   ride: 20,
 };
+/** On a steeper unpaved way a bicycle has to be pushed, whatever the hill preference. */
+const MAX_RIDEABLE_GRADE = 0.2;
+const UNRIDEABLE_COST_PER_M = 10;
 const FLAT_COST_PER_ELEVATION_M = 40;
 /** Under "hilly", a level edge costs this much more than one with `HILLY_GRADE`. */
 const HILLY_LEVEL_SURCHARGE = 1.2;
@@ -109,6 +113,13 @@ export class CostModel {
       cost += MAJOR_ROAD_CROSSING_COSTS[activity] / 2;
     if (attributes & ENDS_AT_MAJOR_ROAD)
       cost += MAJOR_ROAD_CROSSING_COSTS[activity] / 2;
+    if (
+      activity === "ride" &&
+      isUnpaved(attributes) &&
+      graph.edgeElevationChangesM[edge] > MAX_RIDEABLE_GRADE * lengthM
+    ) {
+      cost += UNRIDEABLE_COST_PER_M * lengthM;
+    }
     return lengthM + (cost - lengthM) * this.comfortWeight;
   }
 
