@@ -27,8 +27,9 @@ function planRoutes(
 ): RoutePlan[] {
   const { activity, preferences, seed } = request;
   const costModel = new CostModel(graph, activity, preferences);
-  if (request.mode === "snap")
+  if (request.mode === "snap") {
     return [planSnapRoute(costModel, request.points)];
+  }
   const targetM = request.targetKm * 1000;
   const start = snapStart(
     graph,
@@ -40,8 +41,9 @@ function planRoutes(
   if (!start) return [];
   const query = { costModel, start, waypoints: [], targetM, seed, deadline };
   if (request.mode === "auto") return planAutomaticRoutes(query);
-  if (!landmark)
+  if (!landmark) {
     throw new TypeError('options.landmark is required for mode="landmark"');
+  }
   return planLandmarkRoutes(query, landmark);
 }
 

@@ -34,8 +34,9 @@ function selectHubs(network: SearchNetwork, spacingM: number): number[] {
       Math.floor(nodeY[node] / spacingM) * CELL_ROW_STRIDE +
       Math.floor(nodeX[node] / spacingM);
     const hub = hubsByCell.get(cell);
-    if (hub === undefined || qualities[node] > qualities[hub])
+    if (hub === undefined || qualities[node] > qualities[hub]) {
       hubsByCell.set(cell, node);
+    }
   }
   return [...hubsByCell.values()];
 }
@@ -108,8 +109,9 @@ function findBackboneLinks(network: SearchNetwork, spacingM: number): number[] {
         ...neighbor.neighbors,
       ]),
     );
-    for (const { nodes } of nearbyCells)
+    for (const { nodes } of nearbyCells) {
       for (const node of nodes) remainingM[node] = 0;
+    }
     tree.grow({
       root: cell.hub,
       direction: "outbound",
@@ -135,8 +137,9 @@ export function assignBackboneLevels(graph: Graph, profile: Profile): void {
   for (let level = 1; level < LEVEL_SPACINGS_M.length; level++) {
     const subgraph = new Subgraph(graph);
     graph.edgeAttributes.forEach((attributes, edge) => {
-      if (attributes & getAccessMask(profile) && levels[edge] >= level - 1)
+      if (attributes & getAccessMask(profile) && levels[edge] >= level - 1) {
         subgraph.addEdge(edge);
+      }
     });
     removeDeadEnds(subgraph, []);
     const network = contractSubgraph(subgraph, [], costModel);

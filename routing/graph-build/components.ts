@@ -1,9 +1,5 @@
 import { MIN_TARGET_KM } from "@roundway/core/schemas/build-request";
-import {
-  FORWARD_ACCESS,
-  getAccessMask,
-  type Profile,
-} from "../profiles/attributes";
+import { getAccessMask, isArcOpen, type Profile } from "../profiles/attributes";
 import type { Topology } from "./topology";
 
 const MIN_COMPONENT_LENGTH_M = MIN_TARGET_KM * 1000;
@@ -17,7 +13,7 @@ export interface Components {
 /** Tarjan's algorithm with an explicit stack. */
 function labelStrongComponents(
   { nodeCount, nodeArcOffsets, nodeArcs, arcHeads, edgeAttributes }: Topology,
-  forwardAccess: number,
+  profile: Profile,
 ): { nodeComponents: Int32Array; componentCount: number } {
   const nodeComponents = new Int32Array(nodeCount).fill(UNASSIGNED);
   const visitIndices = new Int32Array(nodeCount);
@@ -38,7 +34,7 @@ function labelStrongComponents(
       if (nextSlots[node] < nodeArcOffsets[node + 1]) {
         const arc = nodeArcs[nextSlots[node]];
         const head = arcHeads[arc];
-        const isLegal = edgeAttributes[arc >> 1] & (forwardAccess << (arc & 1));
+        const isLegal = isArcOpen(edgeAttributes[arc >> 1], arc, profile);
         if (isLegal && !visitIndices[head]) {
           stack.push(head);
           continue;
@@ -74,18 +70,20 @@ export function restrictToComponents(
   const accessMask = getAccessMask(profile);
   const { nodeComponents, componentCount } = labelStrongComponents(
     topology,
-    FORWARD_ACCESS[profile],
+    profile,
   );
   const lengthsM = new Float64Array(componentCount);
   edgeLengthsM.forEach((lengthM, edge) => {
     const component = nodeComponents[arcHeads[2 * edge]];
-    if (component !== nodeComponents[arcHeads[2 * edge + 1]])
+    if (component !== nodeComponents[arcHeads[2 * edge + 1]]) {
       edgeAttributes[edge] &= ~accessMask;
+    }
     if (edgeAttributes[edge] & accessMask) lengthsM[component] += lengthM;
   });
   for (let edge = 0; edge < edgeAttributes.length; edge++) {
-    if (lengthsM[nodeComponents[arcHeads[2 * edge]]] < MIN_COMPONENT_LENGTH_M)
+    if (lengthsM[nodeComponents[arcHeads[2 * edge]]] < MIN_COMPONENT_LENGTH_M) {
       edgeAttributes[edge] &= ~accessMask;
+    }
   }
   return { nodeComponents, lengthsM: new Float32Array(lengthsM) };
 }

@@ -33,10 +33,11 @@ export function buildEdgeElevations(
         attributes & STRUCTURE
           ? startM + ((endM - startM) * index) / intervalCount
           : ground.elevationsM[ground.getSlot(edge, index)];
-      if (index > 0)
+      if (index > 0) {
         edgeElevationChangesM[edge] += Math.abs(
           elevationsM[sample] - elevationsM[sample - 1],
         );
+      }
     }
   });
   return {

@@ -48,21 +48,23 @@ export class GraphCollector implements OsmVisitor {
     const { ways } = this;
     ways.attributes.push(attributes);
     ways.names.push(this.names.addName(tags.name ?? tags.ref));
-    for (const nodeId of nodeIds)
+    for (const nodeId of nodeIds) {
       ways.vertexNodes.push(ways.nodeIds.add(nodeId));
+    }
     for (const coordinate of coordinates) ways.coordinates.push(coordinate);
     ways.vertexOffsets.push(ways.vertexNodes.length);
   }
 
   visitArea({ tags, rings }: OsmArea): void {
     const kind = parseAreaScenery(tags);
-    if (kind)
+    if (kind) {
       this.scenery.push({
         kind,
         isArea: true,
         name: this.names.addName(tags.name),
         lines: rings,
       });
+    }
   }
 
   /** Returns `null` if the extract has no routable way. */

@@ -50,8 +50,9 @@ function indexStreetSegments({
   });
   if (edges.length === 0) return null;
   const index = new Flatbush(edges.length, undefined, Float32Array);
-  for (const pointIndex of pointIndices)
+  for (const pointIndex of pointIndices) {
     index.add(...getBox(points.subarray(pointIndex, pointIndex + 4)));
+  }
   index.finish();
   return { index, edges, pointIndices };
 }
@@ -111,19 +112,23 @@ function markRoadsideEdge(
       probes.slice(index, index + 2),
       direction,
     );
-    if (matches.some((match) => isMajorRoad(edgeAttributes[match.edge])))
+    if (matches.some((match) => isMajorRoad(edgeAttributes[match.edge]))) {
       majorRoadProbeCount++;
-    if (matches[0]?.distanceM <= sidewalkDistanceM)
+    }
+    if (matches[0]?.distanceM <= sidewalkDistanceM) {
       adjacentStreets.push(matches[0].edge);
+    }
   }
   const majorityCount = Math.floor(probes.length / 4) + 1;
-  if (majorRoadProbeCount >= majorityCount)
+  if (majorRoadProbeCount >= majorityCount) {
     edgeAttributes[edge] |= BESIDE_MAJOR_ROAD;
+  }
   if (adjacentStreets.length < majorityCount) return;
   const street = adjacentStreets[adjacentStreets.length >> 1];
   edgeStreetNames[edge] ||= edgeStreetNames[street];
-  if (!(edgeAttributes[edge] & UNLIT))
+  if (!(edgeAttributes[edge] & UNLIT)) {
     edgeAttributes[edge] |= edgeAttributes[street] & LIT;
+  }
 }
 
 /**

@@ -32,8 +32,9 @@ function visitCoveredProbes(
   if (isArea) {
     const polygon = new Polygon(lines);
     for (const probe of probeIndex.search(...getBox(lines[0]))) {
-      if (polygon.containsPoint(probes[2 * probe], probes[2 * probe + 1]))
+      if (polygon.containsPoint(probes[2 * probe], probes[2 * probe + 1])) {
         visitProbe(probe);
+      }
     }
   }
   const marginM = MARGINS_M[kind];
@@ -63,8 +64,9 @@ function findProbeScenery(
   const probeNames = new Int32Array(probes.length / 2).fill(-1);
   if (probes.length === 0) return probeNames;
   const probeIndex = new Flatbush(probeNames.length, undefined, Float32Array);
-  for (let index = 0; index < probes.length; index += 2)
+  for (let index = 0; index < probes.length; index += 2) {
     probeIndex.add(probes[index], probes[index + 1]);
+  }
   probeIndex.finish();
 
   const nameRanks = new Float32Array(probeNames.length).fill(Infinity);
@@ -100,8 +102,9 @@ export function markSceneryEdges(
   const probes: number[] = [];
   const probeOffsets = new Uint32Array(edgeAttributes.length + 1);
   edgeAttributes.forEach((attributes, edge) => {
-    if (attributes & ANY_ACCESS && !(attributes & TUNNEL))
+    if (attributes & ANY_ACCESS && !(attributes & TUNNEL)) {
       probes.push(...getEdgeProbes(topology, edge));
+    }
     probeOffsets[edge + 1] = probes.length / 2;
   });
   const probeNames = findProbeScenery(topology, probes, features);
@@ -119,8 +122,9 @@ export function markSceneryEdges(
     if (
       names.length === 0 ||
       2 * names.length < probeOffsets[edge + 1] - probeOffsets[edge]
-    )
+    ) {
       continue;
+    }
     edgeAttributes[edge] |= GREEN;
     edgeSceneryNames[edge] = names[names.length >> 1];
   }

@@ -47,14 +47,16 @@ function findOffGroundNodes(topology: Topology): Map<number, NeighborWeights> {
     if (
       !(edgeAttributes[incomingArc >> 1] & STRUCTURE) ||
       weightsByNode.has(node)
-    )
+    ) {
       return;
+    }
     const arcs = listOpenArcs(topology, node);
     if (!isOffGround(topology, arcs)) return;
     const weights: NeighborWeights = new Map();
     for (const arc of arcs) {
-      if (edgeAttributes[arc >> 1] & STRUCTURE)
+      if (edgeAttributes[arc >> 1] & STRUCTURE) {
         addWeight(weights, arcHeads[arc], 1 / edgeLengthsM[arc >> 1]);
+      }
     }
     weightsByNode.set(node, weights);
   });
@@ -87,8 +89,9 @@ export function interpolateStructureNodes(
       const neighborWeights = remaining.get(neighbor);
       if (!neighborWeights) continue;
       neighborWeights.delete(node);
-      for (const [other, otherWeight] of weights)
+      for (const [other, otherWeight] of weights) {
         addWeight(neighborWeights, other, (weight * otherWeight) / totalWeight);
+      }
     }
   }
   for (const { node, weights, totalWeight } of eliminated.reverse()) {

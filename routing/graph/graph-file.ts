@@ -48,8 +48,9 @@ function readElementCounts(buffer: ArrayBufferLike): number[] {
     buffer.byteLength < HEADER_BYTE_LENGTH
       ? []
       : new Uint32Array(buffer, 0, HEADER_WORD_COUNT);
-  if (magic !== MAGIC)
+  if (magic !== MAGIC) {
     throw new Error("The data does not start with a graph file header");
+  }
   if (version !== VERSION) {
     throw new Error(
       `Expected graph file version ${VERSION}, got ${version}; import the region again`,

@@ -17,10 +17,12 @@ export function buildAdjacency(
 ): { offsets: Uint32Array; arcs: Int32Array } {
   const offsets = new Uint32Array(nodeCount + 1);
   for (let arc = 0; arc < heads.length; arc++) offsets[heads[arc]]++;
-  for (let node = 1; node <= nodeCount; node++)
+  for (let node = 1; node <= nodeCount; node++) {
     offsets[node] += offsets[node - 1];
+  }
   const arcs = new Int32Array(heads.length);
-  for (let arc = heads.length - 1; arc >= 0; arc--)
+  for (let arc = heads.length - 1; arc >= 0; arc--) {
     arcs[--offsets[heads[arc ^ 1]]] = arc;
+  }
   return { offsets, arcs };
 }

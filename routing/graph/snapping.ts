@@ -90,8 +90,9 @@ export function snapPosition(
         component,
       };
     }
-    if (searchRadiusM >= Math.min(bestRankM, radiusM))
+    if (searchRadiusM >= Math.min(bestRankM, radiusM)) {
       return best && moveToNearVertex(graph, best);
+    }
   }
 }
 
@@ -113,8 +114,12 @@ export function snapStart(
     profile,
     radiusM,
     getPenaltyM: (_, component) => {
-      if (componentLengthsM[component] < MIN_ROUTE_LENGTH_RATIO * routeLengthM)
+      if (
+        componentLengthsM[component] <
+        MIN_ROUTE_LENGTH_RATIO * routeLengthM
+      ) {
         return radiusM;
+      }
       return componentLengthsM[component] < MIN_CONNECTED_LENGTH_M
         ? FRAGMENT_PENALTY_M
         : 0;

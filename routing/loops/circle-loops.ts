@@ -91,8 +91,13 @@ function findFarNode(
   let bestRank = Infinity;
   for (let node = 0; node < network.nodeCount; node++) {
     const roundTripM = outbound.lengthsM[node] + inbound.lengthsM[node];
-    if (roundTripM > maxRoundTripM || node === start || node === outbound.root)
+    if (
+      roundTripM > maxRoundTripM ||
+      node === start ||
+      node === outbound.root
+    ) {
       continue;
+    }
     const rank =
       rankPerOffsetM * getNorm(nodeX[node] - farX, nodeY[node] - farY) +
       (outbound.costs[node] + inbound.costs[node]) / roundTripM;

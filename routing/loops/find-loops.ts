@@ -1,3 +1,4 @@
+import { ROUTE_OPTION_COUNT } from "@roundway/core/schemas/build-request";
 import {
   addCircleLoops,
   addLoopsThrough,
@@ -5,8 +6,9 @@ import {
   growWaypointTrees,
 } from "./circle-loops";
 import { addEnumeratedLoops, addNearbyLoops } from "./enumerate-loops";
+import { improveLoop, repairCandidates } from "./local-search";
 import type { Loop, LoopSearch } from "./loop-search";
-import { selectOptions } from "./select-options";
+import { getOwnScore, OptionSet } from "./option-set";
 
 const MAX_REPEATED_SHARE = 0.148;
 /** Where no true loop fits, a loop at the end of a long approach still beats an out-and-back. */
@@ -25,8 +27,21 @@ function addInitialCandidates(search: LoopSearch): void {
   for (const node of reachableNodes.slice(0, MAX_FIRST_WAYPOINT_COUNT)) {
     addCircleLoops(search, growWaypointTrees(search, trees, node));
   }
-  if (search.network.nodeCount <= MAX_ENUMERATED_NODE_COUNT)
+  if (search.network.nodeCount <= MAX_ENUMERATED_NODE_COUNT) {
     addEnumeratedLoops(search);
+  }
+}
+
+/** Selects the options one at a time, and improves each before it is fixed. */
+function selectOptions(search: LoopSearch, maxRepeatedShare: number): Loop[] {
+  const options = new OptionSet(search, maxRepeatedShare);
+  while (options.loops.length < ROUTE_OPTION_COUNT) {
+    let best = options.findBestLoop(search.candidates);
+    if (best && !best.isValid) best = repairCandidates(options);
+    if (!best) break;
+    options.addLoop(improveLoop(options, best).loop);
+  }
+  return options.loops.sort((a, b) => getOwnScore(a) - getOwnScore(b));
 }
 
 /** Returns up to five different loops, best first. */

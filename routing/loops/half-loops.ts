@@ -10,7 +10,7 @@ import { estimateScore, getRoundness } from "./loop-score";
 
 /** Shares of the target distance. */
 const LENGTH_BUCKET_SHARE = 0.01;
-/** A linear stand-in for the roundness term of the score, which only a whole loop has. */
+/** A linear approximation of the roundness term of the score, which only a whole loop has. */
 const HALF_ROUNDNESS_WEIGHT = 0.8;
 const PAIR_COUNT = 8;
 
@@ -55,8 +55,9 @@ function listHalfLoops(
       const rank = cost - costPerAreaM2 * areaM2;
       const bucket = buckets[Math.floor(lengthM / bucketM)];
       let index = 0;
-      while (index < bucket.length && bucket[index].farLink !== farLink)
+      while (index < bucket.length && bucket[index].farLink !== farLink) {
         index++;
+      }
       if (index === bucket.length || rank < bucket[index].rank) {
         bucket[index] = { link, lengthM, cost, areaM2, rank, farLink };
       }

@@ -10,7 +10,7 @@ const DISTANCE_ERROR_WEIGHT = 9;
 const ROUNDNESS_WEIGHT = 3;
 const ROUNDNESS_SATURATION = 0.4;
 export const REPEAT_WEIGHT = 5;
-export const OVERLAP_WEIGHT = 0.8;
+const OVERLAP_WEIGHT = 0.8;
 const UTURN_SCORE = 0.5;
 const SELF_CROSSING_SCORE = 0.2;
 

@@ -93,8 +93,9 @@ export class LoopSearch {
     if (
       requiredNodes.length > 0 &&
       !requiredNodes.some((node) => nodeVisits[node] === visit)
-    )
+    ) {
       return null;
+    }
     const loop: Loop = {
       links,
       lengthM,

@@ -46,8 +46,9 @@ export class OptionSet {
   }
 
   addLoop(loop: Loop): void {
-    for (const link of loop.links)
+    for (const link of loop.links) {
       this.chainMasks[link >> 1] |= 1 << this.loops.length;
+    }
     this.loops.push(loop);
   }
 
@@ -125,8 +126,9 @@ export class OptionSet {
     ) {
       let sharedM = 0;
       for (const link of links) {
-        if (this.chainMasks[link >> 1] & (1 << option))
+        if (this.chainMasks[link >> 1] & (1 << option)) {
           sharedM += chainLengthsM[link >> 1];
+        }
       }
       maxShare = Math.max(maxShare, sharedM / lengthM);
     }
@@ -135,19 +137,14 @@ export class OptionSet {
 
   private rateLoop(loop: Loop): RatedLoop {
     const overlapShare = this.getOverlapShare(loop);
+    const distanceError = getDistanceError(loop.lengthM, this.search.targetM);
+    const repeatedShare = Math.max(
+      loop.repeatedShare,
+      loop.adjacentShare - ADJACENT_ALLOWANCE_SHARE,
+    );
     const violation =
-      Math.max(
-        0,
-        getDistanceError(loop.lengthM, this.search.targetM) -
-          MAX_DISTANCE_ERROR,
-      ) +
-      Math.max(
-        0,
-        Math.max(
-          loop.repeatedShare,
-          loop.adjacentShare - ADJACENT_ALLOWANCE_SHARE,
-        ) - this.maxRepeatedShare,
-      ) +
+      Math.max(0, distanceError - MAX_DISTANCE_ERROR) +
+      Math.max(0, repeatedShare - this.maxRepeatedShare) +
       Math.max(0, overlapShare - MAX_OVERLAP_SHARE) +
       Math.max(0, loop.selfCrossingCount - MAX_SELF_CROSSING_COUNT) *
         VIOLATION_PER_SELF_CROSSING;

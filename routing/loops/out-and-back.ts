@@ -36,8 +36,9 @@ function findTurningPoint(
     if (
       (link ^ 1) === outbound.parentLinks[tail] ||
       (link ^ 1) === inbound.parentLinks[tail]
-    )
+    ) {
       continue;
+    }
     const treePathsM = outbound.lengthsM[tail] + inbound.lengthsM[tail];
     const spurM = Math.min(
       chainLengthsM[link >> 1],

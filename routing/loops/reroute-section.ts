@@ -1,35 +1,58 @@
 import { NO_LINK } from "../network/path-tree";
-import { penalizeLinks, sumLinks } from "../network/search-network";
+import {
+  penalizeLinks,
+  type SearchNetwork,
+  sumLinks,
+} from "../network/search-network";
 import { traceViaPath, visitViaPaths } from "../network/via-paths";
 import { BestList } from "./best-list";
-import {
-  estimateScore,
-  MAX_DISTANCE_ERROR,
-  OVERLAP_WEIGHT,
-  REPEAT_WEIGHT,
-} from "./loop-score";
+import { estimateScore, MAX_DISTANCE_ERROR, REPEAT_WEIGHT } from "./loop-score";
 import type { Loop } from "./loop-search";
 import type { OptionSet, RatedLoop } from "./option-set";
 
 const REPLACEMENT_COUNT = 5;
+const OVERLAP_COST_PER_M = 0.4;
 /** A valid loop does not improve by moving farther from the target than this. */
 const MAX_LENGTHENING_SHARE = 0.01;
 
+/** A part of a loop, in shares of its length. */
+export interface Section {
+  fromShare: number;
+  toShare: number;
+}
+
+/** Returns the smallest range of links that covers a section. */
+function findLinkRange(
+  { chainLengthsM }: SearchNetwork,
+  { links, lengthM }: Loop,
+  { fromShare, toShare }: Section,
+): [fromIndex: number, toIndex: number] {
+  let fromIndex = 0;
+  let toIndex = 0;
+  let distanceM = 0;
+  while (toIndex < links.length && distanceM < toShare * lengthM) {
+    if (distanceM <= fromShare * lengthM) fromIndex = toIndex;
+    distanceM += chainLengthsM[links[toIndex++] >> 1];
+  }
+  return [fromIndex, toIndex];
+}
+
 /**
- * Replaces the links `[fromIndex, toIndex)` by the via paths that bring the loop nearest to the
- * target while they avoid the rest of the loop and the selected options. `avoidance`
- * multiplies both penalties. Returns the new candidates.
+ * Replaces `section` by the via paths that bring the loop nearest to the target while they
+ * avoid the rest of the loop and the selected options. `penaltyFactor` multiplies both
+ * penalties. Returns the new candidates.
  */
 export function rerouteSection(
   options: OptionSet,
   { loop, isValid }: RatedLoop,
-  [fromIndex, toIndex]: readonly [number, number],
-  avoidance: number,
+  section: Section,
+  penaltyFactor = 1,
 ): Loop[] {
   const { links } = loop;
   const { search } = options;
   const { network, targetM } = search;
   const [outbound, inbound] = search.scratchTrees;
+  const [fromIndex, toIndex] = findLinkRange(network, loop, section);
   const before = links.slice(0, fromIndex);
   const after = links.slice(toIndex);
   const keptLinks = before.concat(after);
@@ -40,14 +63,15 @@ export function rerouteSection(
   const maxLengthM = maxLoopM - kept.lengthM;
 
   const costs = network.linkCosts.slice();
-  penalizeLinks(network, costs, keptLinks, avoidance * REPEAT_WEIGHT);
-  for (const option of options.loops)
+  penalizeLinks(network, costs, keptLinks, penaltyFactor * REPEAT_WEIGHT);
+  for (const option of options.loops) {
     penalizeLinks(
       network,
       costs,
       option.links,
-      avoidance * OVERLAP_WEIGHT * 0.5,
+      penaltyFactor * OVERLAP_COST_PER_M,
     );
+  }
 
   const fromNode = network.linkHeads[links[fromIndex] ^ 1];
   const toNode = network.linkHeads[links[toIndex - 1]];

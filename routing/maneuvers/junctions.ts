@@ -43,8 +43,9 @@ export function listBranches(graph: Graph, incomingArc: number): Branch[] {
     slot < nodeArcOffsets[node + 1];
     slot++
   ) {
-    if (nodeArcs[slot] !== (incomingArc ^ 1))
+    if (nodeArcs[slot] !== (incomingArc ^ 1)) {
       branches.push(getBranch(graph, incomingArc, nodeArcs[slot]));
+    }
   }
   return branches;
 }

@@ -40,8 +40,9 @@ export function findRoundaboutSteps(
     } else if (isOnRoundabout(junction.taken.arc)) {
       if (
         junction.alternatives.some((branch) => isExit(edgeAttributes, branch))
-      )
+      ) {
         roundaboutExit++;
+      }
     } else if (entry && isExit(edgeAttributes, junction.taken)) {
       const turnDeg = measureTurnDeg(line, entry.distanceM, junction.distanceM);
       const side = turnDeg < 0 ? "left" : "right";

@@ -50,8 +50,9 @@ function describeDecision(
 function describeGroup(line: MeasuredLine, group: readonly Decision[]): Step[] {
   const first = group[0].junction;
   const last = group[group.length - 1].junction;
-  if (group.length === 1)
+  if (group.length === 1) {
     return [{ first, last, movement: describeDecision(line, group[0]) }];
+  }
   const turnDeg = measureTurnDeg(
     line,
     first.distanceM,
@@ -73,10 +74,12 @@ function describeGroup(line: MeasuredLine, group: readonly Decision[]): Step[] {
       },
     ];
   }
-  if (Math.abs(turnDeg) >= MIN_GROUP_TURN_DEG)
+  if (Math.abs(turnDeg) >= MIN_GROUP_TURN_DEG) {
     return [{ first, last, movement: describeTurn(turnDeg) }];
-  if (Math.abs(offsetM) <= MAX_CROSSING_OFFSET_M)
+  }
+  if (Math.abs(offsetM) <= MAX_CROSSING_OFFSET_M) {
     return [{ first, last, movement: null }];
+  }
   return group.flatMap((decision) => describeGroup(line, [decision]));
 }
 

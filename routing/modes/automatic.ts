@@ -1,9 +1,5 @@
 import { getEdgePointPosition } from "../graph/edge-geometry";
-import {
-  type SnappedPoint,
-  snapPosition,
-  START_SNAP_RADIUS_M,
-} from "../graph/snapping";
+import { snapPosition, START_SNAP_RADIUS_M } from "../graph/snapping";
 import { createLoopSearch, type LoopQuery } from "../loops/create-search";
 import { isTwoWay } from "../profiles/attributes";
 import { planLaps, planLoops, planOutAndBack } from "./plan-loops";
@@ -11,13 +7,13 @@ import type { RoutePlan } from "./route-plan";
 
 const MAX_OUT_AND_BACK_START_COUNT = 30;
 
-/** An out-and-back cannot start on a one-way street, so it tries the nearest two-way edges in turn. */
+/** The way back to a one-way street can be too long, so the nearest two-way edges are tried as starts. */
 function planNearestOutAndBack(query: LoopQuery): RoutePlan[] {
   const { graph, profile } = query.costModel;
   const position = getEdgePointPosition(graph, query.start);
   const triedEdges = new Set<number>();
   while (triedEdges.size < MAX_OUT_AND_BACK_START_COUNT) {
-    const start: SnappedPoint | null = snapPosition(graph, position, {
+    const start = snapPosition(graph, position, {
       profile,
       radiusM: START_SNAP_RADIUS_M - query.start.distanceM,
       getPenaltyM: (edge, component) =>
@@ -39,9 +35,10 @@ function planLap(query: LoopQuery): RoutePlan[] {
   const search = createLoopSearch(query);
   const loops = planLoops(search);
   if (loops.length > 0) return loops;
-  return search.network.hasOneways
+  const outAndBack = planOutAndBack(query);
+  return outAndBack.length === 0 && search.network.hasOneways
     ? planNearestOutAndBack(query)
-    : planOutAndBack(query);
+    : outAndBack;
 }
 
 /** Plans up to five loops of the target distance, or one out-and-back where no loop fits. */

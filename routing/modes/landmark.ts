@@ -98,8 +98,9 @@ function planRoutesThrough(
     if (
       loops.length === ROUTE_OPTION_COUNT ||
       roundTripShare < DISTANT_ROUND_TRIP_SHARE
-    )
+    ) {
       break;
+    }
     const costModel = query.costModel.withComfortWeight(comfortWeight);
     const directLoops = planLoopsThrough(
       { ...query, costModel },
@@ -111,15 +112,9 @@ function planRoutesThrough(
   if (loops.length > 0) return loops;
   const outAndBack = planOutAndBack(query);
   if (outAndBack.length > 0) return outAndBack;
-  return roundTripShare >= 1 - MAX_DISTANCE_ERROR
-    ? [roundTrip.plan]
-    : planOutAndBack(
-        {
-          ...query,
-          costModel: query.costModel.withComfortWeight(SHORTEST_COMFORT_WEIGHT),
-        },
-        detailedExtent,
-      );
+  if (roundTripShare >= 1 - MAX_DISTANCE_ERROR) return [roundTrip.plan];
+  const costModel = query.costModel.withComfortWeight(SHORTEST_COMFORT_WEIGHT);
+  return planOutAndBack({ ...query, costModel }, detailedExtent);
 }
 
 /** Plans routes of the target distance that pass `landmark`. */
@@ -132,13 +127,15 @@ export function planLandmarkRoutes(
   const area = new LandmarkArea(graph, landmark, landmark.outline);
   const straightRoundTripM =
     2 * area.getDistanceM(getEdgePointPosition(graph, start));
-  if (straightRoundTripM > MAX_TARGET_KM * 1000)
+  if (straightRoundTripM > MAX_TARGET_KM * 1000) {
     throw createTooFarError(targetM, straightRoundTripM);
+  }
 
   const waypoints = area.findAccessPoints(profile, start);
   if (waypoints.length === 0) {
-    if (straightRoundTripM > targetM)
+    if (straightRoundTripM > targetM) {
       throw createTooFarError(targetM, straightRoundTripM);
+    }
     throw new RoutingError(
       "no_path_nearby",
       `No way that connects with the start lies within ${LANDMARK_SNAP_RADIUS_M} m of the landmark`,

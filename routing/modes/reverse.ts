@@ -17,7 +17,7 @@ import { expandLinks, scaleLinks } from "../network/search-network";
 import { Corridor } from "../planar/corridor";
 import { isTwoWay } from "../profiles/attributes";
 import { CostModel } from "../profiles/cost-model";
-import { assertRouteLength, describePath } from "../route/describe-path";
+import { describePath } from "../route/describe-path";
 import { type TracedPath, tracePath } from "../route/traced-path";
 import { RoutingError } from "../routing-error";
 
@@ -125,8 +125,9 @@ function followLine(
   });
   if (!legs) return null;
   legs.forEach((leg, index) => {
-    if (!guides[index].isRequired)
+    if (!guides[index].isRequired) {
       trimSpur(network, legs[index - 1], leg, Infinity);
+    }
   });
   const links = legs.flat();
   return links.length > 0
@@ -136,10 +137,17 @@ function followLine(
 
 /** Returns `route` in the opposite direction, with legal detours around its one-way streets. */
 export function rerouteReversed(graph: Graph, route: Route): Route {
+  const line = measureLine(decodePolyline(route.polyline).reverse());
+  if (
+    getDistanceError(line.lengthM, route.actualKm * 1000) > MAX_DISTANCE_ERROR
+  ) {
+    throw new RoutingError(
+      "not_reversible",
+      `The polyline's length of ${Math.round(line.lengthM)} m contradicts actualKm=${route.actualKm}`,
+    );
+  }
   const reversed = reverseRoute(route);
   if (reversed) return reversed;
-  const line = measureLine(decodePolyline(route.polyline).reverse());
-  assertRouteLength(line.lengthM);
   const costModel = new CostModel(graph, route.activity).withComfortWeight(
     COMFORT_WEIGHT,
   );

@@ -42,11 +42,12 @@ function snapTaps(
       index === 0
         ? snapStart(graph, tap, profile, TAP_SNAP_RADIUS_M, perimeterM)
         : snapWaypoint(graph, tap, profile, TAP_SNAP_RADIUS_M, points[0]);
-    if (!point)
+    if (!point) {
       throw createTapError(
         index,
         `has no connected way within ${TAP_SNAP_RADIUS_M} m`,
       );
+    }
     points.push(point);
   }
   return points;
@@ -55,8 +56,9 @@ function snapTaps(
 function findLegs(network: SearchNetwork): number[][] | null {
   const retracingLinks = new Set<number>();
   return routeLegs(network, (legs) => {
-    for (const link of findRetracingLinks(network, legs.at(-1) ?? []))
+    for (const link of findRetracingLinks(network, legs.at(-1) ?? [])) {
       retracingLinks.add(link);
+    }
     const isClosing = legs.length === network.anchorNodes.length - 1;
     const costs = network.linkCosts.slice();
     penalizeLinks(
@@ -80,15 +82,17 @@ export function planSnapRoute(
     findLegs,
   );
   const { lengthM } = sumLinks(network, legs.flat());
-  if (lengthM < MIN_LOOP_LENGTH_M)
+  if (lengthM < MIN_LOOP_LENGTH_M) {
     throw createTapError(
       taps.length - 1,
       "snaps to the same position as points[0]",
     );
+  }
   // Trimming a very short loop could leave nothing of it.
   if (lengthM > 2 * MAX_TAP_SPUR_M * taps.length) {
-    for (let index = 1; index < legs.length; index++)
+    for (let index = 1; index < legs.length; index++) {
       trimSpur(network, legs[index - 1], legs[index], MAX_TAP_SPUR_M);
+    }
   }
   let [node] = network.anchorNodes;
   const waypoints = legs.map((leg) => {

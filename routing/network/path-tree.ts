@@ -104,9 +104,10 @@ export class PathTree {
         const head = linkHeads[link];
         let headCost = cost + linkCosts[link ^ directionBit];
         if (headCost >= costs[head] || link === backLink) continue;
-        if (backLink >= 0)
+        if (backLink >= 0) {
           headCost +=
             turnCosts[getTurn(linkHeadings[backLink], linkHeadings[link])];
+        }
         if (headCost >= costs[head]) continue;
         const lengthM = lengthsM[node] + chainLengthsM[link >> 1];
         const restM = remainingM

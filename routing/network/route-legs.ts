@@ -58,12 +58,14 @@ export function findLinksWithin(
 ): number[] {
   const { nodeCount, nodeX, nodeY, linkHeads } = network;
   const isInside = new Uint8Array(nodeCount);
-  for (let node = 0; node < nodeCount; node++)
+  for (let node = 0; node < nodeCount; node++) {
     isInside[node] = Number(containsPoint(nodeX[node], nodeY[node]));
+  }
   const links: number[] = [];
   for (let link = 0; link < linkHeads.length; link += 2) {
-    if (isInside[linkHeads[link]] && isInside[linkHeads[link + 1]])
+    if (isInside[linkHeads[link]] && isInside[linkHeads[link + 1]]) {
       links.push(link);
+    }
   }
   return links;
 }

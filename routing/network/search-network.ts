@@ -71,8 +71,9 @@ export function getLinkPoints(
   links: readonly number[],
 ): Points {
   const points: number[] = [];
-  for (const span of expandLinks(network, links))
+  for (const span of expandLinks(network, links)) {
     appendSpanPoints(network.graph, span, points);
+  }
   return points;
 }
 

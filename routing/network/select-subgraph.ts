@@ -45,8 +45,11 @@ export function selectSubgraph(
     ) {
       const edge = nodeArcs[slot] >> 1;
       // Only open edges have a level above 0.
-      if (level > 0 ? levels[edge] >= level : edgeAttributes[edge] & accessMask)
+      if (
+        level > 0 ? levels[edge] >= level : edgeAttributes[edge] & accessMask
+      ) {
         subgraph.addEdge(edge);
+      }
     }
   }
   return subgraph;

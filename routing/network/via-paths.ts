@@ -41,19 +41,22 @@ export function visitViaPaths(
       const nextLink = inbound.parentLinks[head] ^ 1;
       if (link === backLink || (link ^ 1) === nextLink) continue;
       // A link of the outbound tree gives the same path as the link that follows it.
-      if (link === outbound.parentLinks[head] && head !== inbound.root)
+      if (link === outbound.parentLinks[head] && head !== inbound.root) {
         continue;
+      }
       const lengthM =
         outbound.lengthsM[tail] +
         chainLengthsM[link >> 1] +
         inbound.lengthsM[head];
       let cost = outbound.costs[tail] + linkCosts[link] + inbound.costs[head];
       if (lengthM > maxLengthM || cost === Infinity) continue;
-      if (backLink >= 0)
+      if (backLink >= 0) {
         cost += turnCosts[getTurn(linkHeadings[backLink], linkHeadings[link])];
-      if (nextLink >= 0)
+      }
+      if (nextLink >= 0) {
         cost +=
           turnCosts[getTurn(linkHeadings[link ^ 1], linkHeadings[nextLink])];
+      }
       path.link = link;
       path.lengthM = lengthM;
       path.cost = cost;

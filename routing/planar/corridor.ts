@@ -60,8 +60,9 @@ export class Corridor {
         if (
           sample >= firstSample &&
           deltaX * deltaX + deltaY * deltaY <= radiusM * radiusM
-        )
+        ) {
           return true;
+        }
       }
     }
     return false;
@@ -72,8 +73,9 @@ export class Corridor {
     const { samples, sampleCount } = this;
     let count = 0;
     for (let sample = 0; sample < sampleCount; sample++) {
-      if (other.containsPoint(samples[2 * sample], samples[2 * sample + 1]))
+      if (other.containsPoint(samples[2 * sample], samples[2 * sample + 1])) {
         count++;
+      }
     }
     return count / sampleCount;
   }
@@ -92,8 +94,9 @@ export class Corridor {
           firstSample,
           sample - gap,
         )
-      )
+      ) {
         count++;
+      }
     }
     return count / sampleCount;
   }

@@ -61,8 +61,9 @@ export function parseAccessTags(tags: OsmTags, profile: Profile): Access {
   for (const key of ACCESS_KEYS[profile]) {
     if (hasTagValue(tags[key], OPEN_VALUES)) break;
     if (hasTagValue(tags[key], CLOSED_VALUES)) return Access.Closed;
-    if (hasTagValue(tags[key], DISCOURAGED_VALUES[profile]))
+    if (hasTagValue(tags[key], DISCOURAGED_VALUES[profile])) {
       access = Access.Discouraged;
+    }
   }
   return access;
 }

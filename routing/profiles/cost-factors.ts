@@ -71,18 +71,21 @@ function getBaseFactor(attributes: number, activity: ActivityType): number {
   const roadClass = getRoadClass(attributes);
   let factor = CLASS_FACTORS[roadClass][activity];
   if (activity === "ride") {
-    if (attributes & HAS_CYCLE_FACILITY && roadClass !== RoadClass.Cycleway)
+    if (attributes & HAS_CYCLE_FACILITY && roadClass !== RoadClass.Cycleway) {
       factor *= CYCLE_FACILITY_FACTOR;
+    }
   } else if (attributes & HAS_SIDEWALK && roadClass >= RoadClass.Tertiary) {
     factor *= SIDEWALK_FACTOR;
   }
   if (!(attributes & GREEN) || isMajorRoad(attributes)) {
     factor *= NOT_GREEN_FACTORS[activity];
   }
-  if (attributes & BESIDE_MAJOR_ROAD)
+  if (attributes & BESIDE_MAJOR_ROAD) {
     factor *= BESIDE_MAJOR_ROAD_FACTORS[activity];
-  if (attributes & DISCOURAGED[getProfile(activity)])
+  }
+  if (attributes & DISCOURAGED[getProfile(activity)]) {
     factor *= DISCOURAGED_FACTOR;
+  }
   if (attributes & TUNNEL) {
     factor *=
       roadClass >= RoadClass.Driveway ? ROAD_TUNNEL_FACTOR : PATH_TUNNEL_FACTOR;

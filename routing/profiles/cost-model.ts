@@ -109,10 +109,12 @@ export class CostModel {
         BEND_COST_RATIO *
         RIGHT_ANGLE_TURN_COSTS[activity];
     }
-    if (attributes & STARTS_AT_MAJOR_ROAD)
+    if (attributes & STARTS_AT_MAJOR_ROAD) {
       cost += MAJOR_ROAD_CROSSING_COSTS[activity] / 2;
-    if (attributes & ENDS_AT_MAJOR_ROAD)
+    }
+    if (attributes & ENDS_AT_MAJOR_ROAD) {
       cost += MAJOR_ROAD_CROSSING_COSTS[activity] / 2;
+    }
     if (
       activity === "ride" &&
       isUnpaved(attributes) &&

@@ -56,11 +56,12 @@ export function measureComposition({
     if (attributes & LIT) litShare += share;
     if (isUnpaved(attributes)) unpavedShare += share;
   }
-  for (const wayType of WAY_TYPES)
+  for (const wayType of WAY_TYPES) {
     wayTypeShares[wayType] = roundTo(
       wayTypeShares[wayType],
       SHARE_DECIMAL_COUNT,
     );
+  }
   return {
     greenShare: roundTo(greenShare, SHARE_DECIMAL_COUNT),
     unpavedShare: roundTo(unpavedShare, SHARE_DECIMAL_COUNT),

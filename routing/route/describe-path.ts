@@ -26,7 +26,7 @@ type PathFields = Pick<
   | "composition"
 >;
 
-export function assertRouteLength(lengthM: number): void {
+function assertRouteLength(lengthM: number): void {
   if (lengthM > MAX_ROUTE_KM * 1000) {
     throw new RoutingError(
       "route_too_long",

@@ -19,8 +19,9 @@ export function sampleElevations(
     while (
       spanIndex < spans.length - 1 &&
       spanStartsM[spanIndex + 1] < distanceM
-    )
+    ) {
       spanIndex++;
+    }
     const { arc, fromM } = spans[spanIndex];
     elevations.push(
       roundTo(

@@ -30,8 +30,9 @@ function listFeatureNames({
 }: TracedPath): string[] {
   const sharesByName = new Map<number, number>();
   const addShare = (name: number, share: number): void => {
-    if (name !== 0)
+    if (name !== 0) {
       sharesByName.set(name, (sharesByName.get(name) ?? 0) + share);
+    }
   };
   spans.forEach(({ arc }, index) => {
     const share = (spanStartsM[index + 1] - spanStartsM[index]) / line.lengthM;

@@ -25,8 +25,9 @@ export function tracePath(graph: Graph, spans: readonly Span[]): TracedPath {
   for (const span of spans) {
     for (const position of getSpanPositions(graph, span)) {
       const previous = positions.at(-1);
-      if (position.lat !== previous?.lat || position.lng !== previous.lng)
+      if (position.lat !== previous?.lat || position.lng !== previous.lng) {
         positions.push(position);
+      }
     }
     vertexIndices.push(positions.length - 1);
   }

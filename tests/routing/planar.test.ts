@@ -32,8 +32,9 @@ test("a corridor agrees with the distance to each segment", () => {
       ),
     );
     // The line is sampled, so the corridor is narrower at its corners.
-    if (distanceM < 20 || distanceM > 30)
+    if (distanceM < 20 || distanceM > 30) {
       expect(corridor.containsPoint(x, y)).toBe(distanceM < 20);
+    }
   }
 });
 

@@ -155,8 +155,9 @@ describe("a town that is large enough for the backbone levels", () => {
       routes.forEach((route, index) => {
         assertValidRoute(town, route);
         expect(Math.abs(route.actualKm / targetKm - 1)).toBeLessThan(0.03);
-        for (const other of routes.slice(0, index))
+        for (const other of routes.slice(0, index)) {
           expect(getSharedVertexShare(route, other)).toBeLessThan(0.7);
+        }
       });
     },
   );

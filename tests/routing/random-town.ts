@@ -75,8 +75,9 @@ export function createRandomTown(seed, size) {
       points[name] = [column, row].map(
         (index) => index * BLOCK_M + (random() - 0.5) * JITTER_M,
       );
-      if (random() < LOCKED_GATE_SHARE)
+      if (random() < LOCKED_GATE_SHARE) {
         nodeTags[name] = { barrier: "gate", locked: "yes" };
+      }
       for (const neighbor of [`${column - 1},${row}`, `${column},${row - 1}`]) {
         if (!points[neighbor] || random() < MISSING_WAY_SHARE) continue;
         segments.push({
@@ -90,8 +91,9 @@ export function createRandomTown(seed, size) {
   const segmentsByNode = Object.fromEntries(
     Object.keys(points).map((name) => [name, []]),
   );
-  for (const segment of segments)
+  for (const segment of segments) {
     for (const name of segment.nodes) segmentsByNode[name].push(segment);
+  }
   return {
     ...createTestMap({
       points,

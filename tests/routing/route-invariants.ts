@@ -99,8 +99,9 @@ function assertManeuvers(town, line, maneuvers) {
       !isAtJunction ||
       !hasReliableAngle ||
       isNearUturn
-    )
+    ) {
       continue;
+    }
     const maneuver = maneuvers.find(
       ({ distanceFromStartM }) =>
         Math.abs(distanceFromStartM - distancesM[index]) <= 1,
@@ -165,6 +166,7 @@ export function assertValidRoute(town, route) {
     route.reverseManeuvers !== null,
     isLegal(town, reversedLine, route.activity),
   );
-  if (route.reverseManeuvers)
+  if (route.reverseManeuvers) {
     assertManeuvers(town, reversedLine, route.reverseManeuvers);
+  }
 }

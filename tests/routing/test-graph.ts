@@ -16,11 +16,12 @@ export function toPoint({ lat, lng }) {
 }
 
 /** Reads the letters of a drawing as nodes. A row is `rowM` high and a column half as wide. */
-export function parseDrawing(drawing, rowM) {
+function parseDrawing(drawing, rowM) {
   const points = {};
   drawing.split("\n").forEach((line, row) => {
-    for (const match of line.matchAll(/[A-Z]/g))
+    for (const match of line.matchAll(/[A-Z]/g)) {
       points[match[0]] = [(match.index * rowM) / 2, -row * rowM];
+    }
   });
   return points;
 }
@@ -43,12 +44,13 @@ export function createTestMap({
       [...nodes].map(getPosition).flatMap(({ lat, lng }) => [lng, lat]),
     );
   const collector = new GraphCollector();
-  for (const [name, tags] of Object.entries(nodeTags))
+  for (const [name, tags] of Object.entries(nodeTags)) {
     collector.visitNode({
       id: names.indexOf(name),
       ...getPosition(name),
       tags,
     });
+  }
   ways.forEach(([nodes, tags], id) =>
     collector.visitWay({
       id,

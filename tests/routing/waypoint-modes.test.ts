@@ -60,8 +60,9 @@ describe("Landmark mode", () => {
       1.5,
       [..."BCGF"].map(grid.getPosition),
     );
-    for (const route of routes)
+    for (const route of routes) {
       expect(grid.listNodes(route)).toMatch(/BF|FB|FG|GF/);
+    }
   });
 
   test.each([
