@@ -50,6 +50,7 @@ export function WorkoutLayout({
   const safeArea = useSafeAreaInsets();
   const hasSidePanel = useHasSidePanel();
   const columnStyle = [styles.column, hasSidePanel && styles.sideColumn];
+  const gutterStyle = !hasSidePanel && styles.gutter;
   const [bannerHeight, setBannerHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   return (
@@ -71,11 +72,11 @@ export function WorkoutLayout({
         onLayout={({ nativeEvent }) =>
           setBannerHeight(nativeEvent.layout.height)
         }
-        style={[columnStyle, styles.gutter, { paddingTop: safeArea.top }]}
+        style={[columnStyle, gutterStyle, { paddingTop: safeArea.top }]}
       >
         <ThemeProvider theme={DARK_THEME}>{banner}</ThemeProvider>
       </View>
-      <View style={[columnStyle, styles.gutter, styles.tools]}>
+      <View style={[styles.gutter, styles.tools]}>
         {leftTool}
         <View style={styles.rightTools}>{rightTools}</View>
       </View>
@@ -86,7 +87,7 @@ export function WorkoutLayout({
           }
           style={[columnStyle, styles.bottom]}
         >
-          <View style={[styles.gutter, styles.notices]}>{notices}</View>
+          <View style={[gutterStyle, styles.notices]}>{notices}</View>
           <View
             style={[
               styles.panel,
@@ -115,6 +116,7 @@ const styles = StyleSheet.create({
   gutter: { paddingHorizontal: SPACING.md },
   tools: {
     flexGrow: 1,
+    pointerEvents: "box-none",
     flexDirection: "row",
     alignItems: "flex-start",
     justifyContent: "space-between",

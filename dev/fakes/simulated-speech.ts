@@ -30,8 +30,6 @@ export function createTranscribedSpeech(
 export interface SimulatedMicrophone extends SpeechRecognizer {
   /** Answers the current recognition, or else the next one. */
   sayText(text: string): void;
-  /** Like `sayText`, with any result. */
-  submitResult(result: RecognitionResult): void;
 }
 
 export function createSimulatedMicrophone(
@@ -47,7 +45,6 @@ export function createSimulatedMicrophone(
   }
 
   return {
-    submitResult,
     sayText(text) {
       transcript.addEntry("command", text);
       submitResult({ transcripts: [text] });

@@ -87,5 +87,9 @@ test("coach screens, and a workout without precise location", async ({
   await setGpsControls(page, { isPrecise: false });
   await openApp(page, "/workout");
   await expect(page.getByText("too rough to record")).toBeVisible();
+  await expect(getButton(page, "Start run")).toBeDisabled();
   await captureScreen("workout-ready-approximate");
+  await openApp(page, "/summary?id=unknown");
+  await expect(page.getByText("This workout is gone")).toBeVisible();
+  await captureScreen("summary-missing");
 });

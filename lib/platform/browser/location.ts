@@ -10,6 +10,8 @@ const ACCESS_LEVELS: Record<PermissionState, LocationAccess["level"]> = {
   granted: "whileUsing",
 };
 
+/** A browser can keep reporting `prompt` after an answer that lasts only for this visit. */
+let promptAnswer: PermissionState = "prompt";
 let trackingHandler: TrackingHandler | null = null;
 let stopTrackingWatch: (() => void) | null = null;
 
@@ -18,11 +20,20 @@ export const browserLocation: LocationService = {
     const { state } = await navigator.permissions.query({
       name: "geolocation",
     });
-    return { level: ACCESS_LEVELS[state], isPrecise: true };
+    return {
+      level: ACCESS_LEVELS[state === "prompt" ? promptAnswer : state],
+      isPrecise: true,
+    };
   },
   async requestForegroundAccess() {
-    await new Promise((resolve) =>
-      navigator.geolocation.getCurrentPosition(resolve, resolve),
+    promptAnswer = await new Promise((resolve) =>
+      navigator.geolocation.getCurrentPosition(
+        () => resolve("granted"),
+        (error) =>
+          resolve(
+            error.code === error.PERMISSION_DENIED ? "denied" : "granted",
+          ),
+      ),
     );
   },
   requestBackgroundAccess: null,
