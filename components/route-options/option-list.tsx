@@ -2,7 +2,14 @@ import { clamp } from "@roundway/core/math/numbers";
 import type { RoutePreferences } from "@roundway/core/schemas/build-request";
 import type { Route } from "@roundway/core/schemas/route";
 import { router } from "expo-router";
-import { useCallback, useEffect, useMemo, useRef, type ReactNode } from "react";
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import {
   Platform,
@@ -143,6 +150,8 @@ function Carousel({
     Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - CAROUSEL_MARGIN;
   const scrollRef = useRef<ScrollView>(null);
   const visibleIndexRef = useRef(0);
+  // The cards beyond the edge render after the first paint, so that the map starts sooner.
+  const hasPainted = useDeferredValue(true, false);
   useEffect(() => {
     // An animated scroll would select each card that it passes.
     if (visibleIndexRef.current !== selectedIndex)
@@ -176,7 +185,7 @@ function Carousel({
     >
       {cards.map((card, index) => (
         <View key={index} style={[styles.page, { width: pageWidth }]}>
-          {card}
+          {(hasPainted || index === selectedIndex) && card}
         </View>
       ))}
     </ScrollView>

@@ -88,13 +88,10 @@ export async function tapSnapPoints(page: Page, taps = SNAP_TAPS) {
 /** Stores `routes` on the device, as if the user had saved them. */
 export function seedRoutes(page: Page, routes: Route[]) {
   return page.evaluate(
-    async (json) => {
-      // An evaluated script may call eval and the page may not, so zod has to probe for it in a later task.
-      await new Promise((resolve) => setTimeout(resolve));
-      await window.roundwayDev.runtime.session.store
+    (json) =>
+      window.roundwayDev.runtime.session.store
         .getState()
-        .account!.routes.saveRecords(JSON.parse(json));
-    },
+        .account!.routes.saveRecords(JSON.parse(json)),
     JSON.stringify(routes.map((route) => ({ ...route, saved: true }))),
   );
 }
