@@ -23,8 +23,6 @@ import {
 import { DistanceRow, MAX_DISTANCE_FONT_SCALE } from "./distance-row";
 
 const MAX_TEXT_LENGTH = 12;
-/** The input also covers the unit and the pencil, so that one digit is easy to tap. */
-const SUFFIX_WIDTH = 52;
 
 export function DistanceInput({ field }: { field: DistanceField }): ReactNode {
   const { t } = useTranslation();
@@ -42,38 +40,36 @@ export function DistanceInput({ field }: { field: DistanceField }): ReactNode {
           ).text,
         })}
       >
-        <View style={styles.number}>
-          {/* This invisible copy gives the input the width of its text. */}
-          <AppText
-            aria-hidden
-            variant="display"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}
-            style={styles.sizer}
-          >
-            {field.text.trim() || "0"}
-          </AppText>
-          <TextInput
-            aria-label={t("build.distance.label")}
-            inputMode="decimal"
-            autoComplete="off"
-            enterKeyHint="done"
-            selectTextOnFocus
-            maxLength={MAX_TEXT_LENGTH}
-            maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}
-            value={field.text}
-            onChangeText={field.changeText}
-            onBlur={field.commitText}
-            cursorColor={palette.accent}
-            style={[
-              styles.input,
-              {
-                color: field.errorMessage ? palette.error : palette.text,
-                outlineColor: palette.accent,
-              },
-            ]}
-          />
-        </View>
+        {/* This invisible copy of the text positions the unit. */}
+        <AppText
+          aria-hidden
+          variant="display"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}
+          style={styles.sizer}
+        >
+          {field.text.trim() || "0"}
+        </AppText>
+        <TextInput
+          aria-label={t("build.distance.label")}
+          inputMode="decimal"
+          autoComplete="off"
+          enterKeyHint="done"
+          selectTextOnFocus
+          maxLength={MAX_TEXT_LENGTH}
+          maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}
+          value={field.text}
+          onChangeText={field.changeText}
+          onBlur={field.commitText}
+          cursorColor={palette.accent}
+          style={[
+            styles.input,
+            {
+              color: field.errorMessage ? palette.error : palette.text,
+              outlineColor: palette.accent,
+            },
+          ]}
+        />
       </DistanceRow>
       {field.errorMessage && (
         <AppText role="alert" variant="hint" color="error">
@@ -107,6 +103,9 @@ const DistanceSlider = memo(function DistanceSlider({
       aria-valuemax={targetsKm.length - 1}
       aria-valuenow={stepIndex}
       aria-valuetext={formatTargetDistance(targetKm, units).text}
+      // A phone's screen reader would speak the step index as a percentage; it has the input and the chips.
+      accessibilityElementsHidden
+      importantForAccessibility="no-hide-descendants"
       minimumValue={0}
       maximumValue={targetsKm.length - 1}
       step={1}
@@ -145,18 +144,18 @@ export function DistancePickers({
 }
 
 const styles = StyleSheet.create({
-  number: { flexShrink: 1, zIndex: 1 },
-  sizer: { opacity: 0 },
+  sizer: { opacity: 0, flexShrink: 0 },
+  // The size must not follow the text: Android selects all text again on a layout.
   input: {
     ...TEXT_VARIANTS.display,
     position: "absolute",
-    top: 0,
-    bottom: 0,
-    left: 0,
-    right: -SUFFIX_WIDTH,
+    width: "100%",
+    height: "100%",
+    zIndex: 1,
     padding: 0,
-    paddingRight: SUFFIX_WIDTH - SPACING.xs,
     borderRadius: SPACING.xs,
+    outlineOffset: -1,
+    includeFontPadding: false,
     fontVariant: ["tabular-nums"],
   },
   slider: { height: TOUCH_TARGET_SIZE },

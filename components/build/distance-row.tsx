@@ -48,7 +48,13 @@ export function DistanceRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   distance: { flex: 1 },
-  quantity: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.xs },
+  quantity: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: SPACING.xs,
+    marginRight: SPACING.xs,
+    overflow: "hidden",
+  },
   suffix: {
     flexDirection: "row",
     alignItems: "center",

@@ -60,7 +60,8 @@ export function CursorSurface({
         {...keyboardProps}
         accessible
         tabIndex={0}
-        role="slider"
+        // iOS gives the "slider" role no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={offsets.length - 1}
