@@ -2,6 +2,7 @@ import { createAccountModule } from "./account/router";
 import { createAuthModule } from "./auth/router";
 import { createCoachSettingsModule } from "./coach-settings/router";
 import { createHealthModule } from "./health/router";
+import { createLiveModule } from "./live/router";
 import type { ServerContext, ServerModule } from "./module";
 import { createPasskeysModule } from "./passkeys/router";
 import { createPlacesModule } from "./places/router";
@@ -25,6 +26,7 @@ export async function createModules(
     createCoachSettingsModule(context),
     ...SYNCED_RESOURCES.map((resource) => createSyncModule(context, resource)),
     createTracksModule(context),
+    await createLiveModule(context),
   ];
   return [...modules, createAccountModule(context, modules)];
 }

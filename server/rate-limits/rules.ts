@@ -13,6 +13,9 @@ export const RATE_LIMITS = {
   codeRequestsPerClient: { maxCount: 40, windowSec: 10 * MINUTE_SEC },
   signInAttemptsPerClient: { maxCount: 120, windowSec: 10 * MINUTE_SEC },
   exportsPerUser: { maxCount: 10, windowSec: 10 * MINUTE_SEC },
+  liveSessionsPerUser: { maxCount: 20, windowSec: 10 * MINUTE_SEC },
+  invitesPerUser: { maxCount: 30, windowSec: 10 * MINUTE_SEC },
+  dailyInvitesPerUser: { maxCount: 100, windowSec: DAY_SEC },
 } satisfies Record<string, RateLimitRule>;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

@@ -5,6 +5,7 @@ import {
   SAMPLE_START,
 } from "../../dev/sample-region/sample-region";
 import { createAccount } from "./api-client";
+import { populateLiveShare } from "./live-endpoints";
 import {
   createActivityRecord,
   createGoalRecord,
@@ -58,7 +59,10 @@ export async function createPopulatedAccount(server: TestServer) {
   const builtRoutes = (await account.post("/routes/build", buildRequest)).body
     .routes;
 
+  const live = await populateLiveShare(server, account, route.polyline);
+
   const examples: Record<string, ExampleRequest> = {
+    ...live.examples,
     "GET /healthz": {},
     "GET /.well-known/apple-app-site-association": {},
     "GET /.well-known/assetlinks.json": {},
@@ -145,6 +149,7 @@ export async function createPopulatedAccount(server: TestServer) {
   });
   const privateValues: string[] = [
     email,
+    ...live.privateValues,
     ...[account.user, reply.body, ...Object.values(records)].map(
       ({ id }) => id,
     ),

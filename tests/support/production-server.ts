@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { createInterface } from "node:readline";
 
 export interface ServerProcess {
+  pid: number;
   port: number;
   /** Sends `signal` and returns the exit status. */
   stop(signal: NodeJS.Signals): Promise<number | null>;
@@ -36,6 +37,7 @@ export async function spawnServer(
   if (!port) throw new Error(`${mainPath} exited before listening`);
   child.stdout.resume();
   return {
+    pid: child.pid!,
     port,
     async stop(signal) {
       child.kill(signal);

@@ -1,0 +1,184 @@
+import { once } from "node:events";
+import { CLOSE_CODES } from "@roundway/core/schemas/live-frames";
+import { HEARTBEAT_INTERVAL_MS } from "@roundway/server/live/socket-server";
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  expect,
+  it,
+  vi,
+} from "vitest";
+import { createLiveUpdate, joinChannel, openTestSocket } from "../support/live";
+import { startTestServer, type TestServer } from "../support/test-server";
+import {
+  ageSession,
+  countStoredUpdates,
+  startWatchedSession,
+} from "./scenario";
+
+let server: TestServer;
+let runHeartbeat: () => void;
+let scenario: Awaited<ReturnType<typeof startWatchedSession>>;
+beforeAll(async () => {
+  const intervalSpy = vi.spyOn(globalThis, "setInterval");
+  server = await startTestServer();
+  const index = intervalSpy.mock.calls.findIndex(
+    ([, delayMs]) => delayMs === HEARTBEAT_INTERVAL_MS,
+  );
+  [runHeartbeat] = intervalSpy.mock.calls[index];
+  clearInterval(intervalSpy.mock.results[index].value);
+});
+afterAll(() => server.close());
+
+// No test may disturb this session, although each uses its channel.
+beforeEach(async () => {
+  scenario = await startWatchedSession(server);
+});
+afterEach(async () => {
+  vi.restoreAllMocks();
+  await scenario.athleteSocket.publishUpdate(1000);
+  await scenario.watcherSocket.readFrame(
+    "update",
+    ({ t }) => t === createLiveUpdate(1000).t,
+  );
+});
+
+function joinAsAthlete() {
+  return joinChannel(server.url, scenario.session, scenario.athlete.token);
+}
+
+function openWithoutToken() {
+  return openTestSocket(server.url, `/live/${scenario.session.channelId}`);
+}
+
+/** Resolves when the server has received the pongs of the scenario's sockets. */
+async function exchangeHeartbeat() {
+  const exchanges = [scenario.athleteSocket, scenario.watcherSocket].map(
+    async (client) => {
+      await once(client.socket, "ping");
+      client.sendFrame({ type: "ping" });
+      await client.readFrame("pong");
+    },
+  );
+  runHeartbeat();
+  await Promise.all(exchanges);
+}
+
+const encodeUpdate = (overrides: object) =>
+  JSON.stringify({ type: "update", ...createLiveUpdate(0), ...overrides });
+
+it.each([
+  ["{", "Expected JSON text"],
+  [Buffer.from([0xff, 0]), "Expected JSON text"],
+  ["null", "Invalid frame"],
+  ['{"type":"ended"}', "Invalid type"],
+  ['{"type":"auth","token":"other"}', "Unexpected auth frame"],
+  [encodeUpdate({ lat: 91 }), "Invalid lat"],
+  [encodeUpdate({ t: "yesterday" }), "Invalid t"],
+  [encodeUpdate({ distanceM: "5" }), "Invalid distanceM"],
+  [encodeUpdate({ elapsedSec: -1 }), "Invalid elapsedSec"],
+])(
+  "closes the socket that sends malformed frame %#",
+  async (data, expectedReason) => {
+    const { socket, closure } = await joinAsAthlete();
+    socket.send(data);
+    expect(await closure).toEqual({
+      code: CLOSE_CODES.invalidFrame,
+      reason: expectedReason,
+    });
+    expect(await countStoredUpdates(server, scenario.session)).toBe(0);
+  },
+);
+
+it("closes the socket that sends an oversized frame", async () => {
+  const { socket, closure } = await joinAsAthlete();
+  socket.send(encodeUpdate({ padding: "x".repeat(3000) }));
+  expect((await closure).code).toBe(1009);
+});
+
+it("relays no unknown field", async () => {
+  await scenario.athleteSocket.publishUpdate(0, { note: "<script>" });
+  expect(await scenario.watcherSocket.readFrame("update")).not.toHaveProperty(
+    "note",
+  );
+});
+
+it("closes the socket that sends too many frames", async () => {
+  const { sendFrame, closure } = await joinAsAthlete();
+  for (let index = 0; index < 200; index++)
+    sendFrame({ type: "update", ...createLiveUpdate(index) });
+  expect(await closure).toEqual({
+    code: CLOSE_CODES.rateLimited,
+    reason: "Too many frames",
+  });
+  expect(await countStoredUpdates(server, scenario.session)).toBeLessThan(40);
+});
+
+it("refuses a user's eleventh socket on a channel", async () => {
+  await Promise.all(Array.from({ length: 9 }, joinAsAthlete));
+  await expect(joinAsAthlete()).rejects.toThrow("Too many sockets");
+});
+
+it("closes the socket that starts with another frame than auth", async () => {
+  const { socket, closure } = await openWithoutToken();
+  socket.send(encodeUpdate({}));
+  expect(await closure).toEqual({
+    code: CLOSE_CODES.invalidFrame,
+    reason: "Expected an auth frame",
+  });
+});
+
+it("sends nothing to a socket that never authenticates, and closes it after 10 s", async () => {
+  const timeoutSpy = vi.spyOn(globalThis, "setTimeout");
+  const { frames, closure } = await openWithoutToken();
+  const [expireTimeout] = timeoutSpy.mock.calls.find(
+    ([, delayMs]) => delayMs === 10_000,
+  )!;
+  await scenario.athleteSocket.publishUpdate(0);
+  expireTimeout();
+  expect(await closure).toEqual({
+    code: CLOSE_CODES.timeout,
+    reason: "Expected an auth frame",
+  });
+  expect(frames).toEqual([]);
+});
+
+it("ends a silent session after six hours, and expires the presence that a crashed instance left", async () => {
+  const silent = await startWatchedSession(server);
+  await ageSession(server, silent.session, "6 hours");
+  const { athlete, session } = scenario;
+  const observer = await joinAsAthlete();
+  await athlete.post(`/live-sessions/${session.id}/invites`, {
+    email: "absent@roundway.test",
+  });
+  await server.database.query(
+    "UPDATE live_invites SET watching_until = now() WHERE session_id = $1",
+    [session.id],
+  );
+  await observer.readFrame(
+    "watchers",
+    ({ watcherCount }) => watcherCount === 2,
+  );
+  await exchangeHeartbeat();
+  expect((await observer.readFrame("watchers")).invites).toMatchObject([
+    { isWatching: true },
+    { isWatching: false },
+  ]);
+  expect((await silent.watcherSocket.readFrame("ended")).reason).toBe(
+    "expired",
+  );
+});
+
+it("closes the socket that stops reading", async () => {
+  const { socket, closure } = await joinAsAthlete();
+  socket.pause();
+  await exchangeHeartbeat();
+  await exchangeHeartbeat();
+  socket.resume();
+  expect(await closure).toEqual({
+    code: CLOSE_CODES.timeout,
+    reason: "The client is not reading",
+  });
+});
