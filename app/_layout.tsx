@@ -30,7 +30,7 @@ export default function RootLayout(): ReactNode {
   const isReady =
     sessionState.status !== "restoring" && (isFontLoaded || fontError !== null);
   useLoadedCollections(sessionState.account);
-  usePendingWatchLink(sessionState.status);
+  usePendingWatchLink(isReady ? sessionState.status : "restoring");
   useEffect(() => {
     if (isReady || restoration.isError) hideSplashScreen();
   }, [isReady, restoration.isError]);

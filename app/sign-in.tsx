@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { CodeForm } from "@/components/account/code-form";
 import { EmailForm } from "@/components/account/email-form";
 import { LoopIllustration } from "@/components/account/loop-illustration";
+import { PendingWatchNotice } from "@/components/live/pending-watch-notice";
 import { AppText } from "@/components/ui/app-text";
 import { Logo } from "@/components/ui/logo";
 import { Notice } from "@/components/ui/notice";
@@ -54,6 +55,7 @@ export default function SignInScreen(): ReactNode {
                 message={t("account.signIn.expired", { email: expiredEmail })}
               />
             )}
+            <PendingWatchNotice />
             <EmailForm
               initialEmail={email}
               onCodeSent={(sentEmail) =>

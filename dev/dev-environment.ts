@@ -2,6 +2,7 @@ import { createBrowserServices } from "@/lib/platform/browser/create-browser-ser
 import { createRuntime, type Runtime } from "@/lib/runtime";
 import { defineTrackingTask } from "@/lib/workout/tracking-task";
 import { createDevClock, type DevClock } from "./fakes/dev-clock";
+import { createFakeContacts, type FakeContacts } from "./fakes/fake-contacts";
 import { createFakeHealth, type FakeHealth } from "./fakes/fake-health-store";
 import {
   createFakeNotifications,
@@ -21,6 +22,7 @@ import { seedTraining } from "./training/seed-training";
 export interface DevEnvironment {
   runtime: Runtime;
   clock: DevClock;
+  contacts: FakeContacts;
   gps: SimulatedGps;
   health: FakeHealth;
   notifications: FakeNotifications;
@@ -41,6 +43,7 @@ export function createDevEnvironment(): DevEnvironment {
   const browserServices = createBrowserServices();
   const clock = createDevClock();
   const transcript = createTranscript(clock);
+  const contacts = createFakeContacts();
   const health = createFakeHealth(clock);
   health.generateWorkouts(12);
   const notifications = createFakeNotifications(clock);
@@ -58,6 +61,7 @@ export function createDevEnvironment(): DevEnvironment {
     ...browserServices,
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? browserServices.apiUrl,
     clock,
+    contacts,
     healthStore: health.healthStore,
     location: gps,
     notifications: notifications.service,
@@ -72,6 +76,7 @@ export function createDevEnvironment(): DevEnvironment {
   return {
     runtime,
     clock,
+    contacts,
     gps,
     health,
     notifications,

@@ -1,5 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
+import { InviteBar } from "@/components/live/invite-bar";
 import { StorageGate } from "@/components/shell/storage-gate";
 import { TAB_NAMES, TabBar } from "@/components/shell/tab-bar";
 import { WorkoutBar } from "@/components/workout/workout-bar";
@@ -19,6 +20,7 @@ export default function TabsLayout(): ReactNode {
       }
       tabBar={(props) => (
         <>
+          <InviteBar />
           <WorkoutBar />
           <TabBar {...props} />
         </>

@@ -44,6 +44,11 @@ export function AccountSection(): ReactNode {
         onPress={() => router.push("/account/passkeys")}
       />
       <ListRow
+        icon="account-cancel-outline"
+        label={t("live.blocked.title")}
+        onPress={() => router.push("/account/blocked")}
+      />
+      <ListRow
         icon="tray-arrow-down"
         label={t("account.settings.export")}
         hint={t(

@@ -4,6 +4,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { useAccount } from "@/hooks/use-account";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useSignOut } from "@/hooks/use-sign-out";
 import { requestConfirmation } from "@/lib/feedback/confirmation";
 import { showErrorToast, showToast } from "@/lib/feedback/toast";
 
@@ -11,21 +12,7 @@ export function SignOutSection(): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const account = useAccount();
-
-  async function confirmSignOut(): Promise<void> {
-    const hasLocalOnlyData = await account.hasLocalOnlyData();
-    const isConfirmed = await requestConfirmation({
-      title: t("account.settings.signOutTitle"),
-      message: t(
-        hasLocalOnlyData
-          ? "account.settings.signOutUnsyncedMessage"
-          : "account.settings.signOutMessage",
-      ),
-      confirmLabel: t("account.settings.signOut"),
-      isDestructive: hasLocalOnlyData,
-    });
-    if (isConfirmed) await session.signOut(account);
-  }
+  const signOut = useSignOut();
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -45,7 +32,7 @@ export function SignOutSection(): ReactNode {
         icon="logout"
         label={t("account.settings.signOut")}
         accessory={null}
-        onPress={() => confirmSignOut().catch(showErrorToast)}
+        onPress={signOut}
       />
       <ListRow
         icon="trash-can-outline"

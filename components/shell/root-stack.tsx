@@ -12,9 +12,12 @@ const ACCOUNT_SCREENS = [
   "account/profile",
   "account/passkeys",
   "account/sync",
+  "account/blocked",
   "activity/[id]",
   "goal/[id]",
   "planned-workout/[id]",
+  "share-live/index",
+  "share-live/contacts",
   "credits",
 ];
 
@@ -22,7 +25,7 @@ const ACCOUNT_SCREENS = [
 const WORKOUT_SCREENS = ["workout", "summary"];
 
 /** The screens that a new user can open before onboarding. */
-const WATCHER_SCREENS: string[] = [];
+const WATCHER_SCREENS = ["watch/[id]"];
 
 /** The screens that work without the device database, as in a second browser tab. */
 const UNGATED_SCREENS = new Set([

@@ -9,6 +9,7 @@ import { useContext, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
+import { SharingBadge } from "@/components/live/sharing-badge";
 import { AppText } from "@/components/ui/app-text";
 import { ACTIVITY_ICONS, Icon, IconTile } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
@@ -60,6 +61,7 @@ function WorkoutLink({
         </AppText>
         <AppText variant="header">{totalsText}</AppText>
       </View>
+      <SharingBadge />
       <Icon name="chevron-up" size={26} color="mutedText" />
     </Touchable>
   );

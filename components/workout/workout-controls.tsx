@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { LiveShareControl } from "@/components/live/live-share-control";
 import { SPACING } from "@/constants/layout";
 import { useWorkoutCommand } from "@/hooks/use-workout";
 import { requestConfirmation } from "@/lib/feedback/confirmation";
@@ -71,6 +72,7 @@ export function WorkoutControls({
         onPress={() => runCommand(isPaused ? "resume" : "pause")}
       />
       <VoiceCommandControl />
+      <LiveShareControl />
     </View>
   );
 }

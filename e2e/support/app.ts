@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import type { ProfilePatch } from "@roundway/core/schemas/user";
+import type { CaughtMessage } from "../../dev/mail/caught-message";
 import {
   createApiClient,
   generateEmail,
@@ -18,7 +19,7 @@ export async function readSignInCode(
   const { body } = await createApiClient(origin).get(
     `/dev/mail?to=${encodeURIComponent(email)}`,
   );
-  return body.messages[0].code;
+  return body.messages.find(({ code }: CaughtMessage) => code).code;
 }
 
 /** Creates an account that has completed onboarding, and returns an API client with a session of its own. */

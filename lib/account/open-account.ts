@@ -2,6 +2,7 @@ import {
   openHealthController,
   type HealthController,
 } from "@/lib/health/health-controller";
+import { openLiveModule, type LiveModule } from "@/lib/live/live-module";
 import { openMapData, type MapData } from "@/lib/map/open-map-data";
 import {
   openNotificationController,
@@ -26,6 +27,7 @@ export interface Account extends AccountData, WorkoutModule {
   notifications: NotificationController;
   routeBuilder: RouteBuilder;
   map: MapData;
+  live: LiveModule;
   /** True if erasing the account from this device would lose something. */
   hasLocalOnlyData(): Promise<boolean>;
   /** Stops every controller. An expired session does not close its account, so a recording continues. */
@@ -47,6 +49,7 @@ export async function openAccount(
     data,
   );
   const { workout } = workoutModule;
+  const live = await openLiveModule(services, data, workout);
   const disposers: (() => void | Promise<void>)[] = [
     services.subscribeToForeground(requestSync),
     services.subscribeToReconnect(requestSync),
@@ -57,6 +60,7 @@ export async function openAccount(
     () => data.syncQueue.stopSyncing(),
     map.closeMapData,
     closeWorkoutModule,
+    () => live.publisher.closePublisher(),
   ];
 
   return {
@@ -66,6 +70,7 @@ export async function openAccount(
     routeBuilder,
     ...workoutModule,
     map,
+    live,
     async hasLocalOnlyData() {
       await loadCollections(data);
       await workout.ensureRestored();

@@ -26,6 +26,7 @@ export const commonServices = {
   createUuid: randomUUID,
   keepScreenOn,
   keyValueStore: AsyncStorage,
+  openSocket: (url) => new WebSocket(url),
   passkeys: Passkeys.isSupported() ? passkeyService : null,
   subscribeToForeground(listener) {
     const subscription = AppState.addEventListener("change", (state) => {

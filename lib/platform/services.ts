@@ -1,5 +1,6 @@
 import type { CalendarPreferences } from "@/lib/i18n/date-formatter";
 import type { ComponentType } from "react";
+import type { ContactsService } from "./contacts";
 import type { HealthStore } from "./health-store";
 import type { LocationService } from "./location";
 import type { BundledTilePack, MapFrameProps } from "./map";
@@ -22,6 +23,7 @@ export interface Services {
   apiUrl: string;
   bundledTilePacks: readonly BundledTilePack[];
   clock: Clock;
+  contacts: ContactsService | null;
   createUuid(): string;
   getCalendarPreferences(): CalendarPreferences;
   healthStore: HealthStore | null;
@@ -33,9 +35,12 @@ export interface Services {
   notifications: NotificationService | null;
   /** Throws `DatabaseLockedError` while another instance of the app holds the database. */
   openDatabase(): Promise<SqlConnection>;
+  openSocket(url: string): WebSocket;
   openSystemSettings: (() => Promise<void>) | null;
   passkeys: PasskeyService | null;
   playHaptic: ((pattern: HapticPattern) => void) | null;
+  /** The origin of links that open the app. */
+  publicUrl: string;
   sharing: SharingService;
   speechOutput: SpeechOutput | null;
   speechRecognizer: SpeechRecognizer | null;

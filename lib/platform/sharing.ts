@@ -4,7 +4,7 @@ interface FileDescription {
   mimeType: string;
 }
 
-/** Each method opens the share sheet on a phone, and saves the file in a browser. */
+/** Each method opens the share sheet on a phone. A browser saves a file instead. */
 export interface SharingService {
   shareFile(
     file: FileDescription & { content: string | Uint8Array<ArrayBuffer> },
@@ -13,4 +13,9 @@ export interface SharingService {
   shareDownload(
     file: FileDescription & { url: string; headers: Record<string, string> },
   ): Promise<void>;
+  /** A browser without a share sheet copies `url` to the clipboard. */
+  shareLink(link: {
+    message: string;
+    url: string;
+  }): Promise<{ isCopied: boolean }>;
 }

@@ -9,7 +9,7 @@ export interface RouteFilter {
 
 export const EMPTY_ROUTE_FILTER: RouteFilter = { query: "", activity: null };
 
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .normalize("NFKD")
     .replace(/[\u0300-\u036f'’]/g, "")

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import initSqlJs from "sql.js";
+import { WebSocket } from "ws";
 import type { Services } from "@/lib/platform/services";
 import type {
   KeyValueStore,
@@ -51,6 +52,7 @@ export async function createTestServices(
     apiUrl: "",
     bundledTilePacks: [],
     clock: { getTimeMs: () => Date.now() },
+    contacts: null,
     createUuid: randomUUID,
     getCalendarPreferences: () => ({
       languageTag: "en-GB",
@@ -70,6 +72,7 @@ export async function createTestServices(
     },
     notifications: null,
     openDatabase: async () => connection,
+    openSocket: (url) => new WebSocket(url),
     openSystemSettings: null,
     passkeys: null,
     playHaptic: null,

@@ -20,4 +20,14 @@ export const browserSharing: SharingService = {
       );
     saveBlob(await response.blob(), fileName);
   },
+  async shareLink({ message, url }) {
+    if (!navigator.share) {
+      await navigator.clipboard.writeText(url);
+      return { isCopied: true };
+    }
+    await navigator.share({ text: message, url }).catch((error: Error) => {
+      if (error.name !== "AbortError") throw error;
+    });
+    return { isCopied: false };
+  },
 };

@@ -6,6 +6,7 @@ import type { Services } from "../services";
 import { DATABASE_NAME, type SqlConnection } from "../storage";
 import { listBundledTilePacks } from "./bundled-tile-packs";
 import { getCalendarPreferences } from "./calendar";
+import { nativeContacts } from "./contacts";
 import { playHaptic } from "./haptics";
 import { nativeHealthStore } from "./health-store";
 import { nativeLocation } from "./location";
@@ -28,6 +29,7 @@ export function createNativeServices(): Services {
     ...commonServices,
     apiUrl: Constants.expoConfig?.extra?.apiUrl,
     bundledTilePacks: listBundledTilePacks(),
+    contacts: nativeContacts,
     getCalendarPreferences,
     healthStore: nativeHealthStore,
     location: nativeLocation,
@@ -36,6 +38,7 @@ export function createNativeServices(): Services {
     openDatabase,
     openSystemSettings: () => Linking.openSettings(),
     playHaptic,
+    publicUrl: Constants.expoConfig?.extra?.apiUrl,
     sharing: nativeSharing,
     speechOutput: createNativeSpeechOutput(),
     speechRecognizer: nativeSpeechRecognizer,

@@ -1,5 +1,6 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 import type { SharingService } from "../sharing";
 
 export const nativeSharing: SharingService = {
@@ -16,5 +17,10 @@ export const nativeSharing: SharingService = {
       { headers, idempotent: true },
     );
     await shareAsync(file.uri, { mimeType });
+  },
+  async shareLink({ message, url }) {
+    // Android ignores a separate `url`.
+    await Share.share({ message: `${message} ${url}` });
+    return { isCopied: false };
   },
 };

@@ -1,0 +1,61 @@
+import type { SentInvite } from "@roundway/core/schemas/live";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { ListSection } from "@/components/ui/list-section";
+import { RoundButton } from "@/components/ui/round-button";
+import { useAccount } from "@/hooks/use-account";
+import { usePublisherState } from "@/hooks/use-live-share";
+import { requestConfirmation } from "@/lib/feedback/confirmation";
+import { showErrorToast } from "@/lib/feedback/toast";
+import { PersonRow } from "./person-row";
+
+export function WatcherList(): ReactNode {
+  const { t } = useTranslation();
+  const { live } = useAccount();
+  const { invites, isReconnecting } = usePublisherState();
+  const { contacts } = useStore(live.recentWatchers.store);
+  if (invites.length === 0) return null;
+
+  async function confirmRemoval(
+    invite: SentInvite,
+    name: string,
+  ): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("live.share.removeTitle", { name }),
+      message: t("live.share.removeMessage"),
+      confirmLabel: t("live.share.remove"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await live.removeWatcher(invite).catch(showErrorToast);
+  }
+
+  return (
+    <ListSection title={t("live.share.people")}>
+      {invites.map((invite) => {
+        const { email } = invite;
+        const name =
+          contacts.find((contact) => contact.email === email)?.name ?? "";
+        const isWatching = invite.isWatching && !isReconnecting;
+        return (
+          <PersonRow
+            key={invite.id}
+            name={name}
+            email={email}
+            status={t(
+              isWatching ? "live.share.watching" : "live.share.invited",
+            )}
+            isActive={isWatching}
+          >
+            <RoundButton
+              variant="plain"
+              icon="close"
+              label={t("live.share.removeNamed", { name: name || email })}
+              onPress={() => confirmRemoval(invite, name || email)}
+            />
+          </PersonRow>
+        );
+      })}
+    </ListSection>
+  );
+}

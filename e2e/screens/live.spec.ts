@@ -1,0 +1,138 @@
+import { createLiveSession } from "../../tests/support/live";
+import {
+  createAccount,
+  getButton,
+  openSignedIn,
+  openTab,
+  pressDialogButton,
+} from "../support/app";
+import {
+  expectSessionEnded,
+  getAthleteMarker,
+  inviteByEmail,
+  openInvite,
+  startLiveShare,
+} from "../support/live";
+import { expect, test } from "../support/screen-capture";
+import {
+  advanceWorkout,
+  buildLoops,
+  connectWatch,
+  finishWorkout,
+  openWorkoutSetup,
+  pressStart,
+} from "../support/workout";
+
+test("screens of a shared run", async ({
+  page,
+  server,
+  openDevice,
+  captureScreen,
+}) => {
+  const watcherPage = await openDevice();
+  const [athlete] = await Promise.all([
+    openSignedIn(page, { profile: { displayName: "Mira Haddad" } }),
+    openSignedIn(watcherPage, {
+      account: await createAccount(server.url, {}, "zoe@roundway.test"),
+    }),
+  ]);
+  await connectWatch(page);
+  const [route] = await buildLoops(page, athlete);
+  await openWorkoutSetup(page, route);
+  await pressStart(page);
+  await advanceWorkout(page, 5);
+  await startLiveShare(page);
+  await page.getByRole("textbox").fill("sam@");
+  await getButton(page, "Invite").click();
+  await expect(page.getByText("Enter an e-mail address")).toBeVisible();
+  await captureScreen("live-share-invalid-address");
+  await inviteByEmail(page, "sam@roundway.test");
+
+  await getButton(page, "Choose from contacts").click();
+  await expect(getButton(page, "Show my contacts")).toBeVisible();
+  await captureScreen("live-contacts-access");
+  await getButton(page, "Show my contacts").click();
+  await getButton(page, /^Invite Zoë/).click();
+  await openInvite(watcherPage);
+  await captureScreen("live-contacts");
+  await getButton(page, "Back").click();
+  await expect(page.getByText("1 watching · 2 invited")).toBeVisible();
+  await captureScreen("live-share");
+
+  await getButton(page, "Remove Zoë Lindqvist").click();
+  await pressDialogButton(page, "Remove");
+  await expect(watcherPage.getByText("You need an invite")).toBeVisible();
+  await captureScreen("watch-not-invited", watcherPage);
+  await inviteByEmail(page, "zoe@roundway.test");
+  await expect(getAthleteMarker(watcherPage)).toBeVisible();
+  await getButton(page, "Stop sharing").click();
+  await pressDialogButton(page, "Stop sharing");
+  await expect(watcherPage.getByText("has stopped sharing")).toBeVisible();
+  await getButton(watcherPage, "Done").click();
+
+  await startLiveShare(page);
+  await getButton(page, "Invite zoe@roundway.test").click();
+  await openInvite(watcherPage);
+  await captureScreen("live-share-recent");
+  await getButton(page, "Back").click();
+  await advanceWorkout(page, 350, 50);
+  await captureScreen("live-workout");
+  await captureScreen("watch-live", watcherPage);
+
+  await getButton(page, "Pause").click();
+  await expect(watcherPage.getByText("Paused")).toBeVisible();
+  await getButton(watcherPage, "Follow Mira Haddad").click();
+  await watcherPage.evaluate(() =>
+    window.roundwayDev.clock.advanceTime(60_000),
+  );
+  await expect(watcherPage.getByText("Stale")).toBeVisible();
+  await expect(watcherPage.getByText(/Last update \d+s ago/)).toBeVisible();
+  await captureScreen("watch-stale", watcherPage);
+
+  await finishWorkout(page);
+  await expectSessionEnded(watcherPage);
+  await captureScreen("watch-ended", watcherPage);
+});
+
+test("screens of invites, blocks and a lost connection", async ({
+  page,
+  server,
+  captureScreen,
+}) => {
+  await page.routeWebSocket(/\/live\//, (socket) =>
+    socket.close({ code: 1001 }),
+  );
+  const { user } = await openSignedIn(page);
+  for (const [displayName, email, activity] of [
+    ["Jonas Weber", "jonas@roundway.test", "ride"],
+    ["María del Carmen Fernández de la Torre", "maria@roundway.test", "run"],
+  ]) {
+    const sender = await createAccount(server.url, { displayName }, email);
+    await createLiveSession(sender, [user.email], { activity });
+  }
+  await expect(getButton(page, /^Watch .* live$/)).toHaveCount(2);
+  await captureScreen("live-invites");
+
+  await getButton(page, /^More actions for María/).click();
+  await captureScreen("live-invite-menu");
+  await pressDialogButton(page, /^Decline invite/);
+  await getButton(page, "More actions for Jonas Weber").click();
+  await pressDialogButton(page, /^Block sender/);
+  await pressDialogButton(page, "Block");
+  await expect(getButton(page, /^Watch .* live$/)).toHaveCount(0);
+
+  await openTab(page, "Settings");
+  await getButton(page, "Blocked people").click();
+  await expect(getButton(page, "Unblock Jonas Weber")).toBeVisible();
+  await captureScreen("live-blocked");
+  await getButton(page, "Unblock Jonas Weber").click();
+  await expect(page.getByText("Nobody is blocked")).toBeVisible();
+  await captureScreen("live-blocked-empty");
+  await getButton(page, "Back").click();
+
+  await getButton(page, "Watch Jonas Weber live").click();
+  await expect(
+    page.getByRole("heading", { name: "No connection" }),
+  ).toBeVisible();
+  await captureScreen("watch-offline");
+});

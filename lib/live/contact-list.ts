@@ -1,0 +1,34 @@
+import { emailSchema } from "@roundway/core/schemas/fields";
+import { sort } from "d3-array";
+import type { Contact } from "@/lib/platform/contacts";
+import { normalizeText } from "@/lib/routes/filter-routes";
+
+export interface ListedContact extends Contact {
+  searchText: string;
+}
+
+/** Returns each valid address once, in the order of the names. */
+export function createContactList(
+  contacts: readonly Contact[],
+): ListedContact[] {
+  const contactsByEmail = new Map<string, ListedContact>();
+  for (const contact of contacts) {
+    const email = emailSchema.safeParse(contact.email).data;
+    if (!email || contactsByEmail.get(email)?.name) continue;
+    const name = contact.name.trim();
+    const searchText = normalizeText(`${name} ${email}`).trim();
+    contactsByEmail.set(email, { name, email, searchText });
+  }
+  return sort(contactsByEmail.values(), ({ searchText }) => searchText);
+}
+
+/** Every word of `query` has to occur in the name or the address, whatever its case and accents. */
+export function filterContacts(
+  contacts: readonly ListedContact[],
+  query: string,
+): ListedContact[] {
+  const words = normalizeText(query).split(/\s+/);
+  return contacts.filter(({ searchText }) =>
+    words.every((word) => searchText.includes(word)),
+  );
+}

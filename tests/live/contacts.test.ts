@@ -1,0 +1,48 @@
+// The mocked replies have the shapes that the library's Swift and Kotlin source produces.
+import { expect, it, vi } from "vitest";
+import { createContactList, filterContacts } from "@/lib/live/contact-list";
+import { nativeContacts } from "@/lib/platform/native/contacts";
+
+const expoContacts = vi.hoisted(() => ({
+  Contact: { getAllDetails: vi.fn() },
+  ContactField: { FULL_NAME: "fullName", EMAILS: "emails" },
+  getPermissionsAsync: vi.fn(),
+}));
+vi.mock("expo-contacts", () => expoContacts);
+
+it.each([
+  [{ granted: true, canAskAgain: true }, "granted"],
+  [{ granted: false, canAskAgain: true }, "undetermined"],
+  [{ granted: false, canAskAgain: false }, "denied"],
+])("maps the permission %o to %s", async (permission, expectedAccess) => {
+  expoContacts.getPermissionsAsync.mockResolvedValue(permission);
+  expect(await nativeContacts.getAccess()).toBe(expectedAccess);
+});
+
+it("lists each valid address once, sorted, and finds it whatever the case and accents", async () => {
+  expoContacts.Contact.getAllDetails.mockResolvedValue([
+    {
+      fullName: null,
+      emails: [{ address: "zoe@home.test" }, { address: "club@run.test" }],
+    },
+    {
+      fullName: "Zoë Lind",
+      emails: [
+        { address: " Zoe@Home.test " },
+        { address: "none" },
+        { address: null },
+      ],
+    },
+    { fullName: "Émile", emails: [{ address: "e@work.test" }] },
+    { fullName: "No Address", emails: null },
+  ]);
+  const contacts = createContactList(await nativeContacts.listContacts());
+  expect(contacts).toMatchObject([
+    { name: "", email: "club@run.test" },
+    { name: "Émile", email: "e@work.test" },
+    { name: "Zoë Lind", email: "zoe@home.test" },
+  ]);
+  expect(filterContacts(contacts, " lind  ZOË")).toEqual([contacts[2]]);
+  expect(filterContacts(contacts, "emile work")).toEqual([contacts[1]]);
+  expect(filterContacts(contacts, "")).toEqual(contacts);
+});

@@ -1,0 +1,190 @@
+import { decodePolyline } from "@roundway/core/geo/polyline";
+import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
+import { ConnectionError } from "@/lib/api/errors";
+import { getAthleteStatus } from "@/lib/live/watcher";
+import { DatabaseLockedError } from "@/lib/platform/storage";
+import { createRuntime } from "@/lib/runtime";
+import { startTcpProxy } from "../support/tcp-proxy";
+import { startTestServer, type TestServer } from "../support/test-server";
+import { ROUTE } from "../workout/workout-device";
+import { startSharedRun } from "./live-devices";
+import { expectRefusal, POLL_OPTIONS } from "./scenario";
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+/** The athlete's device reaches the server through a network that the test can interrupt. */
+async function startRunBehindProxy() {
+  const proxy = await startTcpProxy({ host: "127.0.0.1", port: server.port });
+  onTestFinished(() => proxy.close());
+  const run = await startSharedRun(server, `http://127.0.0.1:${proxy.port}`);
+  return {
+    ...run,
+    async disconnectNetwork() {
+      proxy.setAvailable(false);
+      await run
+        .pollPublisher(({ isReconnecting }) => isReconnecting)
+        .toBe(true);
+    },
+    connectNetwork() {
+      proxy.setAvailable(true);
+      for (const listener of run.reconnectListeners) listener();
+    },
+  };
+}
+
+async function readStoredSeconds(sessionId: string) {
+  const { rows } = await server.database.query(
+    "SELECT data FROM live_updates WHERE session_id = $1 ORDER BY sequence",
+    [sessionId],
+  );
+  return rows.map(({ data }) => data.elapsedSec);
+}
+
+it("publishes every 10 s, a pause at once, and the final figures before the end", async () => {
+  const { device, session, watcher, pollWatcher } =
+    await startSharedRun(server);
+  await device.advanceTime(35);
+  await pollWatcher(({ trail }) => trail).toHaveLength(4);
+  expect(await readStoredSeconds(session.id)).toEqual([0, 10, 20, 30]);
+  const { route, stats } = watcher.store.getState();
+  expect(route).toEqual(decodePolyline(ROUTE.polyline));
+  expect(stats!.paceSecPerKm).toBeCloseTo(333, -1);
+  expect(getAthleteStatus(stats, stats!.receivedAtMs + 59_999)).toBe("live");
+  expect(getAthleteStatus(stats, stats!.receivedAtMs + 60_000)).toBe("stale");
+
+  for (const command of ["pause", "resume", "pause"] as const) {
+    await device.workout.runCommand(command);
+    await pollWatcher((state) => state.stats!.paused).toBe(command === "pause");
+  }
+  const expectedDistanceM = Math.round(device.metrics.distanceM);
+  await device.workout.runCommand("finish");
+  await pollWatcher((state) => state).toMatchObject({
+    outcome: "finished",
+    route: [],
+    trail: [],
+    stats: { elapsedSec: 35, distanceM: expectedDistanceM, paused: false },
+  });
+});
+
+it("does not repeat an old position while the fixes are unusable", async () => {
+  const { device, session, pollWatcher } = await startSharedRun(server);
+  for (let second = 0; second < 59; second++) {
+    await device.workout.handleFixes(
+      device.simulator.advance(1).map((fix) => ({ ...fix, accuracyM: 500 })),
+    );
+  }
+  await device.advanceTime(1);
+  await pollWatcher(({ stats }) => stats!.elapsedSec).toBe(60);
+  expect(await readStoredSeconds(session.id)).toHaveLength(4);
+});
+
+it("queues updates for 60 s while offline and drops older ones", async () => {
+  const run = await startRunBehindProxy();
+  await run.disconnectNetwork();
+  await run.device.advanceTime(125);
+  run.connectNetwork();
+  await run.pollWatcher(({ stats }) => stats!.elapsedSec).toBe(120);
+  expect(await readStoredSeconds(run.session.id)).toEqual([
+    0, 70, 80, 90, 100, 110, 120,
+  ]);
+});
+
+it("delivers a Finish that was made offline, after an app restart too", async () => {
+  const { device, ...run } = await startRunBehindProxy();
+  await run.disconnectNetwork();
+  await device.advanceTime(20);
+  await device.workout.runCommand("finish");
+  await device.account.closeAccount();
+  await device.restartApp();
+  await run
+    .pollPublisher(({ pendingEnd }) => pendingEnd)
+    .toMatchObject({ reason: "finished" });
+  expect(run.watcher.store.getState().outcome).toBeNull();
+  run.connectNetwork();
+  await run.pollWatcher(({ outcome }) => outcome).toBe("finished");
+  await run.pollPublisher(({ pendingEnd }) => pendingEnd).toBeNull();
+});
+
+it("sends nothing that was queued before an offline stop, and starts again without the old watchers", async () => {
+  const { device, friend, ...run } = await startRunBehindProxy();
+  const { publisher } = device.account.live;
+  await run.disconnectNetwork();
+  await device.advanceTime(20);
+  await publisher.stopSharing();
+  await expect(publisher.startSharing()).rejects.toThrow(ConnectionError);
+  run.connectNetwork();
+  await publisher.startSharing();
+  await run
+    .pollWatcher((state) => state)
+    .toMatchObject({ outcome: "stopped", stats: { elapsedSec: 0 } });
+  await expectRefusal(
+    server,
+    publisher.store.getState().session!.channelId,
+    friend.token,
+    "notFound",
+  );
+});
+
+it("continues the session when a crashed workout resumes, and does not share the next workout", async () => {
+  const { device, pollWatcher, pollPublisher } = await startSharedRun(server);
+  await device.restartApp();
+  await pollPublisher(({ invites }) => invites).toMatchObject([
+    { isWatching: true },
+  ]);
+  await device.workout.runCommand("resume");
+  await device.advanceTime(20);
+  await pollWatcher(({ stats }) => stats!.distanceM).toBeGreaterThan(40);
+  await device.workout.runCommand("finish");
+  await device.startRun();
+  expect(device.account.live.publisher.store.getState().session).toBeNull();
+  await pollWatcher(({ outcome }) => outcome).toBe("finished");
+});
+
+it("leaves the session alone in a second browser tab", async () => {
+  const { device, pollWatcher } = await startSharedRun(server);
+  const secondTab = createRuntime({
+    ...device.services,
+    openDatabase: () => Promise.reject(new DatabaseLockedError()),
+  });
+  await secondTab.session.ensureRestored();
+  await secondTab.session.store.getState().account!.closeAccount();
+  await device.advanceTime(10);
+  await pollWatcher(({ trail }) => trail).toHaveLength(2);
+});
+
+it("clears a removed watcher's map, and no longer suggests them", async () => {
+  const { device, pollWatcher, pollPublisher } = await startSharedRun(server);
+  const { live } = device.account;
+  await pollPublisher(({ invites }) => invites).toHaveLength(1);
+  expect(live.recentWatchers.store.getState().contacts).toMatchObject([
+    { name: "Friend" },
+  ]);
+  await live.removeWatcher(live.publisher.store.getState().invites[0]);
+  await pollWatcher((state) => state).toMatchObject({
+    outcome: "notInvited",
+    route: [],
+    trail: [],
+    stats: null,
+  });
+  expect(live.recentWatchers.store.getState().contacts).toEqual([]);
+});
+
+it("ends the session on sign-out", async () => {
+  const { device, pollWatcher } = await startSharedRun(server);
+  await device.runtime.session.signOut(device.account);
+  await pollWatcher(({ outcome }) => outcome).toBe("stopped");
+});
+
+it("expires the sign-in when the server revokes it, and keeps recording", async () => {
+  const { athlete, device } = await startSharedRun(server);
+  await athlete.delete("/auth/session");
+  await expect
+    .poll(() => device.runtime.session.store.getState().status, POLL_OPTIONS)
+    .toBe("expired");
+  await device.advanceTime(20);
+  expect(device.metrics.movingSec).toBe(20);
+});
