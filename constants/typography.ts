@@ -3,6 +3,9 @@ import type { TextStyle } from "react-native";
 /** Android's largest text size. iOS goes on to 3.6, at which a title's words no longer fit a line. */
 export const MAX_FONT_SCALE = 2;
 
+/** The limit for text that has to share one row, as in a header or a table. */
+export const COMPACT_FONT_SCALE = 1.4;
+
 export const TEXT_VARIANTS = {
   display: {
     fontSize: 40,

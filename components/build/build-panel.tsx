@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { useHasSidePanel } from "@/components/routes/map-screen";
 import { PanelHandle } from "@/components/routes/panel-handle";
+import { CompactText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SPACING } from "@/constants/layout";
@@ -80,7 +81,7 @@ export function BuildPanel({
         )}
       </ScrollView>
       <View style={styles.footer}>
-        {notice}
+        <CompactText>{notice}</CompactText>
         <View style={styles.actions}>
           <PreferencesButton />
           <Button

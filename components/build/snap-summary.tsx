@@ -38,7 +38,7 @@ export function SnapSummary({
         accessory={
           isUpdating && (
             <ActivityIndicator
-              aria-label={t("common.loading")}
+              accessibilityLabel={t("common.loading")}
               color={palette.accent}
             />
           )

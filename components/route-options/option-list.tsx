@@ -22,6 +22,7 @@ import { useHasSidePanel } from "@/components/routes/map-screen";
 import { AppText } from "@/components/ui/app-text";
 import { Radio } from "@/components/ui/radio";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "@/constants/layout";
+import { COMPACT_FONT_SCALE } from "@/constants/typography";
 import { useFormatter } from "@/hooks/use-account";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { MIN_ELEVATION_SPAN_M } from "@/lib/charts/elevation-samples";
@@ -133,6 +134,7 @@ function OptionPicker({
               variant="caption"
               color={isSelected ? "text" : "mutedText"}
               isCentered
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >{`↑${climb}`}</AppText>
           </Radio>
         );

@@ -4,6 +4,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { COMPACT_FONT_SCALE } from "@/constants/typography";
 import { usePalette } from "@/hooks/use-app-theme";
 import { useTranslation } from "react-i18next";
 
@@ -49,7 +50,11 @@ export function MapPill({
       ) : (
         <Icon name={icon} size={20} color="accent" />
       )}
-      <AppText variant="label" numberOfLines={1}>
+      <AppText
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {label}
       </AppText>
       {isRemovable && <Icon name="close" size={18} />}

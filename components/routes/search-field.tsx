@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { RoundButton } from "@/components/ui/round-button";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
-import { TEXT_VARIANTS } from "@/constants/typography";
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from "@/constants/typography";
 import { usePalette } from "@/hooks/use-app-theme";
 
 interface SearchFieldProps extends Pick<
@@ -28,6 +28,7 @@ export function SearchField({
       <TextInput
         {...props}
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder={placeholder}
         placeholderTextColor={palette.mutedText}
         cursorColor={palette.accent}

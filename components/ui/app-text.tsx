@@ -1,13 +1,30 @@
-import type { ReactNode } from "react";
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "@/constants/palette";
 import {
+  COMPACT_FONT_SCALE,
   MAX_FONT_SCALE,
   TEXT_VARIANTS,
   type TextVariant,
 } from "@/constants/typography";
 import { usePalette } from "@/hooks/use-app-theme";
 import { Announcement } from "./announcement";
+
+const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Limits the growth of the text in `children` to `COMPACT_FONT_SCALE`. */
+export function CompactText({ children }: PropsWithChildren): ReactNode {
+  return (
+    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+      {children}
+    </MaxFontScaleContext>
+  );
+}
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,12 +40,13 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const palette = usePalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const isLive = props.role === "alert" || props.role === "status";
   const spokenText = props["aria-label"] ?? props.children;
   return (
     <>
       <Text
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         {...props}
         style={[
           styles.text,

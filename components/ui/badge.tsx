@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING } from "@/constants/layout";
+import { COMPACT_FONT_SCALE } from "@/constants/typography";
 import { usePalette } from "@/hooks/use-app-theme";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
@@ -20,7 +21,12 @@ export function Badge({ label, icon, tone = "accent" }: BadgeProps): ReactNode {
       ]}
     >
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <AppText variant="caption" color={tone} style={styles.label}>
+      <AppText
+        variant="caption"
+        color={tone}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -2,7 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { SPACING } from "@/constants/layout";
+import { COMPACT_FONT_SCALE } from "@/constants/typography";
 import { usePalette } from "@/hooks/use-app-theme";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { AppText } from "./app-text";
 import { Icon, IconTile, type IconName } from "./icon";
 import { Touchable } from "./touchable";
@@ -19,8 +21,15 @@ function RowContent({
   label,
   hint,
   tone,
+  value,
   children,
-}: RowContentProps & { children: ReactNode }): ReactNode {
+}: RowContentProps & { value?: string; children: ReactNode }): ReactNode {
+  const isStacked = useFontScale() > COMPACT_FONT_SCALE;
+  const valueText = value !== undefined && (
+    <AppText color="mutedText" style={!isStacked && styles.value}>
+      {value}
+    </AppText>
+  );
   return (
     <View style={[styles.row, { borderTopColor: usePalette().divider }]}>
       {icon && <IconTile name={icon} tone={tone} />}
@@ -28,12 +37,14 @@ function RowContent({
         <AppText variant="row" color={tone === "error" ? "error" : "text"}>
           {label}
         </AppText>
+        {isStacked && valueText}
         {hint !== undefined && (
           <AppText variant="hint" color="mutedText">
             {hint}
           </AppText>
         )}
       </View>
+      {!isStacked && valueText}
       {children}
     </View>
   );
@@ -47,21 +58,11 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({
-  value,
   onPress,
   accessory = onPress && <Icon name="chevron-right" color="mutedText" />,
   ...props
 }: ListRowProps): ReactNode {
-  const content = (
-    <RowContent {...props}>
-      {value !== undefined && (
-        <AppText color="mutedText" style={styles.value}>
-          {value}
-        </AppText>
-      )}
-      {accessory}
-    </RowContent>
-  );
+  const content = <RowContent {...props}>{accessory}</RowContent>;
   return onPress ? (
     <Touchable onPress={() => onPress()}>{content}</Touchable>
   ) : (

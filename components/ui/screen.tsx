@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_COLUMN, SPACING } from "@/constants/layout";
 import { usePalette } from "@/hooks/use-app-theme";
 import { navigateBack } from "@/lib/navigation/navigate-back";
-import { AppText } from "./app-text";
+import { AppText, CompactText } from "./app-text";
 import { RoundButton } from "./round-button";
 
 interface ScreenProps {
@@ -70,15 +70,17 @@ export function Screen({
               onPress={onBack}
             />
           )}
-          <AppText
-            role="heading"
-            variant={isTab ? "title" : "header"}
-            numberOfLines={2}
-            style={styles.fill}
-          >
-            {title}
-          </AppText>
-          {headerActions}
+          <CompactText>
+            <AppText
+              role="heading"
+              variant={isTab ? "title" : "header"}
+              numberOfLines={2}
+              style={styles.fill}
+            >
+              {title}
+            </AppText>
+            {headerActions}
+          </CompactText>
         </View>
       )}
       <View style={[styles.fill, { paddingBottom: bottomInset }]}>

@@ -22,6 +22,7 @@ import { CONTENT_COLUMN, RADIUS, SPACING } from "@/constants/layout";
 import { AccountContext } from "@/hooks/use-account";
 import { usePalette } from "@/hooks/use-app-theme";
 import { registerOpenSheet } from "@/lib/feedback/open-sheets";
+import { Announcement } from "./announcement";
 import { AppText } from "./app-text";
 import { RoundButton } from "./round-button";
 
@@ -115,6 +116,7 @@ function SheetContent({
           },
         ]}
       >
+        <Announcement text={title} />
         <View style={styles.header}>
           <AppText
             role="heading"
