@@ -85,6 +85,8 @@ test("Route options, Route detail and My routes screens", async ({
 
   await getButton(page, "Build a loop").click();
   const routes = await buildOptions(page);
+  // In a wide window the pointer would highlight the card under it.
+  await page.mouse.move(0, 0);
   await captureScreen("options");
 
   await getOptionCards(page).first().click();
