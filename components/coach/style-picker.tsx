@@ -5,7 +5,7 @@ import {
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/ui/app-text";
+import { AppText, CompactText } from "@/components/ui/app-text";
 import type { ChoiceGroupProps } from "@/components/ui/choice";
 import { Icon } from "@/components/ui/icon";
 import { Radio } from "@/components/ui/radio";
@@ -55,12 +55,14 @@ export function StylePicker({
                 color={color}
               />
             </View>
-            <AppText variant="header">
-              {t(`workout.coach.styles.${style}.label`)}
-            </AppText>
-            <AppText variant="hint" color="mutedText">
-              {t(`workout.coach.styles.${style}.hint`)}
-            </AppText>
+            <CompactText>
+              <AppText variant="header">
+                {t(`workout.coach.styles.${style}.label`)}
+              </AppText>
+              <AppText variant="hint" color="mutedText">
+                {t(`workout.coach.styles.${style}.hint`)}
+              </AppText>
+            </CompactText>
           </Radio>
         );
       })}

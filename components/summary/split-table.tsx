@@ -6,12 +6,13 @@ import {
 } from "@roundway/core/units/conversion";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { SPACING } from "@/constants/layout";
 import { useFormatter } from "@/hooks/use-account";
 import { usePalette } from "@/hooks/use-app-theme";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { formatNumber } from "@/lib/i18n/formatter";
 import { formatHeartRate } from "@/lib/workout/format-metrics";
 
@@ -33,7 +34,7 @@ function SplitRow({
   accessibilityLabel,
   bar,
 }: SplitRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const variant = bar ? "label" : "caption";
   return (
     <View

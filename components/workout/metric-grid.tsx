@@ -12,6 +12,7 @@ import { AppText } from "@/components/ui/app-text";
 import { MAX_CONTENT_WIDTH, SPACING } from "@/constants/layout";
 import { DARK_PALETTE } from "@/constants/palette";
 import { useFormatter } from "@/hooks/use-account";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { createQuantity } from "@/lib/i18n/formatter";
 import { formatHeartRate, formatKcal } from "@/lib/workout/format-metrics";
 
@@ -33,7 +34,8 @@ export function MetricGrid({
 }: MetricGridProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const panelWidth = useHasSidePanel()
     ? SIDE_PANEL_WIDTH
     : Math.min(width, MAX_CONTENT_WIDTH);

@@ -56,6 +56,7 @@ export function VoiceNotice(): ReactNode {
   const { t } = useTranslation();
   const { voiceControl } = useAccount();
   const { openSystemSettings } = useServices();
+  const [{ isVoiceEnabled }] = useWorkoutPreferences();
   const { phase, replyText, failure } = useStore(voiceControl.store);
   useEffect(() => {
     if (phase !== "idle") return;
@@ -80,16 +81,22 @@ export function VoiceNotice(): ReactNode {
       />
     );
   }
+  // A screen reader would speak into the open microphone, and over the spoken reply.
   if (phase === "listening")
     return (
       <Notice
+        isSilent
         icon="microphone"
         message={replyText ?? t("workout.voice.listening")}
       />
     );
   return (
     replyText !== null && (
-      <Notice icon="message-text-outline" message={replyText} />
+      <Notice
+        isSilent={isVoiceEnabled || phase !== "idle"}
+        icon="message-text-outline"
+        message={replyText}
+      />
     )
   );
 }
