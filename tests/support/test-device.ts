@@ -2,13 +2,10 @@ import { randomUUID } from "node:crypto";
 import initSqlJs from "sql.js";
 import { WebSocket } from "ws";
 import type { Services } from "@/lib/platform/services";
-import type {
-  KeyValueStore,
-  SqlConnection,
-  SqlValue,
-} from "@/lib/platform/storage";
+import type { KeyValueStore, SqlConnection } from "@/lib/platform/storage";
 import { createRuntime } from "@/lib/runtime";
 import { signIn } from "./api-client";
+import { createSqlConnection } from "./sql-connection";
 import type { TestServer } from "./test-server";
 
 export function createMemoryKeyValueStore(): KeyValueStore {
@@ -23,23 +20,7 @@ export function createMemoryKeyValueStore(): KeyValueStore {
 
 /** Opens real SQLite in memory. */
 export async function openMemoryConnection(): Promise<SqlConnection> {
-  const database = new (await initSqlJs()).Database();
-  return {
-    execAsync: async (sql) => void database.exec(sql),
-    runAsync: async (sql, parameters) => database.run(sql, parameters),
-    async getAllAsync<Row>(sql: string, parameters: SqlValue[]) {
-      const [{ columns = [], values = [] } = {}] = database.exec(
-        sql,
-        parameters,
-      );
-      return values.map(
-        (row) =>
-          Object.fromEntries(
-            columns.map((name, index) => [name, row[index]]),
-          ) as Row,
-      );
-    },
-  };
+  return createSqlConnection(new (await initSqlJs()).Database());
 }
 
 /** Creates one device's services. A second `createRuntime` on them is an app restart. */
