@@ -2,7 +2,7 @@ import type { ActivityType } from "@roundway/core/schemas/fields";
 import type { Totals } from "@roundway/core/stats/totals";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/ui/app-text";
+import { AppText, CompactText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/layout";
 import { useFormatter } from "@/hooks/use-account";
 import { usePalette } from "@/hooks/use-app-theme";
@@ -28,38 +28,40 @@ export function ComparisonTable({
   const formatter = useFormatter();
   const secondaryMetrics = listPeriodMetrics(secondary.totals, type, formatter);
   return (
-    <View>
-      <View aria-hidden style={[styles.row, styles.header]}>
-        <View style={styles.label} />
-        <AppText variant="overline" color="accent" style={styles.value}>
-          {primary.name}
-        </AppText>
-        <AppText variant="overline" color="mutedText" style={styles.value}>
-          {secondary.name}
-        </AppText>
+    <CompactText>
+      <View>
+        <View aria-hidden style={[styles.row, styles.header]}>
+          <View style={styles.label} />
+          <AppText variant="overline" color="accent" style={styles.value}>
+            {primary.name}
+          </AppText>
+          <AppText variant="overline" color="mutedText" style={styles.value}>
+            {secondary.name}
+          </AppText>
+        </View>
+        {listPeriodMetrics(primary.totals, type, formatter).map(
+          ({ label, quantity }, index) => (
+            <View
+              key={label}
+              accessible
+              role="group"
+              aria-label={`${label}. ${primary.name}: ${quantity.text}. ${secondary.name}: ${secondaryMetrics[index].quantity.text}`}
+              style={[styles.row, { borderTopColor: palette.divider }]}
+            >
+              <AppText color="mutedText" style={styles.label}>
+                {label}
+              </AppText>
+              <AppText style={[styles.value, styles.primaryValue]}>
+                {quantity.text}
+              </AppText>
+              <AppText color="mutedText" style={styles.value}>
+                {secondaryMetrics[index].quantity.text}
+              </AppText>
+            </View>
+          ),
+        )}
       </View>
-      {listPeriodMetrics(primary.totals, type, formatter).map(
-        ({ label, quantity }, index) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${label}. ${primary.name}: ${quantity.text}. ${secondary.name}: ${secondaryMetrics[index].quantity.text}`}
-            style={[styles.row, { borderTopColor: palette.divider }]}
-          >
-            <AppText color="mutedText" style={styles.label}>
-              {label}
-            </AppText>
-            <AppText style={[styles.value, styles.primaryValue]}>
-              {quantity.text}
-            </AppText>
-            <AppText color="mutedText" style={styles.value}>
-              {secondaryMetrics[index].quantity.text}
-            </AppText>
-          </View>
-        ),
-      )}
-    </View>
+    </CompactText>
   );
 }
 
