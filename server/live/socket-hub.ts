@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import type { ClientFrame } from "@roundway/core/schemas/live-frames";
 import pLimit from "p-limit";
 import type { WebSocket } from "ws";
@@ -76,8 +77,12 @@ export class SocketHub {
     }
   }
 
-  checkLiveness(): void {
-    for (const { socket } of this.connections) socket.checkLiveness();
+  /** Yields after each socket, so that thousands of pings delay no update. */
+  async checkLiveness(): Promise<void> {
+    for (const { socket } of [...this.connections]) {
+      socket.checkLiveness();
+      await setImmediate();
+    }
   }
 
   listWatchingInviteIds(): string[] {

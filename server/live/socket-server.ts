@@ -58,7 +58,7 @@ export async function startSocketServer(
 
   let maintenance: Promise<void> | null = null;
   const timer = setInterval(() => {
-    hub.checkLiveness();
+    void hub.checkLiveness();
     maintenance ??= maintainState()
       .catch((error: unknown) =>
         logger.warn({ error }, "Live maintenance failed"),
