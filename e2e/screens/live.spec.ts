@@ -21,6 +21,7 @@ import {
   finishWorkout,
   openWorkoutSetup,
   pressStart,
+  startFreeWorkout,
 } from "../support/workout";
 
 test("screens of a shared run", async ({
@@ -135,4 +136,27 @@ test("screens of invites, blocks and a lost connection", async ({
     page.getByRole("heading", { name: "No connection" }),
   ).toBeVisible();
   await captureScreen("watch-offline");
+  await getButton(page, "Back").click();
+
+  await startFreeWorkout(page);
+  await getButton(page, "Share live").click();
+  await expect(page.getByText("Reconnecting")).toBeVisible();
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  // Chromium has a share sheet on some systems only.
+  await page.evaluate(() =>
+    Reflect.deleteProperty(Navigator.prototype, "share"),
+  );
+  await getButton(page, /^Send a link/).click();
+  await expect(page.getByText("Link copied")).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    new RegExp(`^${server.url}/watch/[\\da-f-]{36}$`),
+  );
+  await captureScreen("live-share-offline");
+  await page.evaluate(() => window.roundwayDev.contacts.setAccess("denied"));
+  await getButton(page, "Choose from contacts").click();
+  await expect(page.getByText("Contacts are off")).toBeVisible();
+  await getButton(page, "Type an address").click();
+  await getButton(page, "Back").click();
+  await getButton(page, "Minimise workout").click();
+  await captureScreen("live-bars");
 });
