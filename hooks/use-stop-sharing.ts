@@ -21,11 +21,7 @@ export function useStopSharing(onConfirmed?: () => void): () => Promise<void> {
     if (!isConfirmed) return;
     onConfirmed?.();
     await publisher.stopSharing();
-    const { pendingEnd } = publisher.store.getState();
-    showToast({
-      message: t(
-        pendingEnd ? "live.share.stoppedOffline" : "live.share.stopped",
-      ),
-    });
+    if (publisher.store.getState().pendingEnd)
+      showToast({ message: t("live.share.stoppedOffline") });
   };
 }

@@ -190,9 +190,16 @@ export class LivePublisher {
     const { session } = this.store.getState();
     if (!session) return;
     const isShared = state?.start.activityId === session.activityId;
-    if (isShared) this.stream?.sampleWorkout(state, timeMs);
+    if (isShared)
+      this.stream?.sampleWorkout(state, timeMs, this.getAgeMs(state));
     if (!isShared || state.finishedAtMs !== null)
       void this.stopSharing("finished");
+  }
+
+  /** Fixes can arrive in a batch, and the store then already holds the state after the last one. */
+  private getAgeMs({ lastReportedFix: fix }: WorkoutState): number {
+    const latestFix = this.workout.store.getState().state?.lastReportedFix;
+    return fix && latestFix ? latestFix.timeMs - fix.timeMs : 0;
   }
 
   /** Applies at once. A failed write must not keep a session from ending, so it is only logged. */

@@ -52,7 +52,7 @@ function createUpdate(state: WorkoutState, timeMs: number): LiveUpdate | null {
 /** Samples a workout for one live session. An update stays queued until the server echoes it or it is too old. */
 export class UpdateStream {
   private readonly socket: ReconnectingSocket<ChannelFrame>;
-  private queue: LiveUpdate[] = [];
+  private queue: { update: LiveUpdate; expiresAtMs: number }[] = [];
   private lastSample = { timeMs: -Infinity, isPaused: false };
   private isConnected = false;
   private onFlushed: (() => void) | null = null;
@@ -75,9 +75,13 @@ export class UpdateStream {
     );
   }
 
-  /** Publishes `state` if an update is due, or if the workout has just paused, resumed or finished. */
-  sampleWorkout(state: WorkoutState, timeMs: number): void {
+  /**
+   * Publishes `state` if an update is due, or if the workout has just paused, resumed or finished.
+   * `ageMs` is not derived from `timeMs`, because the time of a fix can differ from the device's clock.
+   */
+  sampleWorkout(state: WorkoutState, timeMs: number, ageMs: number): void {
     this.socket.checkTimeout();
+    if (ageMs > MAX_QUEUE_AGE_MS) return;
     const { lastSample } = this;
     const isDue = Math.abs(timeMs - lastSample.timeMs) >= UPDATE_INTERVAL_MS;
     const hasNewStatus =
@@ -90,10 +94,11 @@ export class UpdateStream {
     const update = createUpdate(state, uniqueTimeMs);
     if (!update) return;
     this.lastSample = { timeMs: uniqueTimeMs, isPaused: update.paused };
-    this.queue.push(update);
     this.dropExpiredUpdates();
-    if (this.isConnected && this.queue.includes(update))
-      this.sendUpdate(update);
+    const expiresAtMs =
+      this.services.clock.getTimeMs() + MAX_QUEUE_AGE_MS - ageMs;
+    this.queue.push({ update, expiresAtMs });
+    if (this.isConnected) this.sendUpdate(update);
   }
 
   /** Resolves when the server has every queued update, or cannot be expected to get them. */
@@ -115,7 +120,7 @@ export class UpdateStream {
         this.setConnected(true);
         if (frame.latestUpdate) this.acknowledgeUpdates(frame.latestUpdate);
         this.dropExpiredUpdates();
-        return this.queue.forEach((update) => this.sendUpdate(update));
+        return this.queue.forEach(({ update }) => this.sendUpdate(update));
       case "update":
         return this.acknowledgeUpdates(frame);
       case "watchers":
@@ -130,13 +135,14 @@ export class UpdateStream {
   }
 
   private acknowledgeUpdates(latest: LiveUpdate): void {
-    this.queue.splice(0, this.queue.findIndex(({ t }) => t === latest.t) + 1);
+    const index = this.queue.findIndex(({ update }) => update.t === latest.t);
+    this.queue.splice(0, index + 1);
     if (this.queue.length === 0) this.onFlushed?.();
   }
 
   private dropExpiredUpdates(): void {
-    const minTimeMs = this.services.clock.getTimeMs() - MAX_QUEUE_AGE_MS;
-    this.queue = this.queue.filter(({ t }) => Date.parse(t) >= minTimeMs);
+    const nowMs = this.services.clock.getTimeMs();
+    this.queue = this.queue.filter(({ expiresAtMs }) => expiresAtMs >= nowMs);
   }
 
   private setConnected(isConnected: boolean): void {

@@ -82,6 +82,16 @@ it("does not repeat an old position while the fixes are unusable", async () => {
   expect(await readStoredSeconds(session.id)).toHaveLength(4);
 });
 
+it("publishes only the last minute of a batch of fixes, whatever the device's clock says", async () => {
+  const { device, session, pollWatcher } = await startSharedRun(server);
+  device.services.clock.getTimeMs = () => device.simulator.timeMs + 300_000;
+  await device.workout.handleFixes(device.simulator.advance(200));
+  await pollWatcher(({ stats }) => stats!.elapsedSec).toBe(200);
+  expect(await readStoredSeconds(session.id)).toEqual([
+    0, 140, 150, 160, 170, 180, 190, 200,
+  ]);
+});
+
 it("queues updates for 60 s while offline and drops older ones", async () => {
   const run = await startRunBehindProxy();
   await run.disconnectNetwork();

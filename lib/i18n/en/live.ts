@@ -38,7 +38,6 @@ export const live = {
     stopMessage:
       "Friends stop seeing you and the live trail is deleted. Your workout keeps recording.",
     stopCancel: "Keep sharing",
-    stopped: "Live share is off.",
     stoppedOffline:
       "No more positions are sent. Friends see the last one until you're back online.",
   },
