@@ -6,7 +6,6 @@ import { DatabaseLockedError } from "@/lib/platform/storage";
 import { createRuntime } from "@/lib/runtime";
 import { startTcpProxy } from "../support/tcp-proxy";
 import { startTestServer, type TestServer } from "../support/test-server";
-import { ROUTE } from "../workout/workout-device";
 import { startSharedRun } from "./live-devices";
 import { expectRefusal, POLL_OPTIONS } from "./scenario";
 
@@ -51,7 +50,9 @@ it("publishes every 10 s, a pause at once, and the final figures before the end"
   await pollWatcher(({ trail }) => trail).toHaveLength(4);
   expect(await readStoredSeconds(session.id)).toEqual([0, 10, 20, 30]);
   const { route, stats } = watcher.store.getState();
-  expect(route).toEqual(decodePolyline(ROUTE.polyline));
+  expect(route).toEqual(
+    decodePolyline(device.snapshot.state!.start.route!.polyline),
+  );
   expect(stats!.paceSecPerKm).toBeCloseTo(333, -1);
   expect(getAthleteStatus(stats, stats!.receivedAtMs + 59_999)).toBe("live");
   expect(getAthleteStatus(stats, stats!.receivedAtMs + 60_000)).toBe("stale");
