@@ -3,6 +3,7 @@ import { getChromiumLaunchOptions } from "./scripts/chromium";
 
 export default defineConfig({
   testDir: "e2e",
+  testIgnore: "production/**",
   timeout: 90_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
