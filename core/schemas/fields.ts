@@ -13,7 +13,7 @@ export const latSchema = z.number().min(-90).max(90);
 export const lngSchema = z.number().min(-180).max(180);
 export const latLngSchema = z.object({ lat: latSchema, lng: lngSchema });
 export const paceSchema = z
-  .int()
+  .number()
   .min(MIN_PACE_SEC_PER_KM)
   .max(MAX_PACE_SEC_PER_KM);
 export const heartRateSchema = z.int().min(20).max(260);

@@ -1,9 +1,11 @@
+import { roundTo } from "../math/numbers";
 import type { Units } from "../schemas/user";
-import { toKm, toPaceUnits } from "./conversion";
+import { toKm } from "./conversion";
 
 const PACE_PATTERN =
   /^(\d{1,2}?)(?:\s*[:.,'’′m ]\s*(\d{1,2})|(\d{2}))?\s*(?:["”'’′]{1,2}|s|min)?\s*(?:(?:\/|per)\s*(km|mi)(?:le)?)?$/;
-const ROUND_PACE_STEP_SEC = 5;
+/** Whole seconds per kilometre would turn 9:00 /mi into 9:01 and 35 km/h into 34.95. */
+const PACE_DECIMAL_COUNT = 2;
 
 type ParsedPace =
   | { paceSecPerKm: number }
@@ -24,30 +26,13 @@ export function parsePace(text: string, units: Units): ParsedPace {
   if (seconds.length === 1 && seconds !== "0") return { error: "ambiguous" };
   if (Number(seconds) >= 60) return { error: "secondsOutOfRange" };
   return {
-    paceSecPerKm: Math.round(
+    paceSecPerKm: roundTo(
       (Number(minutes) * 60 + Number(seconds)) / toKm(1, typedUnits as Units),
+      PACE_DECIMAL_COUNT,
     ),
   };
 }
 
 export function convertSpeedToPace(speed: number, units: Units): number {
-  return Math.round(3600 / toKm(speed, units));
-}
-
-/**
- * Targets are stored in whole seconds per kilometre, which turns 9:00 /mi into 9:01 and 35 km/h into 34.95.
- * Returns the exact pace of the round value that is stored as `paceSecPerKm`, if there is one.
- */
-export function restoreRoundPace(
-  paceSecPerKm: number,
-  display: "pace" | "speed",
-  units: Units,
-): number {
-  const unitSec = toPaceUnits(paceSecPerKm, units);
-  const roundUnitSec =
-    display === "pace"
-      ? Math.round(unitSec / ROUND_PACE_STEP_SEC) * ROUND_PACE_STEP_SEC
-      : 3600 / Math.round(3600 / unitSec);
-  const roundPace = roundUnitSec / toKm(1, units);
-  return Math.round(roundPace) === paceSecPerKm ? roundPace : paceSecPerKm;
+  return roundTo(3600 / toKm(speed, units), PACE_DECIMAL_COUNT);
 }

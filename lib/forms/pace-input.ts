@@ -8,7 +8,6 @@ import { toSpeedUnits } from "@roundway/core/units/conversion";
 import {
   convertSpeedToPace,
   parsePace,
-  restoreRoundPace,
 } from "@roundway/core/units/target-pace";
 import { z } from "zod";
 import { FORMATTERS, type Quantity } from "@/lib/i18n/formatter";
@@ -23,12 +22,7 @@ export function formatTargetPace(
   activity: ActivityType,
   units: Units,
 ): Quantity {
-  const pace = restoreRoundPace(
-    paceSecPerKm,
-    activity === "ride" ? "speed" : "pace",
-    units,
-  );
-  return FORMATTERS[units].formatPaceOrSpeed(activity, 1000 / pace);
+  return FORMATTERS[units].formatPaceOrSpeed(activity, 1000 / paceSecPerKm);
 }
 
 function createSpeedFieldSchema(units: Units): z.ZodType<number, string> {
@@ -41,7 +35,7 @@ function createSpeedFieldSchema(units: Units): z.ZodType<number, string> {
   ).transform((speed) => convertSpeedToPace(speed, units));
 }
 
-/** Turns a typed pace, or a ride's speed, into whole seconds per kilometre or an issue in the user's words. */
+/** Turns a typed pace, or a ride's speed, into seconds per kilometre or an issue in the user's words. */
 export function createPaceFieldSchema(
   activity: ActivityType,
   units: Units,

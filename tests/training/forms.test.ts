@@ -28,7 +28,6 @@ describe("pace", () => {
     "5m30s",
     "５：３０",
     "5:30 MIN/KM",
-    "8:51 /mi",
   ])("%j is 5:30 per kilometre", (text) => {
     expect(schema.parse(text)).toBe(330);
   });
@@ -38,6 +37,7 @@ describe("pace", () => {
     ["12", 720],
     ["1205", 725],
     ["6.0", 360],
+    ["8:51 /mi", 329.95],
   ])("%j is %i seconds", (text, expectedSec) => {
     expect(schema.parse(text)).toBe(expectedSec);
   });
@@ -56,19 +56,21 @@ describe("pace", () => {
     );
   });
 
-  test("round mile paces and speeds read back as typed", () => {
+  test("mile paces and speeds read back as typed", () => {
     const readBack = (text: string, activity: "run" | "ride") =>
       formatTargetPace(
         createPaceFieldSchema(activity, "mi").parse(text),
         activity,
         "mi",
       ).value;
-    for (let paceSec = 240; paceSec <= 1500; paceSec += 5)
+    for (let paceSec = 240; paceSec <= 1500; paceSec++)
       expect(readBack(formatDuration(paceSec), "run")).toBe(
         formatDuration(paceSec),
       );
-    for (let speed = 2; speed <= 40; speed++)
-      expect(readBack(`${speed} mph`, "ride")).toBe(speed.toFixed(1));
+    for (let speed = 2; speed <= 40; speed += 0.1)
+      expect(readBack(`${speed.toFixed(1)} mph`, "ride")).toBe(
+        speed.toFixed(1),
+      );
   });
 });
 
@@ -122,7 +124,7 @@ describe("planned workout", () => {
     ).toMatchObject({
       time: "18:00",
       targetKm: 4.989,
-      targetPaceSecPerKm: 298,
+      targetPaceSecPerKm: 298.26,
     });
   });
 
