@@ -7,7 +7,7 @@ import {
 } from "@roundway/core/schemas/planned-workout";
 import { routeSchema, type Route } from "@roundway/core/schemas/route";
 import type { SyncedRecord } from "@roundway/core/schemas/sync";
-import { profileSchema } from "@roundway/core/schemas/user";
+import { profilePatchSchema, profileSchema } from "@roundway/core/schemas/user";
 import { z } from "zod";
 import {
   createApiClient,
@@ -20,6 +20,7 @@ import type { Database } from "@/lib/storage/database";
 import {
   createActivityEntryStorage,
   createKeyValueEntryStorage,
+  type StorageGuards,
 } from "@/lib/storage/entry-storage";
 import { createScopedStore } from "@/lib/storage/scoped-store";
 import { createActivityResource } from "@/lib/sync/activity-resource";
@@ -38,6 +39,8 @@ const userRecordSchema = profileSchema.extend({
   weightKg: profileSchema.shape.weightKg.nullable(),
   createdAt: z.string(),
   updatedAt: z.string().default(new Date(0).toISOString()),
+  /** The edited fields. Only these are uploaded, so that the others keep what another device has set. */
+  pendingPatch: profilePatchSchema.default({}),
 });
 const coachSettingsRecordSchema = coachSettingsSchema.extend({
   id: z.string(),
@@ -74,19 +77,24 @@ export function createAccountData(
     services.keyValueStore,
     `account/${userId}`,
   );
-  const syncQueue = new SyncQueue(database.ensureOpen);
+  const { ensureOpen } = database;
+  const syncQueue = new SyncQueue(api, ensureOpen);
+  const { passApi } = syncQueue;
   const tracks = new TrackStore(database, api, userId);
 
   function addKeyValueCollection<Item extends SyncedRecord>(
     name: string,
     schema: z.ZodType<Item>,
-    remote: RemoteResource<Item> = createListResource(api, `/${name}`),
+    remote: RemoteResource<Item> = createListResource(passApi, `/${name}`),
+    // Records read while another browser tab owns them would be stale when this tab takes over.
+    guards: StorageGuards = {
+      assertReadable: ensureOpen,
+      assertWritable: ensureOpen,
+    },
   ): Collection<Item> {
-    // Sign-in stores the profile, and has to work in a second browser tab too.
-    const assertWritable = name === "profile" ? undefined : database.ensureOpen;
     const storage = createKeyValueEntryStorage<Item>(
       createScopedStore(keyValueStore, name),
-      assertWritable,
+      guards,
     );
     return syncQueue.addCollection(
       new Collection(schema, storage, services.clock),
@@ -105,12 +113,21 @@ export function createAccountData(
     profile: addKeyValueCollection(
       "profile",
       userRecordSchema,
-      createSingletonResource(api, "/me", "PATCH", userId),
+      createSingletonResource(
+        passApi,
+        "/me",
+        "PATCH",
+        userId,
+        (user) => user.pendingPatch,
+      ),
+      // Sign-in stores the profile and reads the coach settings, and has to work in a second tab too.
+      {},
     ),
     coachSettings: addKeyValueCollection(
       "coach-settings",
       coachSettingsRecordSchema,
-      createSingletonResource(api, "/coach-settings", "PUT", userId),
+      createSingletonResource(passApi, "/coach-settings", "PUT", userId),
+      { assertWritable: ensureOpen },
     ),
     routes: addKeyValueCollection("routes", routeSchema),
     goals: addKeyValueCollection("goals", goalSchema),
@@ -124,7 +141,7 @@ export function createAccountData(
         createActivityEntryStorage(database, userId),
         services.clock,
       ),
-      createActivityResource(api, tracks),
+      createActivityResource(passApi, tracks),
     ),
   };
 }

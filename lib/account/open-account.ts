@@ -19,7 +19,11 @@ import {
   openWorkoutModule,
   type WorkoutModule,
 } from "@/lib/workout/workout-module";
-import { loadCollections, type AccountData } from "./account-data";
+import {
+  COLLECTION_NAMES,
+  loadCollections,
+  type AccountData,
+} from "./account-data";
 
 /** An account's data, with the controllers that work on it outside React. */
 export interface Account extends AccountData, WorkoutModule {
@@ -80,7 +84,11 @@ export async function openAccount(
       );
     },
     async closeAccount() {
-      for (const dispose of disposers) await dispose();
+      // All start at once, so that a slow or failing one cannot keep the position recorded or shared.
+      await Promise.allSettled(disposers.map(async (dispose) => dispose()));
+      await Promise.all(
+        COLLECTION_NAMES.map((name) => data[name].waitForWrites()),
+      );
     },
   };
 }

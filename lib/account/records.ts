@@ -17,7 +17,9 @@ export function updateProfile(
   data: AccountData,
   patch: ProfilePatch,
 ): Promise<void> {
-  return data.profile.saveRecord({ ...getUser(data), ...patch });
+  return data.profile.editRecords(([user]) => [
+    { ...user, ...patch, pendingPatch: { ...user.pendingPatch, ...patch } },
+  ]);
 }
 
 export function getCoachSettings({
@@ -30,11 +32,9 @@ export function updateCoachSettings(
   data: AccountData,
   patch: Partial<CoachSettings>,
 ): Promise<void> {
-  return data.coachSettings.saveRecord({
-    ...getCoachSettings(data),
-    ...patch,
-    id: data.userId,
-  });
+  return data.coachSettings.editRecords(() => [
+    { ...getCoachSettings(data), ...patch, id: data.userId },
+  ]);
 }
 
 /** Stores a new activity with its track, or replaces both. Repeating it after a crash is safe. */

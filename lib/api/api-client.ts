@@ -39,6 +39,8 @@ async function fetchText(
   init: RequestInit,
   signal?: AbortSignal,
 ): Promise<{ status: number; text: string }> {
+  if (signal?.aborted)
+    throw new ConnectionError(`${init.method} request was aborted`);
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);

@@ -6,6 +6,7 @@ import {
   type AccountData,
 } from "@/lib/account/account-data";
 import { openAccount, type Account } from "@/lib/account/open-account";
+import { createApiClient } from "@/lib/api/api-client";
 import { ConnectionError } from "@/lib/api/errors";
 import type { Services } from "@/lib/platform/services";
 import type { Database } from "@/lib/storage/database";
@@ -94,16 +95,28 @@ export class Session {
     account: Account,
     mode: "keepUnsynced" | "eraseAll",
   ): Promise<void> {
-    const shouldKeepData =
-      mode === "keepUnsynced" &&
-      (await account.hasLocalOnlyData().catch(() => true));
     await this.services.keyValueStore.removeItem(USER_ID_KEY);
     this.store.setState({ status: "signedOut", account: null });
     await account.closeAccount();
-    // Signing out also works offline; the discarded token then expires on the server.
-    await account.api.requestJson("DELETE", "/auth/session").catch(() => {});
+    const token = await this.readToken(account.userId).catch(() => null);
+    // The app can be closed at any moment, so the device does not wait for the server.
+    const revocation = token && this.revokeToken(token);
     await this.discardToken(account.userId);
+    const shouldKeepData =
+      mode === "keepUnsynced" &&
+      (await account.hasLocalOnlyData().catch(() => true));
     if (!shouldKeepData) await eraseAccountData(account);
+    await revocation;
+  }
+
+  /** Never rejects: a token that is discarded offline expires on the server. */
+  private revokeToken(token: string): Promise<void> {
+    return createApiClient(this.services.apiUrl, {
+      getToken: async () => token,
+      reportInvalidToken: () => {},
+    })
+      .requestJson("DELETE", "/auth/session")
+      .catch(() => {});
   }
 
   private async expireToken(userId: string, token: string): Promise<void> {

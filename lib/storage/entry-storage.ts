@@ -29,13 +29,20 @@ export interface EntryStorage<Item> {
 
 const REVISION_KEY = "revision";
 
-/** Stores one entry per key. `assertWritable` rejects when another app instance owns the data. */
+/** Each guard rejects when another app instance owns the data. */
+export interface StorageGuards {
+  assertReadable?(): Promise<void>;
+  assertWritable?(): Promise<void>;
+}
+
+/** Stores one entry per key. */
 export function createKeyValueEntryStorage<Item>(
   store: KeyValueStore,
-  assertWritable?: () => Promise<void>,
+  { assertReadable, assertWritable }: StorageGuards = {},
 ): EntryStorage<Item> {
   return {
     async readAll() {
+      await assertReadable?.();
       const ids = (await store.getAllKeys()).filter(
         (key) => key !== REVISION_KEY,
       );

@@ -17,7 +17,7 @@ export function createActivityResource(
       const createdActivity = isOnServer
         ? null
         : await resource.putRecord(activity, isOnServer);
-      if (activity.trackChunkCount > 0) await tracks.uploadTrack(activity);
+      if (activity.trackChunkCount > 0) await tracks.uploadTrack(activity, api);
       return createdActivity ?? resource.putRecord(activity, isOnServer);
     },
   };

@@ -9,7 +9,7 @@ import type {
 } from "@/lib/storage/entry-storage";
 import { createTaskQueue, memoizeTask } from "@/lib/storage/task-queue";
 
-export interface CollectionState<Item> {
+interface CollectionState<Item> {
   isLoaded: boolean;
   /** In no particular order. The array's identity changes only when a record does. */
   records: readonly Item[];
@@ -58,10 +58,15 @@ export class Collection<Item extends SyncedRecord> {
     return this.entries.get(id)?.record ?? null;
   }
 
-  /** Validates and stores new or edited records, and queues them for upload. */
-  saveRecords(drafts: readonly Draft<Item>[]): Promise<void> {
+  /**
+   * Validates and stores new or edited records, and queues them for upload.
+   * `getDrafts` receives the records after all earlier writes, so its result reverts none of them.
+   */
+  editRecords(
+    getDrafts: (records: readonly Item[]) => readonly Draft<Item>[],
+  ): Promise<void> {
     return this.commitChanges(() => ({
-      entries: drafts.flatMap((draft) => {
+      entries: getDrafts(this.store.getState().records).flatMap((draft) => {
         const previous = this.entries.get(draft.id);
         if (previous?.record === null) return [];
         // An edit outranks the version that it replaces even when this device's clock is behind.
@@ -80,6 +85,10 @@ export class Collection<Item extends SyncedRecord> {
         ];
       }),
     }));
+  }
+
+  saveRecords(drafts: readonly Draft<Item>[]): Promise<void> {
+    return this.editRecords(() => drafts);
   }
 
   saveRecord(draft: Draft<Item>): Promise<void> {
@@ -141,6 +150,10 @@ export class Collection<Item extends SyncedRecord> {
       removedIds: deletedIds.filter((id) => this.entries.has(id)),
       revision: revision === this.revision ? undefined : revision,
     }));
+  }
+
+  waitForWrites(): Promise<void> {
+    return this.enqueueTask(async () => {});
   }
 
   private commitChanges(getChanges: () => EntryChanges<Item>): Promise<void> {

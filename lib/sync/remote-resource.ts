@@ -28,16 +28,17 @@ export function createSingletonResource<Item extends SyncedRecord>(
   path: string,
   writeMethod: "PUT" | "PATCH",
   userId: string,
+  getBody: (record: Item) => object = (record) => record,
 ): RemoteResource<Item> {
   const requestRecord = async (
     method: "GET" | typeof writeMethod,
-    body?: Item,
+    body?: object,
   ): Promise<Item> => ({
     ...(await api.requestJson<Item>(method, path, { body })),
     id: userId,
   });
   return {
-    putRecord: (record) => requestRecord(writeMethod, record),
+    putRecord: (record) => requestRecord(writeMethod, getBody(record)),
     listChanges: async () => ({
       items: [await requestRecord("GET")],
       deletedIds: [],

@@ -32,7 +32,11 @@ async function uploadEntry<Item>(
   }
 }
 
-/** Resolves to the errors of single entries. Throws an error that every further request would also meet. */
+function isInternalServerError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 500;
+}
+
+/** Resolves to the errors of the failed uploads. */
 async function uploadEntries<Item extends SyncedRecord>(
   collection: Collection<Item>,
   remote: RemoteResource<Item>,
@@ -54,14 +58,16 @@ async function uploadEntries<Item extends SyncedRecord>(
         outcome.status === "fulfilled" ? [outcome.value] : [],
       ),
     );
-    for (const outcome of outcomes) {
-      if (outcome.status === "fulfilled") continue;
-      if (!(
-        outcome.reason instanceof ApiError && outcome.reason.status === 500
-      ))
-        throw outcome.reason;
-      errors.push(outcome.reason);
-    }
+    const batchErrors = outcomes.flatMap((outcome) =>
+      outcome.status === "rejected" ? [outcome.reason] : [],
+    );
+    errors.push(...batchErrors);
+    // One record can cause a 500 or a timeout, but a full batch of other failures means an outage.
+    if (
+      batchErrors.length === UPLOAD_BATCH_SIZE &&
+      !batchErrors.some(isInternalServerError)
+    )
+      break;
   }
   return errors;
 }

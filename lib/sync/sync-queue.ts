@@ -1,5 +1,7 @@
 import type { SyncedRecord } from "@roundway/core/schemas/sync";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import type { ApiClient } from "@/lib/api/api-client";
+import { ConnectionError } from "@/lib/api/errors";
 import { createTaskQueue } from "@/lib/storage/task-queue";
 import type { Collection } from "./collection";
 import type { RemoteResource } from "./remote-resource";
@@ -9,7 +11,7 @@ const CHANGE_DEBOUNCE_MS = 200;
 const MIN_RETRY_DELAY_MS = 2000;
 const POLL_INTERVAL_MS = 5 * 60_000;
 
-export interface SyncState {
+interface SyncState {
   isSyncing: boolean;
   /** The failure of the last pass, or `null` if it completed. */
   error: unknown;
@@ -31,19 +33,32 @@ export class SyncQueue {
     hasCompleted: false,
     dirtyCount: 0,
   }));
+  /** The client for the requests of a pass. They fail at once after the pass is aborted. */
+  readonly passApi: ApiClient = {
+    requestJson: (method, path, options) =>
+      this.api.requestJson(method, path, {
+        ...options,
+        signal: this.passController.signal,
+      }),
+  };
+  private passController = new AbortController();
   private readonly targets: SyncTarget[] = [];
   private readonly enqueueTask = createTaskQueue();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private timerDueMs = Infinity;
   private failureCount = 0;
   private isStarted = false;
+  private isStopping = false;
   private waitingPass: Promise<void> | null = null;
   private includeRejected = false;
 
   /** `assertWritable` rejects when another app instance owns the local data. */
-  constructor(private readonly assertWritable: () => Promise<void>) {}
+  constructor(
+    private readonly api: ApiClient,
+    private readonly assertWritable: () => Promise<void>,
+  ) {}
 
-  /** Collections sync in the order in which they are added. */
+  /** Collections sync in the order in which they are added. The first one tests the connection, so its requests must be small. */
   addCollection<Item extends SyncedRecord>(
     collection: Collection<Item>,
     remote: RemoteResource<Item>,
@@ -77,11 +92,15 @@ export class SyncQueue {
     this.schedulePass(0);
   }
 
-  /** Resolves when the pass in progress has ended. */
+  /** Aborts the passes requested so far, and resolves when they have ended. */
   stopSyncing(): Promise<void> {
     this.isStarted = false;
     this.cancelTimer();
-    return this.enqueueTask(async () => {});
+    this.isStopping = true;
+    this.passController.abort();
+    return this.enqueueTask(async () => {
+      this.isStopping = false;
+    });
   }
 
   /** Resolves after a pass that starts later than this call. A failure is reported through `store`. */
@@ -109,14 +128,17 @@ export class SyncQueue {
     this.includeRejected = false;
     this.waitingPass = null;
     this.cancelTimer();
+    if (!this.isStopping) this.passController = new AbortController();
     this.store.setState({ isSyncing: true });
     let error: unknown = null;
     try {
       await this.assertWritable();
       for (const target of this.targets)
-        await target
-          .runSync(includeRejected)
-          .catch((cause: unknown) => (error ??= cause));
+        await target.runSync(includeRejected).catch((cause: unknown) => {
+          error ??= cause;
+          if (target === this.targets[0] && cause instanceof ConnectionError)
+            this.passController.abort();
+        });
     } catch (cause) {
       error = cause;
     }

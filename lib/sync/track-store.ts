@@ -54,12 +54,12 @@ export class TrackStore {
     return chunks.flat();
   }
 
-  async uploadTrack(track: TrackReference): Promise<void> {
+  async uploadTrack(track: TrackReference, api: ApiClient): Promise<void> {
     for (const [index, points] of await this.readChunks(
       track,
       "NOT is_uploaded",
     )) {
-      await this.api.requestJson("PUT", getChunkPath(track, index), {
+      await api.requestJson("PUT", getChunkPath(track, index), {
         body: { points },
       });
       await this.database.runTransaction([

@@ -1,7 +1,16 @@
-import { afterAll, afterEach, beforeAll, expect, test, vi } from "vitest";
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from "vitest";
 import { loadCollections } from "@/lib/account/account-data";
-import { saveActivityWithTrack } from "@/lib/account/records";
+import { saveActivityWithTrack, updateProfile } from "@/lib/account/records";
 import type { Services } from "@/lib/platform/services";
+import { DatabaseLockedError } from "@/lib/platform/storage";
 import { createRuntime, type Runtime } from "@/lib/runtime";
 import { signIn } from "../support/api-client";
 import {
@@ -33,6 +42,22 @@ function disconnectNetwork() {
   vi.stubGlobal("fetch", () =>
     Promise.reject(new TypeError("Network request failed")),
   );
+}
+
+/** Leaves each request without a reply until it is aborted or the test ends. */
+function stallNetwork() {
+  const testEnd = new AbortController();
+  onTestFinished(() => testEnd.abort());
+  const stalledFetch = vi.fn(
+    (_url: string, { signal }: RequestInit) =>
+      new Promise((_, reject) => {
+        if (signal!.aborted) reject();
+        signal!.addEventListener("abort", reject);
+        testEnd.signal.addEventListener("abort", reject);
+      }),
+  );
+  vi.stubGlobal("fetch", stalledFetch);
+  return stalledFetch;
 }
 
 async function countRecords({ session }: Runtime) {
@@ -132,4 +157,64 @@ test("a failed account deletion keeps the session and the data", async () => {
   disconnectNetwork();
   await expect(runtime.session.deleteAccount(account)).rejects.toThrow();
   expect(await countRecords(runtime)).toBe(2);
+});
+
+test("signing out removes the token and the data without waiting for a stalled server", async () => {
+  const { runtime, services, account } = await openDeviceWithUnsyncedData();
+  await account.syncQueue.syncNow();
+  const stalledFetch = stallNetwork();
+  void account.syncQueue.syncNow();
+  await expect.poll(() => stalledFetch).toHaveBeenCalled();
+  void account.syncQueue.syncNow();
+
+  void runtime.session.signOut(account);
+  await expect
+    .poll(() => account.keyValueStore.getAllKeys(), { timeout: 5000 })
+    .toEqual([]);
+  expect(await services.tokenStore.readToken(account.userId)).toBeNull();
+});
+
+test("signing out stops location tracking while another controller is still closing", async () => {
+  const { runtime, services, account } = await openTestDevice(server);
+  await updateProfile(account, { weightKg: 70 });
+  await account.workout.startWorkout({ route: null, activity: "run" });
+  await account.live.publisher.startSharing();
+  const stopTracking = vi.spyOn(services.location, "stopTracking");
+  vi.spyOn(account.health, "stopImporting").mockReturnValue(
+    new Promise(() => {}),
+  );
+
+  void runtime.session.signOut(account);
+  await expect.poll(() => stopTracking).toHaveBeenCalled();
+  expect(account.live.publisher.store.getState().session).toBeNull();
+});
+
+test("a deletion that completes while the account closes uploads at the next sign-in", async () => {
+  const { runtime, account, client } = await openDeviceWithUnsyncedData();
+  await account.syncQueue.syncNow();
+  const [route] = account.routes.store.getState().records;
+  const unsubscribe = runtime.session.store.subscribe(
+    () => void account.routes.deleteRecord(route.id),
+  );
+  await runtime.session.signOut(account);
+  unsubscribe();
+
+  const nextClient = await signIn(server, client.user.email);
+  await runtime.session.signIn(nextClient);
+  await runtime.session.store.getState().account!.syncQueue.syncNow();
+  expect((await nextClient.get("/routes")).body.items).toEqual([]);
+});
+
+test("a second tab that takes over has the records that the first tab saved meanwhile", async () => {
+  const { services, account } = await openDeviceWithUnsyncedData();
+  disconnectNetwork();
+  const openDatabase = vi.fn<Services["openDatabase"]>(() =>
+    Promise.reject(new DatabaseLockedError()),
+  );
+  const secondTab = await restartApp({ ...services, openDatabase });
+  await expect(countRecords(secondTab)).rejects.toThrow(DatabaseLockedError);
+
+  await account.routes.saveRecord(createRouteRecord());
+  openDatabase.mockImplementation(services.openDatabase);
+  expect(await countRecords(secondTab)).toBe(3);
 });

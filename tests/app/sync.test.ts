@@ -1,5 +1,12 @@
 import { afterAll, afterEach, beforeAll, expect, test, vi } from "vitest";
-import { deleteRoute, saveActivityWithTrack } from "@/lib/account/records";
+import {
+  deleteRoute,
+  getCoachSettings,
+  getUser,
+  saveActivityWithTrack,
+  updateCoachSettings,
+  updateProfile,
+} from "@/lib/account/records";
 import { createApiClient, REQUEST_TIMEOUT_MS } from "@/lib/api/api-client";
 import { ConnectionError } from "@/lib/api/errors";
 import {
@@ -91,6 +98,62 @@ test("an edit wins over the version it replaces on a device whose clock is behin
   await account.routes.saveRecord({ ...route, name: "Edited" });
   await account.syncQueue.syncNow();
   expect((await client.get(`/routes/${route.id}`)).body.name).toBe("Edited");
+});
+
+test("two edits in quick succession both apply", async () => {
+  const { account } = await openDevice();
+  await Promise.all([
+    updateProfile(account, { weightKg: 70 }),
+    updateProfile(account, { units: "mi" }),
+    updateCoachSettings(account, { style: "push" }),
+    updateCoachSettings(account, { promptEveryKm: 2 }),
+  ]);
+  expect(getUser(account)).toMatchObject({ weightKg: 70, units: "mi" });
+  expect(getCoachSettings(account)).toMatchObject({
+    style: "push",
+    promptEveryKm: 2,
+  });
+});
+
+test("a profile edit made offline keeps the fields that another device has changed since", async () => {
+  const { account, client } = await openDevice();
+  await updateProfile(account, { weightKg: 70 });
+  await account.syncQueue.syncNow();
+  await updateProfile(account, { units: "mi" });
+  await client.patch("/me", { weightKg: 65 });
+  await account.syncQueue.syncNow();
+  expect(getUser(account)).toMatchObject({ weightKg: 65, units: "mi" });
+});
+
+test("a pass reports an unreachable server after one request", async () => {
+  const { account } = await openDevice();
+  const failRequest = vi.fn(() => {
+    throw new TypeError("Network request failed");
+  });
+  interceptRequests(failRequest);
+  await account.syncQueue.syncNow();
+  expect(failRequest.mock.calls).toEqual([["GET /me"]]);
+  expect(account.syncQueue.store.getState().error).toBeInstanceOf(
+    ConnectionError,
+  );
+});
+
+test("a route whose upload always times out blocks no other route and no download", async () => {
+  const { account, client } = await openDevice();
+  const routes = [
+    createRouteRecord(),
+    createRouteRecord(),
+    createRouteRecord(),
+  ];
+  await account.routes.saveRecords(routes.slice(0, 2));
+  await client.put(`/routes/${routes[2].id}`, routes[2]);
+  interceptRequests((request) => {
+    if (request.endsWith(routes[0].id)) throw new TypeError("Aborted");
+  });
+  await account.syncQueue.syncNow();
+  const { records, dirtyEntries } = account.routes.store.getState();
+  expect(dirtyEntries.map(({ id }) => id)).toEqual([routes[0].id]);
+  expect(records).toHaveLength(3);
 });
 
 test("an interrupted track upload resumes at the missing chunk", async () => {
