@@ -2,9 +2,9 @@ import { getCellSizeM, type ElevationGrid } from "./elevation-grid";
 
 /** Spikes and pits narrower than this are buildings, trees or radar faults. A 3″ model has averaged them already. */
 const MORPHOLOGY_WINDOW_M = 100;
-const SMOOTHING_WINDOW_M = 600;
+const SMOOTHING_WINDOW_M = 900;
 /** The standard deviation that a surface model shows over flat, built-up ground. */
-const NOISE_DEVIATION_M = 4.5;
+const NOISE_DEVIATION_M = 4;
 
 /**
  * Approximates bare earth from a surface model, in place. An opening and a closing remove
