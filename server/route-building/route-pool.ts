@@ -3,6 +3,7 @@ import { extname } from "node:path";
 import type { Route } from "@roundway/core/schemas/route";
 import { Piscina } from "piscina";
 import { ApiError } from "../http/api-error";
+import { AccountQueues } from "./account-queues";
 import type {
   QueuedTask,
   RouteTask,
@@ -26,10 +27,14 @@ const DEFAULT_LIMITS = {
 
 interface RoutePool {
   /**
-   * @param arrivalTime When the request arrived, in epoch milliseconds.
+   * @param arrivalTimeMs When the request arrived, in epoch milliseconds.
    * @throws ApiError 422 if there is no such route, or 503 if the pool cannot complete `task` in time.
    */
-  runTask(task: RouteTask, arrivalTime: number): Promise<Route[]>;
+  runTask(
+    task: RouteTask,
+    userId: string,
+    arrivalTimeMs: number,
+  ): Promise<Route[]>;
   close(): Promise<void>;
 }
 
@@ -65,14 +70,16 @@ export async function startRoutePool(
   });
   if (regions.length > 0) await pool.run(null, { name: "confirmReady" });
 
-  async function runTask(
+  const accountQueues = new AccountQueues(threadCount);
+
+  async function runInPool(
     task: RouteTask,
-    arrivalTime: number,
+    arrivalTimeMs: number,
   ): Promise<Route[]> {
     if (pool.queueSize >= maxQueuedTaskCount) {
       throw new ServerBusyError("The route queue is full");
     }
-    const deadline = arrivalTime + deadlineMs;
+    const deadline = arrivalTimeMs + deadlineMs;
     const signal = AbortSignal.timeout(
       Math.max(0, deadline - Date.now()) + overrunMs,
     );
@@ -93,5 +100,18 @@ export async function startRoutePool(
     return result.routes;
   }
 
-  return { runTask, close: () => pool.destroy() };
+  return {
+    async runTask(task, userId, arrivalTimeMs) {
+      if (
+        accountQueues.countTasks(userId) >=
+        threadCount + maxQueuedTaskCount
+      ) {
+        throw new ServerBusyError("The account's route queue is full");
+      }
+      return accountQueues.runTask(userId, () =>
+        runInPool(task, arrivalTimeMs),
+      );
+    },
+    close: () => pool.destroy(),
+  };
 }

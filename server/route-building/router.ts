@@ -2,7 +2,7 @@ import { buildRequestSchema } from "@roundway/core/schemas/build-request";
 import { routeSchema } from "@roundway/core/schemas/route";
 import type { Region } from "@roundway/routing/regions/load-region";
 import { Router, type RequestHandler } from "express";
-import { requireSession } from "../auth/require-session";
+import { getSession, requireSession } from "../auth/require-session";
 import { parseInput } from "../http/validation";
 import type { ServerContext, ServerModule } from "../module";
 import { createBuildTask, createReverseTask } from "./create-tasks";
@@ -10,7 +10,7 @@ import { startRoutePool } from "./route-pool";
 
 /** Under load the session lookup waits too, and that counts towards the deadline. */
 const recordArrivalTime: RequestHandler = (_request, response, next) => {
-  response.locals.arrivalTime = Date.now();
+  response.locals.arrivalTimeMs = Date.now();
   next();
 };
 
@@ -29,7 +29,8 @@ export async function createRouteBuildingModule(
       const buildRequest = parseInput(buildRequestSchema, request.body);
       const routes = await pool.runTask(
         createBuildTask(regions, buildRequest),
-        response.locals.arrivalTime,
+        getSession(request).userId,
+        response.locals.arrivalTimeMs,
       );
       response.json({ routes });
     },
@@ -43,7 +44,8 @@ export async function createRouteBuildingModule(
       const route = parseInput(routeSchema, request.body);
       const [reversedRoute] = await pool.runTask(
         createReverseTask(regions, route),
-        response.locals.arrivalTime,
+        getSession(request).userId,
+        response.locals.arrivalTimeMs,
       );
       response.json(reversedRoute);
     },

@@ -221,9 +221,11 @@ describe("route pool", () => {
       ...limits,
     });
     onTestFinished(pool.close);
-    return (count: number) =>
+    return (count: number, userId = "user") =>
       Promise.allSettled(
-        Array.from({ length: count }, () => pool.runTask(TASK, Date.now())),
+        Array.from({ length: count }, () =>
+          pool.runTask(TASK, userId, Date.now()),
+        ),
       );
   }
 
@@ -232,6 +234,20 @@ describe("route pool", () => {
     const success = { status: "fulfilled" };
     expect(await submitTasks(3)).toMatchObject([success, success, BUSY_RESULT]);
     expect(await submitTasks(1)).toMatchObject([success]);
+  });
+
+  test("serves another account ahead of one that has filled its queue", async () => {
+    const submitTasks = await startPool({
+      maxQueuedTaskCount: 5,
+      deadlineMs: 60_000,
+    });
+    const burst = submitTasks(7);
+    const first = await Promise.race([burst, submitTasks(1, "other-user")]);
+    expect(first).toMatchObject([{ status: "fulfilled" }]);
+    expect((await burst).slice(5)).toMatchObject([
+      { status: "fulfilled" },
+      BUSY_RESULT,
+    ]);
   });
 
   test("refuses a task whose deadline passed in the queue", async () => {
@@ -248,9 +264,9 @@ describe("route pool", () => {
     onTestFinished(pool.close);
     const timeout = new AbortController();
     vi.spyOn(AbortSignal, "timeout").mockReturnValueOnce(timeout.signal);
-    const result = pool.runTask(TASK, Date.now());
+    const result = pool.runTask(TASK, "user", Date.now());
     timeout.abort();
     await expect(result).rejects.toMatchObject(BUSY_RESULT.reason);
-    expect(await pool.runTask(TASK, Date.now())).toHaveLength(5);
+    expect(await pool.runTask(TASK, "user", Date.now())).toHaveLength(5);
   });
 });
