@@ -1,3 +1,4 @@
+import { alignFixTimes } from "@/lib/location/align-fix-times";
 import { commonServices } from "../common-services";
 import type { Services } from "../services";
 import { getCalendarPreferences } from "./calendar";
@@ -20,7 +21,7 @@ export function createBrowserServices(): Services {
     contacts: null,
     getCalendarPreferences,
     healthStore: null,
-    location: browserLocation,
+    location: alignFixTimes(browserLocation, commonServices.clock),
     MapFrame: BrowserMapFrame,
     notifications: createBrowserNotifications(),
     openDatabase: openBrowserDatabase,

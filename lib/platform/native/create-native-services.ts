@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { openDatabaseAsync } from "expo-sqlite";
 import { Linking } from "react-native";
+import { alignFixTimes } from "@/lib/location/align-fix-times";
 import { commonServices } from "../common-services";
 import type { Services } from "../services";
 import { DATABASE_NAME, type SqlConnection } from "../storage";
@@ -32,7 +33,7 @@ export function createNativeServices(): Services {
     contacts: nativeContacts,
     getCalendarPreferences,
     healthStore: nativeHealthStore,
-    location: nativeLocation,
+    location: alignFixTimes(nativeLocation, commonServices.clock),
     MapFrame: NativeMapFrame,
     notifications: createNativeNotifications(),
     openDatabase,
