@@ -78,7 +78,11 @@ export function createApiClient(
       options.signal,
     );
     if (status === 204) return undefined as Reply;
-    if (status < 300) return parseReply(text) as Reply;
+    if (status < 300) {
+      // This rejects after a sign-out, so that the caller stores nothing of an erased account.
+      await credentials?.getToken();
+      return parseReply(text) as Reply;
+    }
 
     const reply = apiErrorBodySchema.safeParse(parseReply(text));
     if (!reply.success)

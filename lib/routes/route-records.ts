@@ -27,13 +27,13 @@ export function storeRouteLine(owner: RouteOwner, route: Route): Promise<void> {
   return storeRoute(owner, { ...route, name, saved, createdAt });
 }
 
-/** Replaces each saved option by its record, and drops it once that record is deleted. */
+/** Replaces each saved option by its record, and drops it once that record is deleted. `savedRoutes` is `null` until loaded. */
 export function resolveOptions(
   options: readonly Route[],
-  savedRoutes: readonly Route[],
+  savedRoutes: readonly Route[] | null,
 ): Route[] {
   return options.flatMap((option) =>
-    option.saved
+    option.saved && savedRoutes
       ? (savedRoutes.find(({ id }) => id === option.id) ?? [])
       : option,
   );

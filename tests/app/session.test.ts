@@ -218,3 +218,19 @@ test("a second tab that takes over has the records that the first tab saved mean
   openDatabase.mockImplementation(services.openDatabase);
   expect(await countRecords(secondTab)).toBe(3);
 });
+
+test("a track that arrives after sign-out is not stored", async () => {
+  const { runtime, account } = await openTestDevice(server);
+  await account.syncQueue.stopSyncing();
+  vi.stubGlobal("fetch", async () => {
+    vi.unstubAllGlobals();
+    await runtime.session.signOut(account);
+    return Response.json(createTrackChunk(10));
+  });
+  await expect(
+    account.tracks.loadTrack(createActivityRecord({ trackChunkCount: 1 })),
+  ).rejects.toThrow();
+  expect(
+    await runtime.database.queryRows("SELECT * FROM track_chunks", []),
+  ).toEqual([]);
+});
