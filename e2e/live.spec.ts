@@ -41,7 +41,7 @@ test("acceptance check 9: a second account sees the marker move within 10 s, and
   const watcherPage = await openDevice();
   const [watcher] = await Promise.all([
     openSignedIn(watcherPage),
-    openSignedIn(page, { profile: { displayName: "Ada" } }),
+    openSignedIn(page, { profile: { displayName: "Pacer" } }),
   ]);
   await startFreeWorkout(page);
   await advanceWorkout(page, 10);
@@ -64,12 +64,14 @@ test("acceptance check 9: a second account sees the marker move within 10 s, and
   await finishWorkout(page);
   for (const tab of [watcherPage, secondTab]) {
     await expectSessionEnded(tab);
-    await expect(tab.getByText("Ada has finished the workout.")).toBeVisible();
+    await expect(
+      tab.getByText("Pacer has finished the workout."),
+    ).toBeVisible();
     await expectMetric(tab, "Time", "0:20");
   }
   await getButton(watcherPage, "Done").click();
   await expect(watcherPage.getByRole("tab", { name: "Build" })).toBeVisible();
-  await expect(getButton(watcherPage, "Watch Ada live")).toBeHidden();
+  await expect(getButton(watcherPage, "Watch Pacer live")).toBeHidden();
 });
 
 test("a link returns to the map after sign-in, for an invited address only", async ({

@@ -63,7 +63,7 @@ test("the profile editor follows the units and asks before discarding input", as
   await openTab(page, "Settings");
   await page.getByRole("radio", { name: "Miles" }).click();
   await getButton(page, /154\.3 lb/).click();
-  await page.getByLabel("Name").fill(`  <b>Zoë</b>  "Z" 🏃 `);
+  await page.getByLabel("Name").fill(`  <b>Vélo</b>  "Z" 🏃 `);
   await page.getByLabel("Weight").fill("165 LB");
   await getButton(page, "Back").click();
   await pressDialogButton(page, "Keep editing");
@@ -72,7 +72,7 @@ test("the profile editor follows the units and asks before discarding input", as
   await expect
     .poll(async () => (await account.get("/me")).body)
     .toMatchObject({
-      displayName: `<b>Zoë</b> "Z" 🏃`,
+      displayName: `<b>Vélo</b> "Z" 🏃`,
       weightKg: 74.84,
       units: "mi",
     });

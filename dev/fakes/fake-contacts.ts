@@ -8,15 +8,15 @@ import { TEST_LOGINS } from "../test-logins";
 /** Includes what real address books hold: duplicates, stray spaces, missing names and invalid addresses. */
 const CONTACTS: Contact[] = [
   ...TEST_LOGINS.map(({ label, email }) => ({ name: label, email })),
-  { name: "Zoë Lindqvist", email: "zoe@roundway.test" },
-  { name: "Zoë Lindqvist", email: " Zoe@Roundway.test" },
-  { name: "Amara Okafor", email: "amara@roundway.test" },
-  { name: "Amara Okafor", email: "a.okafor@work.test" },
-  { name: "Dad", email: "peter@roundway.test" },
-  { name: "Jonas Weber", email: "jonas@roundway.test" },
+  { name: "Pacer", email: "pacer@roundway.test" },
+  { name: "Pacer", email: " Pacer@Roundway.test" },
+  { name: "Club Captain", email: "captain@roundway.test" },
+  { name: "Club Captain", email: "captain@work.test" },
+  { name: "Home", email: "home@roundway.test" },
+  { name: "Ride Leader", email: "leader@roundway.test" },
   {
-    name: "María del Carmen Fernández de la Torre",
-    email: "maria.del.carmen.fernandez@running-club.test",
+    name: "Équipe de course du dimanche matin",
+    email: "equipe.du.dimanche.matin@running-club.test",
   },
   { name: "", email: "coach@running-club.test" },
   { name: "Physio", email: "ask at the desk" },

@@ -32,9 +32,9 @@ test("screens of a shared run", async ({
 }) => {
   const watcherPage = await openDevice();
   const [athlete] = await Promise.all([
-    openSignedIn(page, { profile: { displayName: "Mira Haddad" } }),
+    openSignedIn(page, { profile: { displayName: "Trail Runner" } }),
     openSignedIn(watcherPage, {
-      account: await createAccount(server.url, {}, "zoe@roundway.test"),
+      account: await createAccount(server.url, {}, "pacer@roundway.test"),
     }),
   ]);
   await connectWatch(page);
@@ -43,28 +43,28 @@ test("screens of a shared run", async ({
   await pressStart(page);
   await advanceWorkout(page, 5);
   await startLiveShare(page);
-  await page.getByRole("textbox").fill("sam@");
+  await page.getByRole("textbox").fill("friend@");
   await getButton(page, "Invite").click();
   await expect(page.getByText("Enter an e-mail address")).toBeVisible();
   await captureScreen("live-share-invalid-address");
-  await inviteByEmail(page, "sam@roundway.test");
+  await inviteByEmail(page, "friend@roundway.test");
 
   await getButton(page, "Choose from contacts").click();
   await expect(getButton(page, "Show my contacts")).toBeVisible();
   await captureScreen("live-contacts-access");
   await getButton(page, "Show my contacts").click();
-  await getButton(page, /^Invite Zoë/).click();
+  await getButton(page, /^Invite Pacer/).click();
   await openInvite(watcherPage);
   await captureScreen("live-contacts");
   await getButton(page, "Back").click();
   await expect(page.getByText("1 watching · 2 invited")).toBeVisible();
   await captureScreen("live-share");
 
-  await getButton(page, "Remove Zoë Lindqvist").click();
+  await getButton(page, "Remove Pacer").click();
   await pressDialogButton(page, "Remove");
   await expect(watcherPage.getByText("You need an invite")).toBeVisible();
   await captureScreen("watch-not-invited", watcherPage);
-  await inviteByEmail(page, "zoe@roundway.test");
+  await inviteByEmail(page, "pacer@roundway.test");
   await expect(getAthleteMarker(watcherPage)).toBeVisible();
   await getButton(page, "Stop sharing").click();
   await pressDialogButton(page, "Stop sharing");
@@ -72,7 +72,7 @@ test("screens of a shared run", async ({
   await getButton(watcherPage, "Done").click();
 
   await startLiveShare(page);
-  await getButton(page, "Invite zoe@roundway.test").click();
+  await getButton(page, "Invite pacer@roundway.test").click();
   await openInvite(watcherPage);
   await captureScreen("live-share-recent");
   await getButton(page, "Back").click();
@@ -82,7 +82,7 @@ test("screens of a shared run", async ({
 
   await getButton(page, "Pause").click();
   await expect(watcherPage.getByText("Paused")).toBeVisible();
-  await getButton(watcherPage, "Follow Mira Haddad").click();
+  await getButton(watcherPage, "Follow Trail Runner").click();
   await watcherPage.evaluate(() =>
     window.roundwayDev.clock.advanceTime(60_000),
   );
@@ -105,8 +105,8 @@ test("screens of invites, blocks and a lost connection", async ({
   );
   const { user } = await openSignedIn(page);
   for (const [displayName, email, activity] of [
-    ["Jonas Weber", "jonas@roundway.test", "ride"],
-    ["María del Carmen Fernández de la Torre", "maria@roundway.test", "run"],
+    ["Ride Leader", "leader@roundway.test", "ride"],
+    ["Équipe de course du dimanche matin", "equipe@roundway.test", "run"],
   ]) {
     const sender = await createAccount(server.url, { displayName }, email);
     await createLiveSession(sender, [user.email], { activity });
@@ -114,24 +114,24 @@ test("screens of invites, blocks and a lost connection", async ({
   await expect(getButton(page, /^Watch .* live$/)).toHaveCount(2);
   await captureScreen("live-invites");
 
-  await getButton(page, /^More actions for María/).click();
+  await getButton(page, /^More actions for Équipe/).click();
   await captureScreen("live-invite-menu");
   await pressDialogButton(page, /^Decline invite/);
-  await getButton(page, "More actions for Jonas Weber").click();
+  await getButton(page, "More actions for Ride Leader").click();
   await pressDialogButton(page, /^Block sender/);
   await pressDialogButton(page, "Block");
   await expect(getButton(page, /^Watch .* live$/)).toHaveCount(0);
 
   await openTab(page, "Settings");
   await getButton(page, "Blocked people").click();
-  await expect(getButton(page, "Unblock Jonas Weber")).toBeVisible();
+  await expect(getButton(page, "Unblock Ride Leader")).toBeVisible();
   await captureScreen("live-blocked");
-  await getButton(page, "Unblock Jonas Weber").click();
+  await getButton(page, "Unblock Ride Leader").click();
   await expect(page.getByText("Nobody is blocked")).toBeVisible();
   await captureScreen("live-blocked-empty");
   await getButton(page, "Back").click();
 
-  await getButton(page, "Watch Jonas Weber live").click();
+  await getButton(page, "Watch Ride Leader live").click();
   await expect(
     page.getByRole("heading", { name: "No connection" }),
   ).toBeVisible();

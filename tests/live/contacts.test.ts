@@ -23,26 +23,26 @@ it("lists each valid address once, sorted, and finds it whatever the case and ac
   expoContacts.Contact.getAllDetails.mockResolvedValue([
     {
       fullName: null,
-      emails: [{ address: "zoe@home.test" }, { address: "club@run.test" }],
+      emails: [{ address: "velo@home.test" }, { address: "club@run.test" }],
     },
     {
-      fullName: "Zoë Lind",
+      fullName: "Vélo Shop",
       emails: [
-        { address: " Zoe@Home.test " },
+        { address: " Velo@Home.test " },
         { address: "none" },
         { address: null },
       ],
     },
-    { fullName: "Émile", emails: [{ address: "e@work.test" }] },
+    { fullName: "Équipe", emails: [{ address: "e@work.test" }] },
     { fullName: "No Address", emails: null },
   ]);
   const contacts = createContactList(await nativeContacts.listContacts());
   expect(contacts).toMatchObject([
     { name: "", email: "club@run.test" },
-    { name: "Émile", email: "e@work.test" },
-    { name: "Zoë Lind", email: "zoe@home.test" },
+    { name: "Équipe", email: "e@work.test" },
+    { name: "Vélo Shop", email: "velo@home.test" },
   ]);
-  expect(filterContacts(contacts, " lind  ZOË")).toEqual([contacts[2]]);
-  expect(filterContacts(contacts, "emile work")).toEqual([contacts[1]]);
+  expect(filterContacts(contacts, " shop  VÉLO")).toEqual([contacts[2]]);
+  expect(filterContacts(contacts, "equipe work")).toEqual([contacts[1]]);
   expect(filterContacts(contacts, "")).toEqual(contacts);
 });

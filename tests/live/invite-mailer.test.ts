@@ -3,7 +3,7 @@ import { expect, it, vi } from "vitest";
 
 vi.mock("node:timers/promises", () => ({ setTimeout: async () => {} }));
 
-const ATHLETE = { id: "", displayName: "Ada", email: "ada@roundway.test" };
+const ATHLETE = { id: "", displayName: "Pacer", email: "pacer@roundway.test" };
 
 it.each([
   [0, 1],

@@ -38,14 +38,14 @@ it("delivers an invite to the open inbox, and withdraws it when the session ends
 
 it("mails a link, and admits someone who signs up afterwards", async () => {
   const athlete = await createAccount(server);
-  await athlete.patch("/me", { displayName: "Zoë <b>" });
+  await athlete.patch("/me", { displayName: "Vélo <b>" });
   const email = generateEmail();
   const session = await createLiveSession(athlete, [email]);
   await expect
     .poll(() => server.mailCatcher.listMessages(email), POLL_OPTIONS)
     .toMatchObject([
       {
-        subject: "Follow Zoë <b> live on Roundway",
+        subject: "Follow Vélo <b> live on Roundway",
         text: expect.stringContaining(
           `\n${server.url}/watch/${session.channelId}\n`,
         ),

@@ -139,7 +139,7 @@ it("replies 200 or 401 to writes that race the account's deletion", async () => 
 it("exports all records and tracks across several database pages", async () => {
   const account = await createAccount(server);
   const routes = [1, 2].map(() =>
-    createRouteRecord({ actualKm: 200, name: `"Zoë" \\ <b> 🏃` }),
+    createRouteRecord({ actualKm: 200, name: `"Vélo" \\ <b> 🏃` }),
   );
   for (const route of routes) await account.put(`/routes/${route.id}`, route);
   const activity = createActivityRecord();

@@ -42,10 +42,10 @@ describe("e-mail codes", () => {
   });
 
   it("ignores letter case and stray spaces", async () => {
-    const { user } = await signIn(server, "ada@roundway.test");
-    const { code } = await requestCode("  Ada@Roundway.TEST ");
+    const { user } = await signIn(server, "pacer@roundway.test");
+    const { code } = await requestCode("  Pacer@Roundway.TEST ");
     const spacedCode = ` ${code.slice(0, 3)} ${code.slice(3)}`;
-    const reply = await verifyCode("ADA@roundway.test", spacedCode);
+    const reply = await verifyCode("PACER@roundway.test", spacedCode);
     expect(reply.body.user.id).toBe(user.id);
   });
 
@@ -142,7 +142,7 @@ describe("sessions", () => {
 describe("PATCH /me", () => {
   it("changes only the given profile fields", async () => {
     const account = await signIn(server);
-    const displayName = `Zoë "Z" <b>'); -- 🏃`;
+    const displayName = `Vélo "Z" <b>'); -- 🏃`;
     await account.patch("/me", { displayName, weightKg: 70.5 });
     const reply = await account.patch("/me", { units: "mi", email: "a@b.co" });
     expect(reply.body).toEqual({

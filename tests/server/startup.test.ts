@@ -45,9 +45,10 @@ describe("settings", () => {
     ["PORT", "eighty"],
     ["ANDROID_CERTIFICATE_FINGERPRINTS", "AB:CD"],
   ])("rejects %s=%s without quoting it", (name, value) => {
-    const parse = () => parseSettings({ ...environment, [name]: value });
-    expect(parse).toThrow(`set ${name} to `);
-    expect(parse).not.toThrow(value);
+    const parseEnvironment = () =>
+      parseSettings({ ...environment, [name]: value });
+    expect(parseEnvironment).toThrow(`set ${name} to `);
+    expect(parseEnvironment).not.toThrow(value);
   });
 });
 
@@ -61,15 +62,18 @@ describe("PostgreSQL set-up errors", () => {
     );
     onTestFinished(() => void server.close());
     await once(server.listen(0, "127.0.0.1"), "listening");
-    return `postgres://ada:hunter2@127.0.0.1:${(server.address() as AddressInfo).port}/roundway`;
+    return `postgres://operator:hunter2@127.0.0.1:${(server.address() as AddressInfo).port}/roundway`;
   }
 
   it.each([
-    ["28000", /^PostgreSQL refused .* \(createuser --createdb ada\).*$/],
-    ["28P01", /^The password for PostgreSQL role "ada" .* DATABASE_URL .*$/],
+    ["28000", /^PostgreSQL refused .* \(createuser --createdb operator\).*$/],
+    [
+      "28P01",
+      /^The password for PostgreSQL role "operator" .* DATABASE_URL .*$/,
+    ],
     [
       "42501",
-      /^.* lacks a privilege.* ALTER DATABASE "roundway" OWNER TO "ada".*$/,
+      /^.* lacks a privilege.* ALTER DATABASE "roundway" OWNER TO "operator".*$/,
     ],
   ])("names the cause and fix of SQLSTATE %s", async (sqlState, expected) => {
     const databaseUrl = await startRejectingServer(sqlState);

@@ -86,12 +86,12 @@ describe("development handlers", () => {
 
   it("shows caught mail as text in the inbox", async () => {
     await server.context.mailer.sendMail({
-      to: "ada@roundway.test",
-      subject: "Zoë",
+      to: "pacer@roundway.test",
+      subject: "Vélo",
       text: "<b>🏃</b>",
     });
     const { body } = await server.anonymous.get("/dev/inbox");
-    expect(body).toContain("<h2>Zoë</h2>");
+    expect(body).toContain("<h2>Vélo</h2>");
     expect(body).toContain("&lt;b&gt;🏃&lt;/b&gt;");
   });
 });

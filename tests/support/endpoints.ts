@@ -82,7 +82,7 @@ export async function createPopulatedAccount(server: TestServer) {
     "GET /auth/passkeys": {},
     "DELETE /auth/passkeys/:id": { path: `/auth/passkeys/${reply.body.id}` },
     "GET /me": {},
-    "PATCH /me": { body: { displayName: "Ada", weightKg: 60, units: "mi" } },
+    "PATCH /me": { body: { displayName: "Pacer", weightKg: 60, units: "mi" } },
     "DELETE /me": {},
     "GET /me/export": {},
     "GET /regions": {},
