@@ -44,7 +44,7 @@ export interface DevServerOptions {
   logger?: Logger;
 }
 
-export interface DevServer extends RunningServer {
+interface DevServer extends RunningServer {
   /** `http://localhost:{port}`; passkeys do not work on an IP address. */
   url: string;
   mailCatcher: MailCatcher;

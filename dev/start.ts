@@ -1,7 +1,7 @@
 // `npm run dev`: the real server with a mail catcher, and the dev entry point on Expo's web server.
 import { listRegionIds } from "@roundway/routing/regions/region-files";
 import {
-  DEFAULT_REGIONS_DIRECTORY,
+  getRegionsDirectory,
   loadEnvironmentFile,
 } from "@roundway/server/settings";
 import { exitWithError } from "@roundway/server/startup-error";
@@ -20,8 +20,7 @@ async function startDevelopment(): Promise<void> {
   // A database fault is reported before the slower steps start.
   await createDatabaseIfMissing(getDatabaseUrl());
 
-  const regionsDirectory =
-    process.env.REGIONS_DIRECTORY || DEFAULT_REGIONS_DIRECTORY;
+  const regionsDirectory = getRegionsDirectory();
   const regionIds = await listRegionIds(regionsDirectory);
   if (regionIds.length === 0 || regionIds.includes(SAMPLE_REGION_ID)) {
     console.log("Preparing the generated sample town…");

@@ -1,6 +1,6 @@
 import { ImportError } from "@roundway/routing/import/import-error";
 import {
-  DEFAULT_REGIONS_DIRECTORY,
+  getRegionsDirectory,
   loadEnvironmentFile,
 } from "@roundway/server/settings";
 import { program } from "commander";
@@ -11,9 +11,7 @@ export async function runRegionCommand(
 ): Promise<void> {
   try {
     loadEnvironmentFile();
-    await task(
-      process.env.REGIONS_DIRECTORY?.trim() || DEFAULT_REGIONS_DIRECTORY,
-    );
+    await task(getRegionsDirectory());
   } catch (error) {
     // A system error, such as a full disk, names its cause and path.
     const isExpected =

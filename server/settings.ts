@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { z } from "zod";
 import { StartupError } from "./startup-error";
 
-export const DEFAULT_REGIONS_DIRECTORY = "data/regions";
+const DEFAULT_REGIONS_DIRECTORY = "data/regions";
 const MIN_AUTH_SECRET_LENGTH = 32;
 
 const fingerprintSchema = z
@@ -103,6 +103,11 @@ export type Settings = z.infer<typeof settingsSchema>;
 /** Adds the variables of `./.env`, if that file exists, to those not yet set in `process.env`. */
 export function loadEnvironmentFile(): void {
   if (existsSync(".env")) process.loadEnvFile();
+}
+
+/** Reads `REGIONS_DIRECTORY` for a command that needs no other setting. */
+export function getRegionsDirectory(): string {
+  return process.env.REGIONS_DIRECTORY?.trim() || DEFAULT_REGIONS_DIRECTORY;
 }
 
 /** Validates `environment`, in which a blank value counts as unset. The error never quotes a value. */

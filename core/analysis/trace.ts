@@ -7,17 +7,22 @@ const DEFAULT_MAX_POINT_COUNT = 2000;
 /** A point takes at most 12 characters, so the preview always fits its schema. */
 const MAX_PREVIEW_POINT_COUNT = 150;
 
+export function splitSegments(points: readonly TrackPoint[]): TrackPoint[][] {
+  const segments: TrackPoint[][] = [];
+  points.forEach((point, index) => {
+    if (point.segmentIndex !== points[index - 1]?.segmentIndex)
+      segments.push([]);
+    segments[segments.length - 1].push(point);
+  });
+  return segments;
+}
+
 /** Returns one simplified line per segment. */
 export function getTraceSegments(
   points: readonly TrackPoint[],
   maxPointCount = DEFAULT_MAX_POINT_COUNT,
 ): LatLng[][] {
-  const lines: LatLng[][] = [];
-  points.forEach((point, index) => {
-    if (point.segmentIndex !== points[index - 1]?.segmentIndex) lines.push([]);
-    lines[lines.length - 1].push(point);
-  });
-  return simplifyLines(lines, maxPointCount);
+  return simplifyLines(splitSegments(points), maxPointCount);
 }
 
 export function createPreviewPolyline(

@@ -36,15 +36,17 @@ export interface CoachReport {
   splitIndex: number;
 }
 
+export const TARGET_PACE_FIELDS = {
+  run: "targetPaceSecPerKm",
+  ride: "rideTargetPaceSecPerKm",
+  walk: "walkTargetPaceSecPerKm",
+} as const satisfies Record<ActivityType, keyof CoachSettings>;
+
 export function getTargetPaceSecPerKm(
   settings: CoachSettings,
   activity: ActivityType,
 ): number {
-  return {
-    run: settings.targetPaceSecPerKm,
-    ride: settings.rideTargetPaceSecPerKm,
-    walk: settings.walkTargetPaceSecPerKm,
-  }[activity];
+  return settings[TARGET_PACE_FIELDS[activity]];
 }
 
 export function createCoachReport(

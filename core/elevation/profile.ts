@@ -1,8 +1,14 @@
+import { clamp, interpolate } from "../math/numbers";
+
 /**
  * A route's `elevations[i]` lies `i × ELEVATION_SPACING_M` from its start. The last
  * sample lies at the route's end, so the final interval can be shorter.
  */
 export const ELEVATION_SPACING_M = 25;
+/** The range of elevations on land. */
+export const MIN_ELEVATION_M = -500;
+export const MAX_ELEVATION_M = 9000;
+
 const GRADE_WINDOW_M = 100;
 const GRADE_WINDOW_INTERVAL_COUNT = GRADE_WINDOW_M / ELEVATION_SPACING_M;
 
@@ -39,12 +45,10 @@ export function getGradePct(
     elevations.length - 1,
   );
   if (intervalCount < 1) return 0;
-  const firstIndex = Math.max(
+  const firstIndex = clamp(
+    index - (intervalCount >> 1),
     0,
-    Math.min(
-      index - (intervalCount >> 1),
-      elevations.length - 1 - intervalCount,
-    ),
+    elevations.length - 1 - intervalCount,
   );
   const riseM = elevations[firstIndex + intervalCount] - elevations[firstIndex];
   return (100 * riseM) / (intervalCount * ELEVATION_SPACING_M);
@@ -65,20 +69,14 @@ export function getElevationAt(
   lengthM: number,
   distanceM: number,
 ): number {
-  const index = Math.max(
+  const index = clamp(
+    Math.floor(distanceM / ELEVATION_SPACING_M),
     0,
-    Math.min(
-      Math.floor(distanceM / ELEVATION_SPACING_M),
-      elevations.length - 2,
-    ),
+    elevations.length - 2,
   );
   const startM = index * ELEVATION_SPACING_M;
   const intervalM = Math.min(ELEVATION_SPACING_M, lengthM - startM);
   const fraction =
-    intervalM > 0
-      ? Math.min(1, Math.max(0, (distanceM - startM) / intervalM))
-      : 1;
-  return (
-    elevations[index] + (elevations[index + 1] - elevations[index]) * fraction
-  );
+    intervalM > 0 ? clamp((distanceM - startM) / intervalM, 0, 1) : 1;
+  return interpolate(elevations[index], elevations[index + 1], fraction);
 }

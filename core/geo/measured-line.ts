@@ -1,4 +1,6 @@
+import { clamp } from "../math/numbers";
 import {
+  getAngleDeltaDeg,
   getBearingDeg,
   getDistanceM,
   interpolatePosition,
@@ -45,16 +47,35 @@ export function getPositionAt(line: MeasuredLine, distanceM: number): LatLng {
   return interpolatePosition(
     line.positions[index],
     line.positions[index + 1],
-    Math.min(1, Math.max(0, fraction)),
+    clamp(fraction, 0, 1),
+  );
+}
+
+/** Returns the bearing from the position at `fromM` to that at `toM`. */
+export function getChordBearingDeg(
+  line: MeasuredLine,
+  fromM: number,
+  toM: number,
+): number {
+  return getBearingDeg(getPositionAt(line, fromM), getPositionAt(line, toM));
+}
+
+/** Returns the clockwise change from the line's direction over `chordM` before `fromM` to that after `toM`. */
+export function getTurnDeg(
+  line: MeasuredLine,
+  fromM: number,
+  toM: number,
+  chordM: number,
+): number {
+  return getAngleDeltaDeg(
+    getChordBearingDeg(line, fromM - chordM, fromM),
+    getChordBearingDeg(line, toM, toM + chordM),
   );
 }
 
 /** Returns the direction of the line at `distanceM` from its start. */
 export function getBearingAt(line: MeasuredLine, distanceM: number): number {
-  return getBearingDeg(
-    getPositionAt(line, distanceM - 1),
-    getPositionAt(line, distanceM + 1),
-  );
+  return getChordBearingDeg(line, distanceM - 1, distanceM + 1);
 }
 
 /** Returns the part of `line` between `fromM` and `toM`. */

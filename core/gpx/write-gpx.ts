@@ -1,4 +1,5 @@
 import XmlBuilder from "fast-xml-builder";
+import { splitSegments } from "../analysis/trace";
 import { ELEVATION_SPACING_M, getElevationAt } from "../elevation/profile";
 import type { LatLng } from "../geo/coordinates";
 import { getPositionAt, measureLine } from "../geo/measured-line";
@@ -111,19 +112,16 @@ export function writeActivityGpx({
   activity,
   points,
 }: GpxActivity): string {
-  const segments: { trkpt: XmlElement[] }[] = [];
-  points.forEach((point, index) => {
-    if (point.segmentIndex !== points[index - 1]?.segmentIndex)
-      segments.push({ trkpt: [] });
-    segments[segments.length - 1].trkpt.push({
+  const segments = splitSegments(points).map((segment) => ({
+    trkpt: segment.map((point) => ({
       ...createPoint(point, point.altM),
       time: point.t,
       extensions:
         point.hr === null
           ? undefined
           : { "gpxtpx:TrackPointExtension": { "gpxtpx:hr": point.hr } },
-    });
-  });
+    })),
+  }));
   return writeDocument({
     metadata: { name, time: activity.startedAt },
     trk: { name, type: TRACK_TYPES[activity.type], trkseg: segments },

@@ -44,7 +44,7 @@ export function createAlternative(
   };
 }
 
-/** When the list is full, the oldest alternative on the same course gives way, so that other directions survive. */
+/** When the list is full, the oldest alternative on the same course is evicted, so that other directions are kept. */
 export function addAlternative(
   alternatives: readonly Alternative[],
   hypothesis: Hypothesis,
@@ -66,7 +66,7 @@ export function isBetterMatch(match: LineMatch, other: LineMatch): boolean {
 }
 
 /** What one fix did to the active hypothesis. */
-export interface ActiveStep {
+interface ActiveStep {
   active: Hypothesis;
   activeGainM: number;
   travelledM: number;

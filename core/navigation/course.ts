@@ -10,12 +10,14 @@ import {
   getDistanceM,
 } from "../geo/coordinates";
 import {
+  getChordBearingDeg,
   getPositionAt,
   measureLine,
   sliceLine,
   type MeasuredLine,
 } from "../geo/measured-line";
 import { decodePolyline } from "../geo/polyline";
+import { clamp } from "../math/numbers";
 import type { Maneuver, Route } from "../schemas/route";
 import { findClimbs, type Climb } from "./climbs";
 import { matchPosition } from "./line-matching";
@@ -100,11 +102,9 @@ export function getProfileValue(
   progressM: number,
 ): number {
   // The samples span the route's length, which differs slightly from the decoded line's.
-  const spanM = Math.min(
-    Math.max(
-      course.line.lengthM,
-      (samples.length - 2) * ELEVATION_SPACING_M + 1,
-    ),
+  const spanM = clamp(
+    course.line.lengthM,
+    (samples.length - 2) * ELEVATION_SPACING_M + 1,
     (samples.length - 1) * ELEVATION_SPACING_M,
   );
   return getElevationAt(
@@ -129,10 +129,7 @@ export function findEntryTurn(
 ): Turn | null {
   const angleDeg = getAngleDeltaDeg(
     headingDeg,
-    getBearingDeg(
-      getPositionAt(line, progressM),
-      getPositionAt(line, progressM + TURN_BASELINE_M),
-    ),
+    getChordBearingDeg(line, progressM, progressM + TURN_BASELINE_M),
   );
   if (Math.abs(angleDeg) < MIN_TURN_DEG) return null;
   const side = angleDeg > 0 ? "right" : "left";

@@ -10,7 +10,7 @@ import { clamp } from "../math/numbers";
 /** The cost of moving exactly against the line, expressed as a lateral offset. */
 const OPPOSITE_HEADING_COST_M = 30;
 
-export interface MatchWindow {
+interface MatchWindow {
   fromM: number;
   toM: number;
   expectedM: number;

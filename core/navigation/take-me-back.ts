@@ -13,7 +13,7 @@ import {
 const IGNORED_RETURN_M = 150;
 
 /** Switches to the shorter legal way along the route to the start. */
-export function navigateBack(state: NavigatorState): NavigatorTransition {
+export function navigateToStart(state: NavigatorState): NavigatorTransition {
   if (state.status === "approaching" || state.status === "arrived") {
     return { state, prompts: [{ kind: "takeMeBackUnavailable" }] };
   }

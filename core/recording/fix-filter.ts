@@ -1,3 +1,4 @@
+import { MAX_ELEVATION_M, MIN_ELEVATION_M } from "../elevation/profile";
 import { getDistanceM } from "../geo/coordinates";
 import type { ActivityType } from "../schemas/fields";
 import type { LocationFix } from "../schemas/location-fix";
@@ -21,8 +22,6 @@ const MAX_SUSTAINED_SPEED_MPS: Record<ActivityType, number> = {
 const MAX_BURST_SEC = 20;
 
 const MAX_TIME_MS = Date.UTC(2999, 0);
-const MIN_ALTITUDE_M = -500;
-const MAX_ALTITUDE_M = 9000;
 
 /** Also rejects `null`, which is how JSON stores NaN. */
 function isWithinRange(
@@ -45,7 +44,7 @@ export function sanitizeFix(fix: LocationFix): LocationFix | null {
     isWithinRange(fix.timeMs, 0, MAX_TIME_MS);
   if (!isUsable) return null;
   return fix.altM === null ||
-    isWithinRange(fix.altM, MIN_ALTITUDE_M, MAX_ALTITUDE_M)
+    isWithinRange(fix.altM, MIN_ELEVATION_M, MAX_ELEVATION_M)
     ? fix
     : { ...fix, altM: null };
 }

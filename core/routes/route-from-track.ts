@@ -6,13 +6,10 @@ import {
   getMaxGradePct,
   smoothElevations,
 } from "../elevation/profile";
-import {
-  getAngleDeltaDeg,
-  getBearingDeg,
-  getDistanceM,
-} from "../geo/coordinates";
+import { getDistanceM } from "../geo/coordinates";
 import {
   getPositionAt,
+  getTurnDeg,
   measureLine,
   type MeasuredLine,
 } from "../geo/measured-line";
@@ -60,13 +57,7 @@ function findCorners(line: MeasuredLine): Turn[] {
         distanceM < line.lengthM - TURN_BASELINE_M,
     )
     .map((distanceM) => {
-      const [before, vertex, after] = [-1, 0, 1].map((side) =>
-        getPositionAt(line, distanceM + side * TURN_BASELINE_M),
-      );
-      const angleDeg = getAngleDeltaDeg(
-        getBearingDeg(before, vertex),
-        getBearingDeg(vertex, after),
-      );
+      const angleDeg = getTurnDeg(line, distanceM, distanceM, TURN_BASELINE_M);
       return {
         distanceM,
         side: angleDeg > 0 ? ("right" as const) : ("left" as const),

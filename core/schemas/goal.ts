@@ -4,7 +4,7 @@ import { syncedRecordSchema } from "./sync";
 
 export const GOAL_KINDS = ["distance", "time", "count", "climb"] as const;
 export const GOAL_PERIODS = ["week", "month"] as const;
-export const MAX_GOAL_TARGET = 100_000;
+const MAX_GOAL_TARGET = 100_000;
 
 export const goalSchema = syncedRecordSchema.extend({
   kind: z.enum(GOAL_KINDS),

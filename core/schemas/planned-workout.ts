@@ -8,7 +8,7 @@ import {
 import { MAX_ROUTE_KM } from "./route";
 import { syncedRecordSchema } from "./sync";
 
-export const MAX_REMINDER_MIN = 24 * 60;
+const MAX_REMINDER_MIN = 24 * 60;
 
 export const plannedWorkoutSchema = syncedRecordSchema.extend({
   date: z.iso.date(),

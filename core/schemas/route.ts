@@ -1,5 +1,9 @@
 import { z } from "zod";
-import { getElevationSampleCount } from "../elevation/profile";
+import {
+  getElevationSampleCount,
+  MAX_ELEVATION_M,
+  MIN_ELEVATION_M,
+} from "../elevation/profile";
 import {
   activityTypeSchema,
   createPolylineSchema,
@@ -17,7 +21,7 @@ import { syncedRecordSchema } from "./sync";
 export const MAX_ROUTE_KM = 200;
 export const MAX_SNAP_POINT_COUNT = 10;
 /** The length limit of an OpenStreetMap tag value. */
-const MAX_MAP_NAME_LENGTH = 255;
+export const MAX_MAP_NAME_LENGTH = 255;
 const MAX_MANEUVER_COUNT = 2000;
 
 export const ROUTE_MODES = ["auto", "landmark", "snap"] as const;
@@ -68,7 +72,7 @@ export const routeSchema = syncedRecordSchema.extend({
   actualKm: z.number().positive().max(MAX_ROUTE_KM),
   polyline: routePolylineSchema,
   elevations: z
-    .array(z.number().min(-500).max(9000))
+    .array(z.number().min(MIN_ELEVATION_M).max(MAX_ELEVATION_M))
     .min(2)
     .max(getElevationSampleCount(MAX_ROUTE_KM * 1000)),
   climbM: z.number().nonnegative(),

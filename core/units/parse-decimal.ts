@@ -1,4 +1,4 @@
-export type ParsedDecimal =
+type ParsedDecimal =
   | { value: number }
   | { error: "empty" | "notNumber" | "ambiguous" | "outOfRange" };
 

@@ -1,3 +1,5 @@
+import { foldText } from "../text/fold-text";
+
 export type VoiceCommand =
   | "pause"
   | "resume"
@@ -68,11 +70,7 @@ const AGREEMENT = compilePattern(
 const STOP = compilePattern("stop");
 
 function normalizeTranscript(transcript: string): string {
-  return transcript
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, "")
-    .replace(/[^a-z0-9]+/g, " ");
+  return foldText(transcript).replace(/[^a-z0-9]+/g, " ");
 }
 
 /** Returns `null` for an unknown or negated command ("don't stop"). */

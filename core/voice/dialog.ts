@@ -15,7 +15,7 @@ export interface VoiceDialog {
 
 export const IDLE_VOICE_DIALOG: VoiceDialog = { confirmationDeadlineMs: null };
 
-export interface VoiceTransition {
+interface VoiceTransition {
   dialog: VoiceDialog;
   event: WorkoutEvent | null;
   prompts: Prompt[];

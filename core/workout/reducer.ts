@@ -6,7 +6,7 @@ import {
   getRouteElevation,
   repeatGuidance,
 } from "../navigation/navigator-state";
-import { navigateBack } from "../navigation/take-me-back";
+import { navigateToStart } from "../navigation/take-me-back";
 import { sanitizeFix } from "../recording/fix-filter";
 import {
   createRecorder,
@@ -171,7 +171,7 @@ export function reduceWorkout(
         return createTransition(state, event.timeMs, [
           { kind: "takeMeBackUnavailable" },
         ]);
-      const { state: navigator, prompts } = navigateBack(state.navigator);
+      const { state: navigator, prompts } = navigateToStart(state.navigator);
       return createTransition({ ...state, navigator }, event.timeMs, prompts);
     }
     case "requestStatus": {

@@ -12,7 +12,7 @@ import { createGpsNoise, type GpsNoiseOptions } from "./gps-noise";
 
 const ACCURACY_M = 5;
 
-export interface MovementOptions extends Partial<GpsNoiseOptions> {
+interface MovementOptions extends Partial<GpsNoiseOptions> {
   positions: readonly LatLng[];
   startTimeMs: number;
   speedMps: number;

@@ -2,9 +2,9 @@ import { range, tickStep } from "d3-array";
 
 const TARGET_INTERVAL_COUNT = 3;
 
-export type Interval = readonly [from: number, to: number];
+type Interval = readonly [from: number, to: number];
 
-export interface ValueAxis {
+interface ValueAxis {
   min: number;
   max: number;
   ticks: number[];

@@ -2,6 +2,7 @@ import {
   createTextSchema,
   MAX_NAME_LENGTH,
 } from "@roundway/core/schemas/fields";
+import { cleanText } from "@roundway/core/text/clean-text";
 import {
   parseDecimal,
   type DecimalRules,
@@ -41,10 +42,7 @@ export function createFieldSchema<Output>(
 
 /** A name with its pasted line breaks and repeated spaces collapsed. It can be empty. */
 export const nameFieldSchema = createFieldSchema(
-  z
-    .string()
-    .transform((text) => text.replace(/[\s\p{Cc}]+/gu, " "))
-    .pipe(createTextSchema(MAX_NAME_LENGTH)),
+  z.string().transform(cleanText).pipe(createTextSchema(MAX_NAME_LENGTH)),
   i18n.t("common.nameTooLong", { max: MAX_NAME_LENGTH }),
 );
 

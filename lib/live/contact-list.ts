@@ -1,7 +1,7 @@
 import { emailSchema } from "@roundway/core/schemas/fields";
+import { foldText } from "@roundway/core/text/fold-text";
 import { sort } from "d3-array";
 import type { Contact } from "@/lib/platform/contacts";
-import { normalizeText } from "@/lib/routes/filter-routes";
 
 export interface ListedContact extends Contact {
   searchText: string;
@@ -16,7 +16,7 @@ export function createContactList(
     const email = emailSchema.safeParse(contact.email).data;
     if (!email || contactsByEmail.get(email)?.name) continue;
     const name = contact.name.trim();
-    const searchText = normalizeText(`${name} ${email}`).trim();
+    const searchText = foldText(`${name} ${email}`).trim();
     contactsByEmail.set(email, { name, email, searchText });
   }
   return sort(contactsByEmail.values(), ({ searchText }) => searchText);
@@ -27,7 +27,7 @@ export function filterContacts(
   contacts: readonly ListedContact[],
   query: string,
 ): ListedContact[] {
-  const words = normalizeText(query).split(/\s+/);
+  const words = foldText(query).split(/\s+/);
   return contacts.filter(({ searchText }) =>
     words.every((word) => searchText.includes(word)),
   );

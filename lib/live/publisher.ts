@@ -53,13 +53,13 @@ export class LivePublisher {
     private readonly data: AccountData,
     private readonly workout: WorkoutController,
   ) {
-    const reconcile = (): void => void this.reconcileWithServer();
+    const requestReconciliation = (): void => void this.reconcileWithServer();
     this.subscriptions = [
       workout.subscribeToEvents((update) => this.handleWorkoutEvent(update)),
-      services.subscribeToForeground(reconcile),
-      services.subscribeToReconnect(reconcile),
+      services.subscribeToForeground(requestReconciliation),
+      services.subscribeToReconnect(requestReconciliation),
     ];
-    reconcile();
+    requestReconciliation();
   }
 
   /** Has no effect without an unfinished workout, or if it is shared already. */

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from "@roundway/core/stats/calendar";
 import { getTileKey, type TileAddress } from "@roundway/core/tiles/tile-grid";
 import type { Clock } from "@/lib/platform/services";
 import type { Database, SqlStatement } from "@/lib/storage/database";
@@ -13,7 +14,7 @@ const MAX_UNPINNED_BYTE_COUNT = 50_000_000;
 /** Eviction runs each time this share of the limit has been written. */
 const EVICTION_INTERVAL_SHARE = 0.05;
 /** A read renews a tile's time of use only after this long, since that rewrites its row. */
-const USE_TIME_RESOLUTION_MS = 24 * 3_600_000;
+const USE_TIME_RESOLUTION_MS = MS_PER_DAY;
 
 const KEY_SQL = "user_id = ? AND region_id = ? AND address = ?";
 const EVICTION_SQL = `

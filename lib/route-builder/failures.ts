@@ -21,7 +21,7 @@ export type Remedy =
   | { kind: "removePoint"; pointIndex: number };
 
 /** A failure in the user's words and units, with the action that resolves it. */
-export interface FailureDescription {
+interface FailureDescription {
   message: string;
   remedy?: Remedy;
 }

@@ -1,4 +1,8 @@
 import {
+  MAX_ELEVATION_M,
+  MIN_ELEVATION_M,
+} from "@roundway/core/elevation/profile";
+import {
   getLngScale,
   METERS_PER_DEGREE,
   type Bounds,
@@ -92,12 +96,7 @@ export function sampleGrid(
   return weightSum < MIN_SAMPLE_WEIGHT ? NaN : weightedSumM / weightSum;
 }
 
-const MIN_LAND_ELEVATION_M = -500;
-const MAX_LAND_ELEVATION_M = 9000;
-
 /** Returns `NaN` for a no-data marker or an ocean depth. */
 export function toElevationM(sample: number): number {
-  return sample >= MIN_LAND_ELEVATION_M && sample <= MAX_LAND_ELEVATION_M
-    ? sample
-    : NaN;
+  return sample >= MIN_ELEVATION_M && sample <= MAX_ELEVATION_M ? sample : NaN;
 }

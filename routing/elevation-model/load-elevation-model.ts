@@ -2,7 +2,7 @@ import { isWithinBounds, type Bounds } from "@roundway/core/geo/coordinates";
 import { padBounds } from "@roundway/core/geo/bounds";
 import { NumberList } from "../collections/number-list";
 import { ImportError } from "../import/import-error";
-import { getCoordinateBounds } from "../osm/rings";
+import { getBox } from "../planar/lines";
 import { getTileNameParts } from "./degree-tiles";
 import type { DemReader } from "./dem-sources";
 import {
@@ -33,10 +33,7 @@ export async function loadElevationModel(
   const grids: { grid: ElevationGrid; bounds: Bounds; tileKey: number }[] = [];
   const missingTiles: string[] = [];
   for (const [tileKey, tileCoordinates] of groupByTile(coordinates)) {
-    const bounds = padBounds(
-      getCoordinateBounds(tileCoordinates.toArray()),
-      GRID_MARGIN_M,
-    );
+    const bounds = padBounds(getBox(tileCoordinates.toArray()), GRID_MARGIN_M);
     const sources = await readDem(bounds);
     const grid = sources.length > 0 ? mergeGrids(sources, bounds) : null;
     if (grid) {

@@ -27,7 +27,7 @@ export async function readHgt(
   );
   if (!isNeeded) return null;
 
-  const bytes = decompress(await readFile(filePath), extname(filePath));
+  const bytes = decompressFile(await readFile(filePath), extname(filePath));
   const byteCounts = SIDE_LENGTHS.map((side) => side ** 2 * BYTES_PER_SAMPLE);
   const sideLength = SIDE_LENGTHS[byteCounts.indexOf(bytes.length)];
   if (!sideLength) {
@@ -62,7 +62,7 @@ export async function readHgt(
   return { ...window, elevationsM };
 }
 
-function decompress(bytes: Uint8Array, extension: string): Uint8Array {
+function decompressFile(bytes: Uint8Array, extension: string): Uint8Array {
   switch (extension.toLowerCase()) {
     case ".gz":
       return gunzipSync(bytes);

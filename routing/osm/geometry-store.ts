@@ -3,7 +3,7 @@ import { IdIndex } from "../collections/id-index";
 import { NumberList } from "../collections/number-list";
 
 /** OpenStreetMap stores coordinates with seven decimals. */
-const UNITS_PER_DEGREE = 1e7;
+export const OSM_UNITS_PER_DEGREE = 1e7;
 export const MISSING_NODE = -1;
 
 /** Node positions and the node lists of ways, which later elements refer to by id. */
@@ -17,8 +17,8 @@ export class GeometryStore {
   /** Returns `false` for a duplicate, which merged extracts can contain. */
   addNode(id: number, lat: number, lng: number): boolean {
     if (this.nodeIds.add(id) * 2 < this.nodeCoordinates.length) return false;
-    this.nodeCoordinates.push(Math.round(lng * UNITS_PER_DEGREE));
-    this.nodeCoordinates.push(Math.round(lat * UNITS_PER_DEGREE));
+    this.nodeCoordinates.push(Math.round(lng * OSM_UNITS_PER_DEGREE));
+    this.nodeCoordinates.push(Math.round(lat * OSM_UNITS_PER_DEGREE));
     return true;
   }
 
@@ -55,9 +55,9 @@ export class GeometryStore {
     const units = this.nodeCoordinates.values;
     const coordinates = new Float64Array(nodes.length * 2);
     for (let index = 0; index < nodes.length; index++) {
-      coordinates[index * 2] = units[nodes[index] * 2] / UNITS_PER_DEGREE;
+      coordinates[index * 2] = units[nodes[index] * 2] / OSM_UNITS_PER_DEGREE;
       coordinates[index * 2 + 1] =
-        units[nodes[index] * 2 + 1] / UNITS_PER_DEGREE;
+        units[nodes[index] * 2 + 1] / OSM_UNITS_PER_DEGREE;
     }
     return coordinates;
   }

@@ -1,8 +1,4 @@
-import {
-  getLngScale,
-  METERS_PER_DEGREE,
-  type Bounds,
-} from "@roundway/core/geo/coordinates";
+import { getLngScale, METERS_PER_DEGREE } from "@roundway/core/geo/coordinates";
 
 // A ring is a closed line of interleaved longitude and latitude.
 
@@ -34,15 +30,4 @@ export function isInsideRing(
       isInside = !isInside;
   }
   return isInside;
-}
-
-/** Returns the bounds of interleaved longitudes and latitudes. */
-export function getCoordinateBounds(coordinates: Float64Array): Bounds {
-  const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
-  for (let index = 0; index < coordinates.length; index++) {
-    const axis = index % 2;
-    bounds[axis] = Math.min(bounds[axis], coordinates[index]);
-    bounds[axis + 2] = Math.max(bounds[axis + 2], coordinates[index]);
-  }
-  return bounds;
 }

@@ -3,6 +3,7 @@ import { roundTo } from "@roundway/core/math/numbers";
 import type { PlaceKind } from "@roundway/core/schemas/place";
 import { hasAreaTags } from "../osm/area-tags";
 import { isClosed } from "../osm/assemble-polygons";
+import { cleanName } from "../osm/clean-name";
 import type {
   OsmArea,
   OsmNode,
@@ -116,10 +117,6 @@ export class PlaceCollector implements OsmVisitor {
           : undefined,
     });
   }
-}
-
-function cleanName(name: string): string {
-  return name.replace(/[\p{Cc}\s]+/gu, " ").trim();
 }
 
 function listSearchNames(name: string, tags: OsmTags): string[] {

@@ -16,7 +16,7 @@ interface StreetSection {
   ends: LatLng[];
 }
 
-export interface Street extends StreetSection {
+interface Street extends StreetSection {
   name: string;
 }
 

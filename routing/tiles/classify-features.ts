@@ -4,6 +4,7 @@ import type {
   PointLayer,
 } from "@roundway/core/tiles/tile-schema";
 import type { OsmTags } from "../osm/osm-visitor";
+import { isTagSet } from "../profiles/tag-values";
 
 /** A layer and the lowest map zoom that shows the feature. */
 export type Classification<Layer> = readonly [layer: Layer, minZoom: number];
@@ -110,10 +111,6 @@ const PATH_LAYERS = new Set<LineLayer>(["path", "cycleway", "steps"]);
 /** These run beside or across a street that is drawn already. */
 const ROADSIDE_PATHS = new Set(["sidewalk", "crossing", "traffic_island"]);
 const MINOR_SERVICES = new Set(["driveway", "parking_aisle", "drive-through"]);
-
-function isTagSet(value: string | undefined): boolean {
-  return value !== undefined && value !== "no";
-}
 
 function isPrivate(tags: OsmTags): boolean {
   const access = tags.foot ?? tags.access;

@@ -2,7 +2,8 @@ import type { Bounds } from "@roundway/core/geo/coordinates";
 import type { TileLayer } from "@roundway/core/tiles/tile-schema";
 import Flatbush from "flatbush";
 import { NumberList } from "../collections/number-list";
-import { getCoordinateBounds } from "../osm/rings";
+import { OSM_UNITS_PER_DEGREE } from "../osm/geometry-store";
+import { getBox } from "../planar/lines";
 import type { Position } from "./geometry";
 
 interface FeatureAttributes {
@@ -18,8 +19,6 @@ export interface StoredFeature extends FeatureAttributes {
   endOffset: number;
 }
 
-const UNITS_PER_DEGREE = 1e7;
-
 /** Holds a region's features with all coordinates in one integer array, at 8 bytes a position. */
 export class FeatureStore {
   readonly features: StoredFeature[] = [];
@@ -34,7 +33,7 @@ export class FeatureStore {
     for (const ring of rings) {
       this.ringValues.push(ring.length);
       for (let index = 0; index < ring.length; index++) {
-        this.ringValues.push(Math.round(ring[index] * UNITS_PER_DEGREE));
+        this.ringValues.push(Math.round(ring[index] * OSM_UNITS_PER_DEGREE));
       }
     }
     const endOffset = this.ringValues.length;
@@ -56,8 +55,8 @@ export class FeatureStore {
       const ring: Position[] = [];
       for (offset++; offset < ringEnd; offset += 2) {
         ring.push([
-          values[offset] / UNITS_PER_DEGREE,
-          values[offset + 1] / UNITS_PER_DEGREE,
+          values[offset] / OSM_UNITS_PER_DEGREE,
+          values[offset + 1] / OSM_UNITS_PER_DEGREE,
         ]);
       }
       rings.push(ring);
@@ -85,8 +84,8 @@ export class FeatureStore {
     const outerRing = new Float64Array(
       values.subarray(startOffset + 1, startOffset + 1 + values[startOffset]),
     );
-    return getCoordinateBounds(outerRing).map(
-      (value) => value / UNITS_PER_DEGREE,
+    return getBox(outerRing).map(
+      (value) => value / OSM_UNITS_PER_DEGREE,
     ) as Bounds;
   }
 }

@@ -5,6 +5,7 @@ import {
 } from "@roundway/core/geo/coordinates";
 import { getSum } from "@roundway/core/math/numbers";
 import polylabel from "polylabel";
+import { OSM_UNITS_PER_DEGREE } from "../osm/geometry-store";
 
 export type Position = [lng: number, lat: number];
 
@@ -61,7 +62,7 @@ export function isClosed(line: readonly Position[]): boolean {
 }
 
 function getPositionKey([lng, lat]: Position): string {
-  return `${Math.round(lng * 1e7)},${Math.round(lat * 1e7)}`;
+  return `${Math.round(lng * OSM_UNITS_PER_DEGREE)},${Math.round(lat * OSM_UNITS_PER_DEGREE)}`;
 }
 
 /** Joins lines that share an end into chains. Only an `undirected` join reverses lines. */

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 
-export interface ServerProcess {
+interface ServerProcess {
   pid: number;
   port: number;
   /** Sends `signal` and returns the exit status. */

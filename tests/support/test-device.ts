@@ -19,7 +19,7 @@ export function createMemoryKeyValueStore(): KeyValueStore {
 }
 
 /** Opens real SQLite in memory. */
-export async function openMemoryConnection(): Promise<SqlConnection> {
+async function openMemoryConnection(): Promise<SqlConnection> {
   return createSqlConnection(new (await initSqlJs()).Database());
 }
 

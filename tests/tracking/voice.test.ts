@@ -91,7 +91,7 @@ describe("finish", () => {
     },
   );
 
-  test("gives way to another command", () => {
+  test("is replaced by another command", () => {
     expect(
       interpretSpeech(question.dialog, ["okay how far"], 5000).event.type,
     ).toBe("requestDistance");
