@@ -51,22 +51,24 @@ export function SummaryMetrics({
           <View
             key={index}
             style={[
-              styles.row,
+              styles.section,
               index > 0 && {
                 borderTopWidth: 1,
                 borderTopColor: palette.divider,
               },
             ]}
           >
-            {row.map(([name, quantity]) => (
-              <Metric
-                key={name}
-                label={t(`workout.metric.${name}`)}
-                quantity={quantity}
-                variant={index === 0 ? "title" : "section"}
-                style={styles.metric}
-              />
-            ))}
+            <View style={styles.row}>
+              {row.map(([name, quantity]) => (
+                <Metric
+                  key={name}
+                  label={t(`workout.metric.${name}`)}
+                  quantity={quantity}
+                  variant={index === 0 ? "title" : "section"}
+                  style={styles.metric}
+                />
+              ))}
+            </View>
           </View>
         ),
       )}
@@ -75,9 +77,9 @@ export function SummaryMetrics({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
+  row: { flexDirection: "row", flexWrap: "wrap" },
+  // Yoga would count padding on the row itself into the metrics' percentage width.
+  section: {
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.md,
   },
