@@ -4,7 +4,7 @@ interface FileDescription {
   mimeType: string;
 }
 
-/** Each method opens the share sheet on a phone. A browser saves a file instead. */
+/** Sharing opens the share sheet on a phone. A browser saves a file instead. */
 export interface SharingService {
   shareFile(
     file: FileDescription & { content: string | Uint8Array<ArrayBuffer> },
@@ -18,4 +18,6 @@ export interface SharingService {
     message: string;
     url: string;
   }): Promise<{ isCopied: boolean }>;
+  /** Deletes the copies that sharing left in the app's storage. */
+  deleteSharedFiles(): Promise<void>;
 }

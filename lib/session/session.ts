@@ -102,6 +102,7 @@ export class Session {
     // The app can be closed at any moment, so the device does not wait for the server.
     const revocation = token && this.revokeToken(token);
     await this.discardToken(account.userId);
+    await this.services.sharing.deleteSharedFiles().catch(console.warn);
     const shouldKeepData =
       mode === "keepUnsynced" &&
       (await account.hasLocalOnlyData().catch(() => true));

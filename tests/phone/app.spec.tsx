@@ -10,7 +10,12 @@ import {
 } from "@testing-library/react-native/pure";
 import { File } from "expo-file-system";
 import { router } from "expo-router";
-import { AccessibilityInfo, Keyboard, Platform } from "react-native";
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Keyboard,
+  Platform,
+} from "react-native";
 import { MovementSimulator } from "@/dev/simulation/movement-simulator";
 import {
   checkScreen,
@@ -28,8 +33,21 @@ const EMAIL = `${Platform.OS}@roundway.test`;
 const TURN_AND_SPLIT_PATTERN = /^(?=.*In \d+ metres, ).* 1 kilometre\b/;
 const consoleMessages: string[] = [];
 
-/** Returns a runner at the start of the route that the map was last given. */
-function createRunner() {
+async function signInByCode() {
+  await checkScreen("sign-in", "Send me a code");
+  await fillField("E-mail address", EMAIL);
+  await pressControl("Send me a code");
+  await checkScreen("sign-in", "Check your inbox");
+  await fillField("Code", await readSignInCode(EMAIL));
+}
+
+/** Starts the open route, and returns a runner on the line that the map was given. */
+async function startRoute() {
+  await pressControl("Start");
+  await checkScreen("workout", "GPS ready");
+  await pressControl("Start run");
+  await pressControl("Got it, start");
+  await findView("Pause");
   const { addedPolyline } = device.mapMessages
     .flatMap(({ lines = [] }) => lines)
     .findLast(
@@ -44,7 +62,7 @@ function createRunner() {
 
 async function readSharedFile(extension: string) {
   await waitFor(() => expect(device.sharedUris.at(-1)).toContain(extension));
-  return new File(device.sharedUris.pop()!).text();
+  return new File(device.sharedUris.at(-1)!).text();
 }
 
 beforeAll(() => {
@@ -74,12 +92,7 @@ test("runs without the built-ins that phones lack", () => {
 });
 
 test("signs in and completes onboarding", async () => {
-  await checkScreen("sign-in", "Send me a code");
-  await fillField("E-mail address", EMAIL);
-  await pressControl("Send me a code");
-  await checkScreen("sign-in", "Check your inbox");
-  await fillField("Code", await readSignInCode(EMAIL));
-
+  await signInByCode();
   await checkScreen("onboarding", "Welcome to Roundway");
   await fillField("Weight", "70,5");
   await pressControl("Continue");
@@ -119,12 +132,7 @@ test("builds, saves and shares a loop", async () => {
 });
 
 test("records a workout with spoken turns", async () => {
-  await pressControl("Start");
-  await checkScreen("workout", "GPS ready");
-  await pressControl("Start run");
-  await pressControl("Got it, start");
-  await findView("Pause");
-  await deliverFixes(createRunner(), 240);
+  await deliverFixes(await startRoute(), 240);
   await checkScreen("workout", /^1\.[12]\d$/);
   expect(device.spokenTexts.join(" ")).toMatch(TURN_AND_SPLIT_PATTERN);
 });
@@ -227,13 +235,32 @@ test("announces an error, and closes the keyboard before a sheet opens", async (
   await pressControl("Discard");
 });
 
+if (Platform.OS === "android") {
+  test("closes only the sheet on the back button", async () => {
+    await pressControl("Sign out");
+    await findView("Sign out?");
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    await checkScreen("(tabs)/settings", EMAIL);
+    expect(screen.queryByText("Sign out?")).toBeNull();
+  });
+}
+
+test("deletes the token and the shared files on sign-out", async () => {
+  const listSharedFiles = () =>
+    device.sharedUris.filter((uri) => new File(uri).exists);
+  expect(listSharedFiles()).toHaveLength(2);
+  await pressControl("Sign out");
+  await findView("Sign out?");
+  await pressControl("Sign out");
+  await waitFor(() => expect(listSharedFiles()).toEqual([]));
+  expect(device.keychain.size).toBe(0);
+  await signInByCode();
+});
+
 test("resumes a workout after a background launch, with no view and no timer", async () => {
   await pressControl("Routes");
   await pressControl(/Queen's Park/);
-  await pressControl("Start");
-  await pressControl("Start run");
-  await findView("Pause");
-  const runner = createRunner();
+  const runner = await startRoute();
   await deliverFixes(runner, 20);
 
   screen.unmount();

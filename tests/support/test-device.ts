@@ -57,6 +57,7 @@ export async function createTestServices(
     openSystemSettings: null,
     passkeys: null,
     playHaptic: null,
+    sharing: { deleteSharedFiles: async () => {} },
     speechOutput: null,
     speechRecognizer: null,
     subscribeToForeground: () => () => {},

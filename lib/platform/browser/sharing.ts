@@ -30,4 +30,5 @@ export const browserSharing: SharingService = {
     });
     return { isCopied: false };
   },
+  async deleteSharedFiles() {},
 };
