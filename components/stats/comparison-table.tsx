@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   header: { paddingTop: 0, borderTopWidth: 0 },
-  label: { flex: 3 },
+  label: { flex: 3.5 },
   value: { flex: 4, textAlign: "right" },
   primaryValue: { fontWeight: "800" },
 });
