@@ -1,11 +1,21 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import {
+  AppState,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  View,
+} from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useStore } from "zustand";
 import { Announcement } from "@/components/ui/announcement";
 import { CONTENT_COLUMN, RADIUS } from "@/constants/layout";
 import { MAX_FONT_SCALE } from "@/constants/typography";
-import { runToastAction, toastStore } from "@/lib/feedback/toast";
+import {
+  flushToastExpiry,
+  runToastAction,
+  toastStore,
+} from "@/lib/feedback/toast";
 
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 76;
@@ -13,6 +23,13 @@ const BOTTOM_OFFSET = 76;
 /** Stays mounted, because `KeyboardAvoidingView` ignores a keyboard that opened earlier. */
 export function ToastHost(): ReactNode {
   const { toast } = useStore(toastStore);
+  // A phone suspends timers in the background, and can then end the process.
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "background") flushToastExpiry();
+    });
+    return () => subscription.remove();
+  }, []);
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -31,6 +31,11 @@ export function showToast(toast: Toast): void {
   );
 }
 
+/** Runs a pending `onExpire` now, for when its timer may never fire. */
+export function flushToastExpiry(): void {
+  if (toastStore.getState().toast?.onExpire) replaceToast(null)?.onExpire?.();
+}
+
 export function runToastAction(): void {
   replaceToast(null)?.action?.onPress();
 }

@@ -24,6 +24,7 @@ import {
   findView,
   launchApp,
   pressControl,
+  setAppState,
   uncheckedScreens,
 } from "./support/app-driver";
 import { device } from "./support/device";
@@ -131,8 +132,11 @@ test("builds, saves and shares a loop", async () => {
   expect(await readSharedFile(".png")).toBe("PNG");
 });
 
-test("records a workout with spoken turns", async () => {
-  await deliverFixes(await startRoute(), 240);
+test("records a workout and speaks its turns with the screen off", async () => {
+  const runner = await startRoute();
+  setAppState("background");
+  await deliverFixes(runner, 240);
+  setAppState("active");
   await checkScreen("workout", /^1\.[12]\d$/);
   expect(device.spokenTexts.join(" ")).toMatch(TURN_AND_SPLIT_PATTERN);
 });
@@ -184,6 +188,17 @@ test("sets a goal and plans a workout", async () => {
   await checkScreen("(tabs)/plan/goals", /20 km a week/);
   await pressControl("Coach");
   await checkScreen("(tabs)/plan/coach", "What you'll hear");
+});
+
+test("completes an undoable deletion when the app leaves the screen", async () => {
+  await pressControl("Goals");
+  await pressControl(/^More actions for .* 20 km a week/);
+  await pressControl("Delete");
+  await findView("Undo");
+  act(() => setAppState("background"));
+  expect(screen.queryByText("Undo")).toBeNull();
+  setAppState("active");
+  await checkScreen("(tabs)/plan/goals", "No goals yet");
 });
 
 test("watches a friend's workout", async () => {
@@ -261,6 +276,7 @@ test("resumes a workout after a background launch, with no view and no timer", a
   await pressControl("Routes");
   await pressControl(/Queen's Park/);
   const runner = await startRoute();
+  setAppState("background");
   await deliverFixes(runner, 20);
 
   screen.unmount();

@@ -104,14 +104,18 @@ export async function fillField(label: Name, text: string) {
   fireEvent.changeText(input, text);
 }
 
-/** Advances the clock and `simulator`, and delivers the fixes to the location task. The screen is off until the last one. */
+export function setAppState(state: "active" | "background") {
+  if (AppState.currentState === state) return;
+  AppState.currentState = state;
+  for (const listener of [...device.appStateListeners]) listener(state);
+}
+
+/** Advances the clock and `simulator`, and delivers the fixes to the location task. */
 export async function deliverFixes(
   simulator: MovementSimulator,
   durationSec: number,
 ) {
-  const fixes = simulator.advance(durationSec);
-  for (const fix of fixes) {
-    AppState.currentState = fix === fixes.at(-1) ? "active" : "background";
+  for (const fix of simulator.advance(durationSec)) {
     device.clockOffsetMs += fix.timeMs - Date.now();
     await device.locationTask!({
       data: { locations: [toLocationObject(fix)] },

@@ -5,6 +5,7 @@ import { SAMPLE_START } from "@/dev/sample-region/sample-region";
 export const device = {
   /** Starts in the past, so that simulated workouts end before the server's present. */
   clockOffsetMs: -3_600_000,
+  appStateListeners: new Set<(state: any) => void>(),
   keychain: new Map<string, string>(),
   grantedPermissions: new Set<string>(),
   contacts: [] as { fullName: string; emails: { address: string }[] }[],

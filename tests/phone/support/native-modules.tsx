@@ -3,7 +3,7 @@ import "react-native-gesture-handler/jestSetup";
 import { randomUUID as mockRandomUuid } from "node:crypto";
 import { jest } from "@jest/globals";
 import mockAsyncStorage from "@react-native-async-storage/async-storage/jest/async-storage-mock";
-import { NativeModules } from "react-native";
+import { AppState, NativeModules } from "react-native";
 import mockSafeAreaContext from "react-native-safe-area-context/jest/mock";
 import { device as mockDevice, toLocationObject } from "./device";
 import { MockWebView } from "./mock-web-view";
@@ -17,6 +17,12 @@ Object.assign(globalThis, {
 
 for (const name of ["DatePicker", "TimePicker"])
   NativeModules[`RNC${name}`] = NativeModules[`RNCMaterial${name}`] = {};
+
+AppState.currentState = "active";
+AppState.addEventListener = (_, listener) => {
+  mockDevice.appStateListeners.add(listener);
+  return { remove: () => mockDevice.appStateListeners.delete(listener) };
+};
 
 const getSystemTimeMs = Date.now;
 Date.now = () => getSystemTimeMs() + mockDevice.clockOffsetMs;
