@@ -15,15 +15,17 @@ export function useSavedRoutes(): readonly Route[] {
 
 /** `builtCount` includes the options that were saved and then deleted. */
 export function useBuildResult(): BuildResult & { builtCount: number } {
-  const result = useStore(useAccount().routeBuilder.resultStore);
+  const { routeBuilder, routes } = useAccount();
+  const result = useStore(routeBuilder.resultStore);
+  const isLoaded = useStore(routes.store, (state) => state.isLoaded);
   const savedRoutes = useSavedRoutes();
   return useMemo(
     () => ({
       request: result.request,
       builtCount: result.routes.length,
-      routes: resolveOptions(result.routes, savedRoutes),
+      routes: resolveOptions(result.routes, isLoaded ? savedRoutes : null),
     }),
-    [result, savedRoutes],
+    [result, isLoaded, savedRoutes],
   );
 }
 
