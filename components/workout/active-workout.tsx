@@ -1,10 +1,10 @@
 import { getBounds } from "@roundway/core/geo/coordinates";
-import type { WorkoutState } from "@roundway/core/workout/reducer";
 import {
   getGuidance,
   getWorkoutPosition,
   getWorkoutStatus,
 } from "@roundway/core/workout/selectors";
+import type { WorkoutState } from "@roundway/core/workout/state";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";

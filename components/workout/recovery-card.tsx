@@ -1,6 +1,6 @@
 import { formatDuration } from "@roundway/core/units/duration";
-import type { WorkoutState } from "@roundway/core/workout/reducer";
 import { getWorkoutMetrics } from "@roundway/core/workout/selectors";
+import type { WorkoutState } from "@roundway/core/workout/state";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

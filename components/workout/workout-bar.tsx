@@ -1,9 +1,9 @@
 import { formatDuration } from "@roundway/core/units/duration";
-import type { WorkoutState } from "@roundway/core/workout/reducer";
 import {
   getWorkoutMetrics,
   getWorkoutStatus,
 } from "@roundway/core/workout/selectors";
+import type { WorkoutState } from "@roundway/core/workout/state";
 import { router } from "expo-router";
 import { useContext, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,10 +1,10 @@
 import type { Guidance } from "@roundway/core/navigation/guidance";
-import type { WorkoutState } from "@roundway/core/workout/reducer";
 import {
   getGpsSignal,
   getWorkoutMetrics,
   getWorkoutStatus,
 } from "@roundway/core/workout/selectors";
+import type { WorkoutState } from "@roundway/core/workout/state";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

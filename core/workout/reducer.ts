@@ -22,8 +22,6 @@ import { createPrompt, type Prompt, type PromptContent } from "./prompts";
 import { getGuidance, getWorkoutMetrics } from "./selectors";
 import type { WorkoutState } from "./state";
 
-export type { WorkoutState };
-
 export interface WorkoutTransition {
   state: WorkoutState;
   prompts: Prompt[];

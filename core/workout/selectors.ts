@@ -11,7 +11,7 @@ import type { WorkoutState } from "./state";
 
 const MIN_AVERAGE_PACE_DISTANCE_M = 20;
 
-export type WorkoutStatus = "recording" | "autoPaused" | "paused" | "finished";
+type WorkoutStatus = "recording" | "autoPaused" | "paused" | "finished";
 
 export interface WorkoutMetrics {
   movingSec: number;

@@ -3,11 +3,11 @@ import type { MeasuredLine } from "@roundway/core/geo/measured-line";
 import { clamp } from "@roundway/core/math/numbers";
 import type { ActivityType } from "@roundway/core/schemas/fields";
 import type { LocationFix } from "@roundway/core/schemas/location-fix";
-import type { WorkoutState } from "@roundway/core/workout/reducer";
 import {
   getGuidance,
   getWorkoutStatus,
 } from "@roundway/core/workout/selectors";
+import type { WorkoutState } from "@roundway/core/workout/state";
 import { MovementSimulator } from "../simulation/movement-simulator";
 
 export interface MotionControls {

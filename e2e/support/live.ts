@@ -21,7 +21,7 @@ export async function shareWorkoutWith(page: Page, email: string) {
   await expect(getButton(page, /^Live share is on/)).toBeVisible();
 }
 
-export function getMapFrame(page: Page) {
+function getMapFrame(page: Page) {
   return page.frameLocator('iframe[title="Live map"]');
 }
 

@@ -61,7 +61,7 @@ export async function finishWorkout(page: Page) {
 }
 
 /** Locates a tile of the workout or a metric of the summary. */
-export function getMetric(page: Page, label: string) {
+function getMetric(page: Page, label: string) {
   return page.getByRole("group", { name: new RegExp(`^${label}: `) });
 }
 

@@ -4,7 +4,7 @@ import type {
   LiveSessionRequest,
   SentInvite,
 } from "@roundway/core/schemas/live";
-import type { WorkoutState } from "@roundway/core/workout/reducer";
+import type { WorkoutState } from "@roundway/core/workout/state";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AccountData } from "@/lib/account/account-data";
 import { ApiError } from "@/lib/api/errors";

@@ -5,12 +5,12 @@ import type {
   ChannelFrame,
   LiveUpdate,
 } from "@roundway/core/schemas/live-frames";
-import type { WorkoutState } from "@roundway/core/workout/reducer";
 import {
   getWorkoutMetrics,
   getWorkoutPosition,
   getWorkoutStatus,
 } from "@roundway/core/workout/selectors";
+import type { WorkoutState } from "@roundway/core/workout/state";
 import type { Credentials } from "@/lib/api/api-client";
 import { ReconnectingSocket, type SocketServices } from "./reconnecting-socket";
 

@@ -1,4 +1,4 @@
-import type { CoachSettings } from "@roundway/core/schemas/coach-settings";
+import { TARGET_PACE_FIELDS } from "@roundway/core/coach/coach";
 import type { ActivityType } from "@roundway/core/schemas/fields";
 import type { Route } from "@roundway/core/schemas/route";
 import type { WorkoutSettings } from "@roundway/core/workout/events";
@@ -23,12 +23,6 @@ export interface WorkoutPlan {
   /** Overrides the coach's target for this workout. */
   targetPaceSecPerKm?: number | null;
 }
-
-export const TARGET_PACE_FIELDS = {
-  run: "targetPaceSecPerKm",
-  ride: "rideTargetPaceSecPerKm",
-  walk: "walkTargetPaceSecPerKm",
-} as const satisfies Record<ActivityType, keyof CoachSettings>;
 
 export function getWorkoutSettings(
   data: AccountData,

@@ -15,7 +15,7 @@ const TIMEOUT_MS_PER_CHARACTER = 150;
 export class SpeechQueue {
   private pendingUtterances: Utterance[] = [];
   private currentUtterance: Utterance | null = null;
-  private activeCall: { deadlineMs: number; abort(): void } | null = null;
+  private activeCall: { deadlineMs: number; abortCall(): void } | null = null;
   private drainTask: Promise<void> | null = null;
   private isSuspended = false;
 
@@ -39,7 +39,7 @@ export class SpeechQueue {
   /** Enforces the timeouts where timers are suspended, as in the background on Android. */
   checkTimeout(): void {
     if (this.activeCall && this.clock.getTimeMs() >= this.activeCall.deadlineMs)
-      this.activeCall.abort();
+      this.activeCall.abortCall();
   }
 
   cancelUtterances(): void {
@@ -65,7 +65,7 @@ export class SpeechQueue {
   }
 
   private interruptUtterance(): void {
-    if (this.currentUtterance) this.activeCall?.abort();
+    if (this.currentUtterance) this.activeCall?.abortCall();
   }
 
   private startDraining(): void {
@@ -102,13 +102,13 @@ export class SpeechQueue {
   ): Promise<boolean> {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const isComplete = await new Promise<boolean>((resolve) => {
-      const abort = (): void => resolve(false);
+      const abortCall = (): void => resolve(false);
       this.activeCall = {
         deadlineMs: this.clock.getTimeMs() + timeoutMs,
-        abort,
+        abortCall,
       };
-      timer = setTimeout(abort, timeoutMs);
-      void call.then(() => resolve(true), console.warn).then(abort);
+      timer = setTimeout(abortCall, timeoutMs);
+      void call.then(() => resolve(true), console.warn).then(abortCall);
     });
     clearTimeout(timer);
     this.activeCall = null;

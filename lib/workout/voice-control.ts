@@ -15,7 +15,7 @@ import type {
 import type { Announcer } from "./announcer";
 import type { WorkoutCommand, WorkoutController } from "./workout-controller";
 
-export interface VoiceState {
+interface VoiceState {
   /** `replying` lasts while a command runs, or a question that needs an answer is spoken. */
   phase: "idle" | "listening" | "replying";
   /** The reply to the last utterance, for display. */

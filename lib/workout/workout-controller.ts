@@ -1,14 +1,15 @@
 import type { HeartRateSample } from "@roundway/core/analysis/heart-rate";
 import type { LocationFix } from "@roundway/core/schemas/location-fix";
+import { getUtcOffsetMin } from "@roundway/core/stats/calendar";
 import type { StartEvent, WorkoutEvent } from "@roundway/core/workout/events";
 import {
   reduceWorkout,
   replayWorkout,
   startWorkout,
-  type WorkoutState,
   type WorkoutTransition,
 } from "@roundway/core/workout/reducer";
 import { getWorkoutStatus } from "@roundway/core/workout/selectors";
+import type { WorkoutState } from "@roundway/core/workout/state";
 import { createActivityRecord } from "@roundway/core/workout/to-activity";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AccountData } from "@/lib/account/account-data";
@@ -111,7 +112,7 @@ export class WorkoutController {
         route: plan.route,
         targetPaceSecPerKm: plan.targetPaceSecPerKm ?? null,
         weightKg,
-        utcOffsetMin: -new Date(timeMs).getTimezoneOffset(),
+        utcOffsetMin: getUtcOffsetMin(timeMs),
         settings: getWorkoutSettings(
           this.data,
           this.preferences.getState(),

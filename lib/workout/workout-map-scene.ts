@@ -1,7 +1,7 @@
 import type { Guidance } from "@roundway/core/navigation/guidance";
 import type { LocationFix } from "@roundway/core/schemas/location-fix";
-import type { WorkoutState } from "@roundway/core/workout/reducer";
 import { getTrail, getWorkoutPosition } from "@roundway/core/workout/selectors";
+import type { WorkoutState } from "@roundway/core/workout/state";
 import type { MapLine, MapMarker } from "@/lib/map/map-scene";
 
 export function createPositionMarker({

@@ -140,6 +140,12 @@ test("a search ignores case, accents, apostrophes and word order, and lists the 
   expect(
     filterRoutes(routes, { query: " loop queen’s ", activity: null }),
   ).toEqual([routes[0]]);
+  expect(
+    filterRoutes([createRouteRecord({ name: "Hauptstraße loop" })], {
+      query: "strasse",
+      activity: null,
+    }),
+  ).toHaveLength(1);
   expect(filterRoutes(routes, { query: "", activity: "ride" })).toEqual([
     routes[1],
   ]);

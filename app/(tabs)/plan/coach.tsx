@@ -1,4 +1,7 @@
-import { getTargetPaceSecPerKm } from "@roundway/core/coach/coach";
+import {
+  getTargetPaceSecPerKm,
+  TARGET_PACE_FIELDS,
+} from "@roundway/core/coach/coach";
 import type { CoachSettings } from "@roundway/core/schemas/coach-settings";
 import {
   ACTIVITY_TYPES,
@@ -23,7 +26,6 @@ import { updateCoachSettings } from "@/lib/account/records";
 import { showErrorToast } from "@/lib/feedback/toast";
 import { formatTargetPace } from "@/lib/forms/pace-input";
 import { COACH_INTERVALS } from "@/lib/workout/coach-interval";
-import { TARGET_PACE_FIELDS } from "@/lib/workout/preferences";
 
 export default function CoachScreen(): ReactNode {
   const { t } = useTranslation();
