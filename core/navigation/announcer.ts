@@ -19,6 +19,8 @@ const ANNOUNCEMENT_DISTANCES: Record<ActivityType, AnnouncementDistances> = {
 /** A prompt says its nominal distance while the real one is at least this share of it. */
 const MIN_EARLY_NOMINAL_SHARE = 0.9;
 const MIN_FINAL_NOMINAL_SHARE = 0.5;
+/** Within this multiple of `finalM`, an early prompt would be followed at once by the final one. */
+const MIN_EARLY_TO_FINAL_RATIO = 1.5;
 const DISTANCE_STEP_M = 10;
 const MAX_CHAIN_LENGTH = 4;
 /** Position error can put a turn this far behind although it is still ahead. */
@@ -136,7 +138,9 @@ function announceTurn(
     return { ...next, finalIndex: turnIndex, chainedIndex };
   }
   if (distanceM > earlyM || turnIndex <= state.earlyIndex) return next;
-  if (distanceM > chainM || turnIndex > state.chainedIndex) {
+  const minEarlyM =
+    turnIndex > state.chainedIndex ? MIN_EARLY_TO_FINAL_RATIO * finalM : chainM;
+  if (distanceM > minEarlyM) {
     prompts.push({
       kind: "turn",
       stage: "early",

@@ -59,6 +59,13 @@ describe("turn prompts", () => {
     });
   });
 
+  test("a first leg of 40 m has only its final prompt", () => {
+    const prompts = startRoute("0,0 0,40 400,40 400,0 0,0")
+      .advanceToDistance(35)
+      .getPrompts("turn");
+    expect(prompts).toMatchObject([{ stage: "final", distanceM: 30 }]);
+  });
+
   test("close turns are chained", () => {
     const prompts = startRoute("0,0 0,400 -40,400 -40,900")
       .advanceToDistance(500)
