@@ -22,6 +22,8 @@ import {
 const FIRST_POSITION_FIX_COUNT = 2;
 /** The number of consistent fixes that confirm a jump in position or time. */
 const JUMP_FIX_COUNT = 5;
+/** A step below this share of the distance from the track belongs to the jump. */
+const MAX_JUMP_STEP_SHARE = 0.5;
 /** A later fix needs confirmation, so that one wrong timestamp cannot block all that follow. */
 const MAX_UNCONFIRMED_GAP_SEC = 600;
 const STEP_TOLERANCE_M_PER_NOISE_M = 4;
@@ -246,6 +248,20 @@ function extendSegment(
     : continueStop(draft, track, sample);
 }
 
+/** True if `fix` stays with the rejected samples. Elapsed time alone would soon make their jump look like a sprint. */
+function isJumpPersisting(
+  state: RecorderState,
+  previous: Sample,
+  fix: LocationFix,
+): boolean {
+  const rejected = state.unconfirmedSamples.at(-1);
+  return (
+    rejected !== undefined &&
+    getDistanceM(rejected.fix, fix) <
+      MAX_JUMP_STEP_SHARE * getDistanceM(previous.fix, fix)
+  );
+}
+
 /** Records `sample`, whose fix comes from `sanitizeFix`. */
 export function recordSample(
   state: RecorderState,
@@ -266,7 +282,8 @@ export function recordSample(
     state.track &&
     previous &&
     getIntervalSec(previous.fix, fix) <= MAX_UNCONFIRMED_GAP_SEC &&
-    isContinuation(state, previous, fix)
+    isContinuation(state, previous, fix) &&
+    !isJumpPersisting(state, previous, fix)
   ) {
     draft.track = extendSegment(draft, state.track, sample);
     return draft;

@@ -88,6 +88,18 @@ describe("fix filtering", () => {
     });
   });
 
+  test.each([30, 50, 60])(
+    "a lasting jump of %d m is not a sprint",
+    (lateralOffsetM) => {
+      const { activity } = new WorkoutSimulation()
+        .advanceTime(50)
+        .advanceTime(50, { lateralOffsetM })
+        .finishWorkout();
+      expect(activity.maxSpeedMps).toBeCloseTo(3, 1);
+      expect(activity.distanceM).closeTo(300, 5);
+    },
+  );
+
   test("a drive during a run adds neither distance nor time", () => {
     const { metrics } = new WorkoutSimulation()
       .advanceTime(100)
