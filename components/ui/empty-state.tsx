@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { AppText } from "./app-text";
 import { Button } from "./button";
 import { IconTile, type IconName } from "./icon";
+
+const SHORT_WINDOW_HEIGHT = 640;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -19,9 +21,10 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
-      <IconTile name={icon} size={96} />
+      <IconTile name={icon} size={isShortWindow ? 64 : 96} />
       <View style={styles.text}>
         <AppText role="heading" variant="section" isCentered>
           {title}

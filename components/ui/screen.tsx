@@ -94,7 +94,11 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, { borderTopColor: palette.divider }]}>
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -113,6 +117,7 @@ const styles = StyleSheet.create({
   },
   stackHeader: { minHeight: 56, paddingLeft: SPACING.xs, gap: SPACING.xs },
   footer: {
+    borderTopWidth: 1,
     ...CONTENT_COLUMN,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,

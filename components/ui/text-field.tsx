@@ -4,6 +4,7 @@ import {
   type Control,
   type FieldPathByValue,
   type FieldValues,
+  type RefCallBack,
 } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
@@ -17,6 +18,7 @@ interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, "label" | "error" | "mode"> {
   /** Shown at the end of the input. */
   unitLabel?: string;
+  ref?: RefCallBack;
 }
 
 export function TextField({
@@ -58,24 +60,28 @@ interface FormTextFieldProps<
   name: FieldPathByValue<Input, string>;
 }
 
-/** A `TextField` bound to a react-hook-form field. */
+/** A `TextField` bound to a react-hook-form field. A failed submit focuses it, which scrolls it into view. */
 export function FormTextField<Input extends FieldValues, Output>({
   control,
   name,
   onChangeText,
   ...props
 }: FormTextFieldProps<Input, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   const handleChangeText = (text: string): void => {
-    field.onChange(text);
+    onChange(text);
     onChangeText?.(text);
   };
   return (
     <TextField
       {...props}
-      value={field.value}
+      ref={ref}
+      value={value}
       onChangeText={handleChangeText}
-      onBlur={field.onBlur}
+      onBlur={onBlur}
       errorMessage={fieldState.error?.message}
     />
   );
