@@ -22,9 +22,10 @@ export interface LoopQuery {
   deadline: number;
 }
 
-const DETAILED_NODE_COUNT = 300;
+const DETAILED_NODE_COUNT = 200;
 const DETAILED_NODES_PER_WAYPOINT = 80;
 const HUBS_PER_LOOP = 10;
+const DETAIL_FACTOR = 8;
 /**
  * The search area limits the straight-line round trip through a node, as a share of the
  * target. Only in a sparse network, which has few loops, are longer ones worth a search.
@@ -67,6 +68,16 @@ export function getLoopExtent({
           roundTripM <= targetM + 2 * MAX_START_SHIFT_M)
       );
     },
+  };
+}
+
+/** Returns the extent for a second search: the backbone holds only the most pleasant ways. */
+export function getDetailedLoopExtent(query: LoopQuery): SubgraphExtent {
+  const extent = getLoopExtent(query);
+  return {
+    ...extent,
+    detailedNodeCount: extent.detailedNodeCount * DETAIL_FACTOR,
+    coarsestLevel: findLevel(query.targetM / HUBS_PER_LOOP / DETAIL_FACTOR),
   };
 }
 

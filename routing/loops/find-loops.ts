@@ -10,7 +10,7 @@ import { improveLoop, repairCandidates } from "./local-search";
 import type { Loop, LoopSearch } from "./loop-search";
 import { getOwnScore, OptionSet } from "./option-set";
 
-const MAX_REPEATED_SHARE = 0.148;
+export const MAX_REPEATED_SHARE = 0.148;
 /** Where no true loop fits, a loop at the end of a long approach still beats an out-and-back. */
 const FALLBACK_MAX_REPEATED_SHARE = 0.35;
 const MAX_ENUMERATED_NODE_COUNT = 150;

@@ -63,7 +63,8 @@ function listHalfLoops(
       }
     },
   );
-  return buckets.flat();
+  // `Array.prototype.flat` is much slower in V8.
+  return ([] as HalfLoop[]).concat(...buckets);
 }
 
 /**

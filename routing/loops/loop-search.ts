@@ -16,8 +16,11 @@ export interface Loop {
   /** The share that runs within the corridor of an earlier part; 0 until the loop has a `corridor`. */
   adjacentShare: number;
   corridor: Corridor | null;
-  /** The measured share that lies on each selected option, as far as it is known. */
-  overlapShares: number[];
+  /** The largest share that is known to lie on one selected option. */
+  overlapShare: number;
+  /** How many options the loop has been compared with by links, and how many by geometry. */
+  ratedOptionCount: number;
+  measuredOptionCount: number;
 }
 
 /**
@@ -106,7 +109,9 @@ export class LoopSearch {
       selfCrossingCount,
       adjacentShare: 0,
       corridor: null,
-      overlapShares: [],
+      overlapShare: 0,
+      ratedOptionCount: 0,
+      measuredOptionCount: 0,
     };
     this.candidateKeys.add(key);
     this.candidates.push(loop);

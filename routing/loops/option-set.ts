@@ -25,6 +25,9 @@ const MIN_CORRIDOR_RADIUS_M = 24;
 const CORRIDOR_RADIUS_SHARE = 0.016;
 /** How much more of a loop may run beside itself, as on switchbacks, than may repeat itself. */
 const ADJACENT_ALLOWANCE_SHARE = 0.1;
+/** An overlap is first measured on a subset of the samples, which suffices far from its limit. */
+const COARSE_SAMPLE_STRIDE = 3;
+const MAX_COARSE_OVERLAP_SHARE = 0.5;
 
 export interface RatedLoop {
   loop: Loop;
@@ -81,15 +84,17 @@ export class OptionSet {
   /** Rates `loop` by its geometry, which also finds repeats and overlaps on parallel ways. */
   measureLoop(loop: Loop): RatedLoop {
     const corridor = this.getCorridor(loop);
-    for (const option of this.loops.slice(loop.overlapShares.length)) {
-      const optionCorridor = this.getCorridor(option);
-      const share = corridor.getOverlapShare(optionCorridor);
+    while (loop.measuredOptionCount < this.loops.length) {
+      const other = this.getCorridor(this.loops[loop.measuredOptionCount++]);
+      let share = corridor.getOverlapShare(other, COARSE_SAMPLE_STRIDE);
       // The options are sorted later, so a share near the limit must hold in both directions.
-      loop.overlapShares.push(
-        share > MAX_OVERLAP_SHARE / 2
-          ? Math.max(share, optionCorridor.getOverlapShare(corridor))
-          : share,
-      );
+      if (share > MAX_COARSE_OVERLAP_SHARE) {
+        share = Math.max(
+          corridor.getOverlapShare(other),
+          other.getOverlapShare(corridor),
+        );
+      }
+      loop.overlapShare = Math.max(loop.overlapShare, share);
     }
     return this.rateLoop(loop);
   }
@@ -115,28 +120,23 @@ export class OptionSet {
     return loop.corridor;
   }
 
-  private getOverlapShare({ links, lengthM, overlapShares }: Loop): number {
+  private updateOverlapShare(loop: Loop): number {
     const { chainLengthsM } = this.search.network;
-    let maxShare = 0;
-    for (const share of overlapShares) maxShare = Math.max(maxShare, share);
-    for (
-      let option = overlapShares.length;
-      option < this.loops.length;
-      option++
-    ) {
+    while (loop.ratedOptionCount < this.loops.length) {
+      const optionMask = 1 << loop.ratedOptionCount++;
       let sharedM = 0;
-      for (const link of links) {
-        if (this.chainMasks[link >> 1] & (1 << option)) {
+      for (const link of loop.links) {
+        if (this.chainMasks[link >> 1] & optionMask) {
           sharedM += chainLengthsM[link >> 1];
         }
       }
-      maxShare = Math.max(maxShare, sharedM / lengthM);
+      loop.overlapShare = Math.max(loop.overlapShare, sharedM / loop.lengthM);
     }
-    return maxShare;
+    return loop.overlapShare;
   }
 
   private rateLoop(loop: Loop): RatedLoop {
-    const overlapShare = this.getOverlapShare(loop);
+    const overlapShare = this.updateOverlapShare(loop);
     const distanceError = getDistanceError(loop.lengthM, this.search.targetM);
     const repeatedShare = Math.max(
       loop.repeatedShare,

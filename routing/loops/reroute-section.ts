@@ -10,7 +10,9 @@ import { estimateScore, MAX_DISTANCE_ERROR, REPEAT_WEIGHT } from "./loop-score";
 import type { Loop } from "./loop-search";
 import type { OptionSet, RatedLoop } from "./option-set";
 
-const REPLACEMENT_COUNT = 5;
+/** The trees miss the faults of a via path, so several are traced: more where the faults matter most. */
+const IMPROVEMENT_COUNT = 2;
+const REPAIR_COUNT = 5;
 const OVERLAP_COST_PER_M = 0.4;
 /** A valid loop does not improve by moving farther from the target than this. */
 const MAX_LENGTHENING_SHARE = 0.01;
@@ -92,7 +94,9 @@ export function rerouteSection(
     remainingM: outbound.lengthsM,
   });
 
-  const viaLinks = new BestList<number>(REPLACEMENT_COUNT);
+  const viaLinks = new BestList<number>(
+    isValid ? IMPROVEMENT_COUNT : REPAIR_COUNT,
+  );
   visitViaPaths(
     outbound,
     inbound,

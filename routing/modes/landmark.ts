@@ -1,19 +1,18 @@
 import type { LatLng } from "@roundway/core/geo/coordinates";
-import {
-  MAX_TARGET_KM,
-  ROUTE_OPTION_COUNT,
-} from "@roundway/core/schemas/build-request";
+import { MAX_TARGET_KM } from "@roundway/core/schemas/build-request";
 import { type EdgePoint, getEdgePointPosition } from "../graph/edge-geometry";
 import {
   createLoopSearch,
+  getDetailedLoopExtent,
   getLoopExtent,
   type LoopQuery,
 } from "../loops/create-search";
 import { MAX_DISTANCE_ERROR } from "../loops/loop-score";
+import type { LoopSearch } from "../loops/loop-search";
 import { connectAnchors } from "../network/connect-anchors";
 import { findLinksWithin, routeLegs } from "../network/route-legs";
 import { expandLinks, scaleLinks, sumLinks } from "../network/search-network";
-import { findLevel, type SubgraphExtent } from "../network/select-subgraph";
+import type { SubgraphExtent } from "../network/select-subgraph";
 import { RoutingError } from "../routing-error";
 import { LANDMARK_SNAP_RADIUS_M, LandmarkArea } from "./landmark-area";
 import { planLaps, planLoops, planOutAndBack } from "./plan-loops";
@@ -31,7 +30,6 @@ const LANDMARK_AREA_COST_FACTOR = 0.65;
 const DISTANT_ROUND_TRIP_SHARE = 0.6;
 const SHORTEST_COMFORT_WEIGHT = 0.05;
 const DIRECT_COMFORT_WEIGHTS = [0.3, SHORTEST_COMFORT_WEIGHT];
-const DIRECT_HUBS_PER_LOOP = 80;
 
 interface RoundTrip {
   plan: RoutePlan;
@@ -65,11 +63,11 @@ function createTooFarError(targetM: number, requiredM: number): RoutingError {
   );
 }
 
-function planLoopsThrough(
+function createLandmarkSearch(
   query: LoopQuery,
   area: LandmarkArea,
   extent: SubgraphExtent,
-): RoutePlan[] {
+): LoopSearch {
   const search = createLoopSearch(query, extent);
   const { network } = search;
   scaleLinks(
@@ -77,7 +75,7 @@ function planLoopsThrough(
     findLinksWithin(network, (x, y) => area.isNear(x, y)),
     LANDMARK_AREA_COST_FACTOR,
   );
-  return planLoops(search);
+  return search;
 }
 
 function planRoutesThrough(
@@ -87,28 +85,20 @@ function planRoutesThrough(
 ): RoutePlan[] {
   const roundTripShare = roundTrip.lengthM / query.targetM;
   if (roundTripShare > 1 + MAX_DISTANCE_ERROR) return [];
-  const extent = getLoopExtent(query);
-  let loops = planLoopsThrough(query, area, extent);
-  // The backbone holds pleasant ways, so direct ones need its finer levels.
-  const detailedExtent = {
-    ...extent,
-    coarsestLevel: findLevel(query.targetM / DIRECT_HUBS_PER_LOOP),
-  };
-  for (const comfortWeight of DIRECT_COMFORT_WEIGHTS) {
-    if (
-      loops.length === ROUTE_OPTION_COUNT ||
-      roundTripShare < DISTANT_ROUND_TRIP_SHARE
-    ) {
-      break;
-    }
-    const costModel = query.costModel.withComfortWeight(comfortWeight);
-    const directLoops = planLoopsThrough(
-      { ...query, costModel },
-      area,
-      detailedExtent,
-    );
-    if (directLoops.length > loops.length) loops = directLoops;
-  }
+  const detailedExtent = getDetailedLoopExtent(query);
+  const comfortWeights =
+    roundTripShare < DISTANT_ROUND_TRIP_SHARE ? [1] : DIRECT_COMFORT_WEIGHTS;
+  const loops = planLoops([
+    () => createLandmarkSearch(query, area, getLoopExtent(query)),
+    ...comfortWeights.map((comfortWeight) => () => {
+      const costModel = query.costModel.withComfortWeight(comfortWeight);
+      return createLandmarkSearch(
+        { ...query, costModel },
+        area,
+        detailedExtent,
+      );
+    }),
+  ]);
   if (loops.length > 0) return loops;
   const outAndBack = planOutAndBack(query);
   if (outAndBack.length > 0) return outAndBack;

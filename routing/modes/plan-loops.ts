@@ -1,8 +1,9 @@
 /** The steps that Automatic and Landmark mode share. */
+import { ROUTE_OPTION_COUNT } from "@roundway/core/schemas/build-request";
 import { getEdgePointPosition } from "../graph/edge-geometry";
 import { getLoopExtent, type LoopQuery } from "../loops/create-search";
-import { findLoops } from "../loops/find-loops";
-import type { LoopSearch } from "../loops/loop-search";
+import { findLoops, MAX_REPEATED_SHARE } from "../loops/find-loops";
+import type { Loop, LoopSearch } from "../loops/loop-search";
 import { findOutAndBack } from "../loops/out-and-back";
 import { contractSubgraph } from "../network/contract-subgraph";
 import { expandLinks, getNodePosition } from "../network/search-network";
@@ -12,15 +13,36 @@ import { createPlan, type RoutePlan } from "./route-plan";
 const MIN_LAP_M = 200;
 const LAP_COUNT_GROWTH = 1.25;
 
-export function planLoops(search: LoopSearch): RoutePlan[] {
-  const { network, requiredNodes } = search;
-  return findLoops(search).map(({ links }) => {
-    const waypoints = requiredNodes
-      .filter((node) => links.some((link) => network.linkHeads[link] === node))
-      .slice(0, 1)
-      .map((node) => getNodePosition(network, node));
-    return createPlan(expandLinks(network, links), "loop", waypoints);
-  });
+function createLoopPlan(
+  { network, requiredNodes }: LoopSearch,
+  { links }: Loop,
+): RoutePlan {
+  const waypoints = requiredNodes
+    .filter((node) => links.some((link) => network.linkHeads[link] === node))
+    .slice(0, 1)
+    .map((node) => getNodePosition(network, node));
+  return createPlan(expandLinks(network, links), "loop", waypoints);
+}
+
+/** Runs searches in order until one finds five true loops, and returns the result with the most. */
+export function planLoops(
+  searchFactories: readonly (() => LoopSearch)[],
+): RoutePlan[] {
+  let plans: RoutePlan[] = [];
+  let maxTrueLoopCount = 0;
+  for (const createSearch of searchFactories) {
+    const search = createSearch();
+    const loops = findLoops(search);
+    const trueLoopCount = loops.filter(
+      ({ repeatedShare }) => repeatedShare <= MAX_REPEATED_SHARE,
+    ).length;
+    if (plans.length === 0 || trueLoopCount > maxTrueLoopCount) {
+      plans = loops.map((loop) => createLoopPlan(search, loop));
+      maxTrueLoopCount = trueLoopCount;
+    }
+    if (trueLoopCount === ROUTE_OPTION_COUNT || search.isPastDeadline()) break;
+  }
+  return plans;
 }
 
 /** Returns at most one plan. Its network keeps the dead ends that no loop can use. */

@@ -68,16 +68,16 @@ export class Corridor {
     return false;
   }
 
-  /** Returns the share of this line that lies in `other`. */
-  getOverlapShare(other: Corridor): number {
+  /** Returns the share of this line that lies in `other`, from every `stride`-th sample. */
+  getOverlapShare(other: Corridor, stride = 1): number {
     const { samples, sampleCount } = this;
     let count = 0;
-    for (let sample = 0; sample < sampleCount; sample++) {
+    for (let sample = 0; sample < sampleCount; sample += stride) {
       if (other.containsPoint(samples[2 * sample], samples[2 * sample + 1])) {
         count++;
       }
     }
-    return count / sampleCount;
+    return count / Math.ceil(sampleCount / stride);
   }
 
   /** Returns the share of this closed line that retraces an earlier part. An out-and-back gives 0.5. */
