@@ -25,6 +25,8 @@ const MIN_SHARP_TURN_DEG = 130;
 /** A rounded corner shows its whole angle over chords of this length. */
 const CORNER_CHORD_M = 30;
 const MIN_CORNER_SPACING_M = 35;
+/** Over chords of this length, the offset of a crossing no longer looks like a corner. */
+const CROSSING_CHORD_M = 70;
 
 function describeTurn(turnDeg: number): Movement {
   const action = turnDeg < 0 ? "left" : "right";
@@ -104,26 +106,47 @@ export function buildSteps(
   return groups.flatMap((group) => describeGroup(line, group));
 }
 
+/** Returns whether the line resumes its direction after a street crossing near `distanceM`. */
+function isCrossingOffset(
+  line: MeasuredLine,
+  steps: readonly Step[],
+  distanceM: number,
+): boolean {
+  return (
+    steps.some(
+      ({ first, last, movement }) =>
+        !movement &&
+        distanceM > first.distanceM - MIN_CORNER_SPACING_M &&
+        distanceM < last.distanceM + MIN_CORNER_SPACING_M,
+    ) &&
+    Math.abs(measureTurnDeg(line, distanceM, distanceM, CROSSING_CHORD_M)) <
+      MIN_TURN_DEG
+  );
+}
+
 /** Finds the junctions between the ordered `steps` that lie in a rounded corner, where no single angle is a turn. */
 export function findCornerSteps(
   line: MeasuredLine,
   junctions: readonly Junction[],
   steps: readonly Step[],
 ): Step[] {
+  const announcedSteps = steps.filter(({ movement }) => movement);
   const cornerSteps: Step[] = [];
   let nextIndex = 0;
   let previousEndM = 0;
   for (const junction of junctions) {
     const { distanceM } = junction;
     while (
-      nextIndex < steps.length &&
-      steps[nextIndex].first.distanceM < distanceM + MIN_CORNER_SPACING_M
+      nextIndex < announcedSteps.length &&
+      announcedSteps[nextIndex].first.distanceM <
+        distanceM + MIN_CORNER_SPACING_M
     ) {
-      previousEndM = steps[nextIndex++].last.distanceM;
+      previousEndM = announcedSteps[nextIndex++].last.distanceM;
     }
     if (distanceM < previousEndM + MIN_CORNER_SPACING_M) continue;
     const turnDeg = measureTurnDeg(line, distanceM, distanceM, CORNER_CHORD_M);
     if (Math.abs(turnDeg) < MIN_TURN_DEG) continue;
+    if (isCrossingOffset(line, steps, distanceM)) continue;
     cornerSteps.push({
       first: junction,
       last: junction,
