@@ -1,9 +1,10 @@
 import type { Route } from "@roundway/core/schemas/route";
 import { useMemo } from "react";
 import { useStore } from "zustand";
+import type { LabeledQuantity } from "@/lib/i18n/formatter";
 import type { BuildResult } from "@/lib/route-builder/route-builder";
 import { resolveOptions } from "@/lib/routes/route-records";
-import { getRouteStats, type RouteStat } from "@/lib/routes/route-stats";
+import { getRouteStats } from "@/lib/routes/route-stats";
 import { useAccount, useFormatter } from "./use-account";
 import { useEstimateDuration } from "./use-estimate-duration";
 import { useRecord } from "./use-records";
@@ -36,7 +37,7 @@ export function useRoute(routeId: string): Route | undefined {
   return savedRoute ?? routes.find(({ id }) => id === routeId);
 }
 
-export function useRouteStats(route: Route): RouteStat[] {
+export function useRouteStats(route: Route): LabeledQuantity[] {
   const estimateDurationSec = useEstimateDuration();
   return getRouteStats(route, estimateDurationSec(route), useFormatter());
 }

@@ -10,7 +10,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Logo } from "@/components/ui/logo";
 import { DARK_PALETTE, type ColorName } from "@/constants/palette";
 import { DARK_THEME } from "@/constants/theme";
-import type { Quantity } from "@/lib/i18n/formatter";
+import type { LabeledQuantity } from "@/lib/i18n/formatter";
 
 export const SHARE_IMAGE_ASPECT_RATIO = 9 / 16;
 /** Lengths in this file are points of an image of this width. */
@@ -29,7 +29,7 @@ export interface ShareImageContent {
   /** Drawn in the dark theme when there is no trace. The default is `icon`. */
   artwork?(width: number, height: number): ReactNode;
   elevations?: readonly number[];
-  stats: readonly { label: string; quantity: Quantity }[];
+  stats: readonly LabeledQuantity[];
 }
 
 interface ShareImageProps {

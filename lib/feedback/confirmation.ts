@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { getErrorMessage } from "@/lib/i18n/error-message";
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
   /** Called when the toast times out or is replaced, but not after its action. */

@@ -3,6 +3,7 @@ import { formatDuration } from "@roundway/core/units/duration";
 import {
   createQuantity,
   type Formatter,
+  type LabeledQuantity,
   type Quantity,
 } from "@/lib/i18n/formatter";
 import { i18n } from "@/lib/i18n/i18n";
@@ -27,7 +28,7 @@ export function listKeyFigures(
 export function listShareMetrics(
   activity: Activity,
   formatter: Formatter,
-): { label: string; quantity: Quantity }[] {
+): LabeledQuantity[] {
   const { type, avgHr } = activity;
   const isRide = type === "ride";
   const metrics = [

@@ -17,6 +17,11 @@ export interface Quantity {
   text: string;
 }
 
+export interface LabeledQuantity {
+  label: string;
+  quantity: Quantity;
+}
+
 export const MISSING_VALUE = "–";
 /** Below this speed a pace exceeds an hour per kilometre and says nothing. */
 const MIN_PACE_SPEED_MPS = 0.28;

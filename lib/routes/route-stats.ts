@@ -4,16 +4,12 @@ import {
   formatApproximateDuration,
   formatNumber,
   type Formatter,
+  type LabeledQuantity,
   type Quantity,
 } from "@/lib/i18n/formatter";
 import { i18n } from "@/lib/i18n/i18n";
 
 const MIN_WHOLE_SHARE = 0.01;
-
-export interface RouteStat {
-  label: string;
-  quantity: Quantity;
-}
 
 function createPercentage(value: string): Quantity {
   return { value, unit: "%", text: `${value}%` };
@@ -61,7 +57,7 @@ export function getRouteStats(
   route: Route,
   durationSec: number,
   { formatDistance, formatLength }: Formatter,
-): RouteStat[] {
+): LabeledQuantity[] {
   return [
     {
       label: i18n.t("routes.stat.distance"),

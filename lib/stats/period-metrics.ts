@@ -5,7 +5,7 @@ import {
   formatApproximateDuration,
   formatNumber,
   type Formatter,
-  type Quantity,
+  type LabeledQuantity,
 } from "@/lib/i18n/formatter";
 import { i18n } from "@/lib/i18n/i18n";
 import { formatKcal } from "@/lib/workout/format-metrics";
@@ -18,7 +18,7 @@ export function listPeriodMetrics(
   totals: Totals,
   type: ActivityType | null,
   formatter: Formatter,
-): { label: string; quantity: Quantity }[] {
+): LabeledQuantity[] {
   const hourCount = totals.movingSec / 3600;
   const metrics = [
     ["distance", formatter.formatDistance(totals.distanceM, 1)],
