@@ -164,3 +164,23 @@ test.each([
     ]);
   },
 );
+
+test("a rounded corner directly after a street crossing is announced", () => {
+  const points = {
+    A: [0, -300],
+    B: [0, 0],
+    C: [8, 0],
+    W: [-200, 0],
+    X: [60, 0],
+    G: [8, 18],
+    H: [18, 28],
+    I: [28, 38],
+    E: [300, 38],
+    F: [-200, 240],
+  };
+  const map = createTestMap({
+    points,
+    ways: [["AB"], ["WBCX"], ["CGHIE"], ["HF"]],
+  });
+  expect(listInstructions(map, "AE")).toEqual(["Turn right"]);
+});
