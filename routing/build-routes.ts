@@ -13,17 +13,17 @@ import { chooseRouteName } from "./route/route-names";
 import { tracePath } from "./route/traced-path";
 import { RoutingError } from "./routing-error";
 
-export interface BuildOptions {
+interface BuildOptions {
   /** The place that `landmarkId` names. Landmark mode requires it. */
   landmark?: Landmark;
   /** Epoch milliseconds after which the search returns the loops that it has. */
-  deadline?: number;
+  deadlineTimeMs?: number;
 }
 
 function planRoutes(
   graph: Graph,
   request: BuildRequest,
-  { landmark, deadline = Infinity }: BuildOptions,
+  { landmark, deadlineTimeMs = Infinity }: BuildOptions,
 ): RoutePlan[] {
   const { activity, preferences, seed } = request;
   const costModel = new CostModel(graph, activity, preferences);
@@ -39,7 +39,14 @@ function planRoutes(
     targetM,
   );
   if (!start) return [];
-  const query = { costModel, start, waypoints: [], targetM, seed, deadline };
+  const query = {
+    costModel,
+    start,
+    waypoints: [],
+    targetM,
+    seed,
+    deadlineTimeMs,
+  };
   if (request.mode === "auto") return planAutomaticRoutes(query);
   if (!landmark) {
     throw new TypeError('options.landmark is required for mode="landmark"');

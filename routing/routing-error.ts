@@ -1,6 +1,6 @@
 import type { ErrorDetails } from "@roundway/core/schemas/api-error";
 
-export type RoutingErrorCode =
+type RoutingErrorCode =
   | "landmark_too_far"
   | "outside_coverage"
   | "no_path_nearby"

@@ -1,8 +1,6 @@
 import type { GraphSections } from "../graph/graph";
 import { buildOffsets } from "../graph/offsets";
-
-/** The length limit of an OpenStreetMap tag value. */
-const MAX_NAME_LENGTH = 255;
+import { cleanName } from "../osm/clean-name";
 
 /** Assigns each distinct name an index. Index 0 is the empty name. */
 export class NameTable {
@@ -10,10 +8,7 @@ export class NameTable {
 
   addName(rawName: string | undefined): number {
     if (rawName === undefined) return 0;
-    const name = rawName
-      .slice(0, MAX_NAME_LENGTH)
-      .replace(/[\s\p{Cc}\p{Cs}\uFFFE\uFFFF]+/gu, " ")
-      .trim();
+    const name = cleanName(rawName);
     const index = this.indices.get(name) ?? this.indices.size;
     this.indices.set(name, index);
     return index;

@@ -17,7 +17,7 @@ export interface SnappedPoint extends EdgePoint {
   component: number;
 }
 
-export interface SnapOptions {
+interface SnapOptions {
   profile: Profile;
   radiusM: number;
   /** Returns a distance to add when `edge` is ranked; `Infinity` excludes it. */

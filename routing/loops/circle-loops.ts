@@ -28,7 +28,7 @@ const CIRCLE_OFFSET_WEIGHT = 6;
 const BEARINGS_DEG = [0, 72, 144, 216, 288, 36, 108, 180, 252, 324];
 
 /** The paths from the start, after the fixed `prefix`, and back to it. */
-export interface StartTrees extends RoundTripTrees {
+interface StartTrees extends RoundTripTrees {
   prefix: number[];
 }
 

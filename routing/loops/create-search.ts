@@ -19,7 +19,7 @@ export interface LoopQuery {
   waypoints: readonly EdgePoint[];
   targetM: number;
   seed: number;
-  deadline: number;
+  deadlineTimeMs: number;
 }
 
 const DETAILED_NODE_COUNT = 200;
@@ -103,7 +103,7 @@ export function createLoopSearch(
   query: LoopQuery,
   extent = getLoopExtent(query),
 ): LoopSearch {
-  const { costModel, start, waypoints, targetM, seed, deadline } = query;
+  const { costModel, start, waypoints, targetM, seed, deadlineTimeMs } = query;
   const network = buildSearchNetwork(costModel, [start, ...waypoints], extent);
   const random = createRandomSource(seed);
   if (seed !== 0) perturbCosts(network, SEED_PATCH_SHARE * targetM, random);
@@ -112,6 +112,6 @@ export function createLoopSearch(
     targetM,
     seed === 0 ? 0 : 360 * random(),
     random,
-    deadline,
+    deadlineTimeMs,
   );
 }

@@ -15,7 +15,7 @@ const HALF_ROUNDNESS_WEIGHT = 0.8;
 const PAIR_COUNT = 8;
 
 /** The two trees whose via paths are one half of a loop. */
-export interface HalfLoopTrees {
+interface HalfLoopTrees {
   outbound: PathTree;
   inbound: PathTree;
   maxLengthM: number;

@@ -45,7 +45,7 @@ export class LoopSearch {
     /** Added to each bearing of the circle rule. */
     readonly rotationDeg: number,
     readonly random: RandomSource,
-    private readonly deadline: number,
+    private readonly deadlineTimeMs: number,
   ) {
     [this.start, ...this.requiredNodes] = network.anchorNodes;
     this.scratchTrees = [new PathTree(network), new PathTree(network)];
@@ -54,7 +54,7 @@ export class LoopSearch {
   }
 
   isPastDeadline(): boolean {
-    return Date.now() >= this.deadline;
+    return Date.now() >= this.deadlineTimeMs;
   }
 
   /** Measures a closed walk and adds it, unless it is known or misses the required nodes. */

@@ -1,24 +1,17 @@
 import {
   getAngleDeltaDeg,
-  getBearingDeg,
   getDistanceM,
   RADIANS_PER_DEGREE,
 } from "@roundway/core/geo/coordinates";
 import {
+  getChordBearingDeg,
   getPositionAt,
+  getTurnDeg,
   type MeasuredLine,
 } from "@roundway/core/geo/measured-line";
 
 /** The length of line over which a direction is measured. */
 const DIRECTION_CHORD_M = 20;
-
-function getLineBearingDeg(
-  line: MeasuredLine,
-  fromM: number,
-  toM: number,
-): number {
-  return getBearingDeg(getPositionAt(line, fromM), getPositionAt(line, toM));
-}
 
 /** Returns the clockwise change between the line's directions before `fromM` and after `toM`. */
 export function measureTurnDeg(
@@ -27,10 +20,7 @@ export function measureTurnDeg(
   toM: number,
   chordM = DIRECTION_CHORD_M,
 ): number {
-  return getAngleDeltaDeg(
-    getLineBearingDeg(line, fromM - chordM, fromM),
-    getLineBearingDeg(line, toM, toM + chordM),
-  );
+  return getTurnDeg(line, fromM, toM, chordM);
 }
 
 /** Returns how far to the right of its direction before `fromM` the line lies at `toM`. */
@@ -40,8 +30,8 @@ export function measureOffsetM(
   toM: number,
 ): number {
   const angleDeg = getAngleDeltaDeg(
-    getLineBearingDeg(line, fromM - DIRECTION_CHORD_M, fromM),
-    getLineBearingDeg(line, fromM, toM),
+    getChordBearingDeg(line, fromM - DIRECTION_CHORD_M, fromM),
+    getChordBearingDeg(line, fromM, toM),
   );
   return (
     Math.sin(angleDeg * RADIANS_PER_DEGREE) *

@@ -14,7 +14,7 @@ const DETOUR_M = 800;
 /** A network of this size is searched whole, however far it extends. */
 const SPARSE_NODE_COUNT = 5000;
 
-export interface Tour {
+interface Tour {
   network: SearchNetwork;
   /** Leg `i` starts at anchor `i`. */
   legs: number[][];

@@ -6,7 +6,7 @@ import { isDeadEnd, reverseLinks, type SearchNetwork } from "./search-network";
 export const NO_LINK = -1;
 const NO_NODE = -1;
 
-export interface TreeOptions {
+interface TreeOptions {
   root: number;
   /** An outbound tree holds paths from the root, an inbound tree paths to it. */
   direction: "outbound" | "inbound";

@@ -4,7 +4,7 @@ import { clamp } from "@roundway/core/math/numbers";
 /** Interleaved x and y. */
 export type Points = ArrayLike<number>;
 
-export type Box = [minX: number, minY: number, maxX: number, maxY: number];
+type Box = [minX: number, minY: number, maxX: number, maxY: number];
 
 /** Equals `Math.hypot`, which is several times slower in V8. */
 export function getNorm(x: number, y: number): number {

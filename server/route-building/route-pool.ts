@@ -79,12 +79,12 @@ export async function startRoutePool(
     if (pool.queueSize >= maxQueuedTaskCount) {
       throw new ServerBusyError("The route queue is full");
     }
-    const deadline = arrivalTimeMs + deadlineMs;
+    const deadlineTimeMs = arrivalTimeMs + deadlineMs;
     const signal = AbortSignal.timeout(
-      Math.max(0, deadline - Date.now()) + overrunMs,
+      Math.max(0, deadlineTimeMs - Date.now()) + overrunMs,
     );
     const result = await pool
-      .run({ task, deadline }, { signal })
+      .run({ task, deadlineTimeMs }, { signal })
       .catch((error: unknown): TaskResult => {
         if (!signal.aborted) throw error;
         return { status: "expired" };

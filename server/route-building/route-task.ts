@@ -16,7 +16,7 @@ export type RouteTask = { regionId: string } & (
 export interface QueuedTask {
   task: RouteTask;
   /** In epoch milliseconds. */
-  deadline: number;
+  deadlineTimeMs: number;
 }
 
 /** A failure is data, because an error loses its class and fields between threads. */

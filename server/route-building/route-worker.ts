@@ -17,15 +17,15 @@ const graphsByRegionId = Object.fromEntries(
   ]),
 );
 
-export function runTask({ task, deadline }: QueuedTask): TaskResult {
-  if (Date.now() >= deadline) return { status: "expired" };
+export function runTask({ task, deadlineTimeMs }: QueuedTask): TaskResult {
+  if (Date.now() >= deadlineTimeMs) return { status: "expired" };
   const graph = graphsByRegionId[task.regionId];
   try {
     const routes =
       task.type === "build"
         ? buildRoutes(graph, task.request, {
             landmark: task.landmark,
-            deadline,
+            deadlineTimeMs,
           })
         : [rerouteReversed(graph, task.route)];
     return { status: "completed", routes };
@@ -50,7 +50,7 @@ for (const { summary } of regions) {
     });
     runTask({
       task: { type: "build", regionId: summary.id, request },
-      deadline: Infinity,
+      deadlineTimeMs: Infinity,
     });
   }
 }

@@ -67,8 +67,8 @@ describe("every route is closed, legal, within tolerance and consistent with its
   test("in Automatic mode, before and past the deadline", () => {
     assertProperty(
       fc.constantFrom(Infinity, Infinity, 0),
-      (town, requestRoutes, deadline) => {
-        const routes = requestRoutes({}, { deadline });
+      (town, requestRoutes, deadlineTimeMs) => {
+        const routes = requestRoutes({}, { deadlineTimeMs });
         expect(routes.length).toBeLessThanOrEqual(5);
         expect(new Set(routes.map(({ name }) => name)).size).toBe(
           routes.length,
@@ -173,8 +173,8 @@ describe("a town that is large enough for the backbone levels", () => {
   });
 
   test("a search past its deadline returns loops without improving them", () => {
-    const [late, complete] = [0, Infinity].map((deadline) =>
-      town.requestRoutes("30,30", { targetKm: 8 }, { deadline }),
+    const [late, complete] = [0, Infinity].map((deadlineTimeMs) =>
+      town.requestRoutes("30,30", { targetKm: 8 }, { deadlineTimeMs }),
     );
     expect(late[0].shape).toBe("loop");
     expect(late.map(({ polyline }) => polyline)).not.toEqual(
