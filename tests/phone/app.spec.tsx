@@ -143,15 +143,15 @@ test("records a workout and speaks its turns with the screen off", async () => {
 
 test("shares the workout live with a contact", async () => {
   device.contacts = [
-    { fullName: "Ada", emails: [{ address: "ada@roundway.test" }] },
+    { fullName: "Pacer", emails: [{ address: "pacer@roundway.test" }] },
   ];
   await pressControl("Share live");
   await pressControl("Choose from contacts");
   await pressControl("Show my contacts");
-  await pressControl(/^Invite Ada/);
+  await pressControl(/^Invite Pacer/);
   await checkScreen("share-live/contacts", "Invited");
   await pressControl("Back");
-  await checkScreen("share-live/index", "ada@roundway.test");
+  await checkScreen("share-live/index", "pacer@roundway.test");
   await pressControl("Back");
 });
 
