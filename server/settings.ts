@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import dotenv from "dotenv";
 import { z } from "zod";
 import { StartupError } from "./startup-error";
 
@@ -102,7 +102,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 /** Adds the variables of `./.env`, if that file exists, to those not yet set in `process.env`. */
 export function loadEnvironmentFile(): void {
-  if (existsSync(".env")) process.loadEnvFile();
+  dotenv.config();
 }
 
 /** Reads `REGIONS_DIRECTORY` for a command that needs no other setting. */

@@ -1,9 +1,12 @@
 import { once } from "node:events";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
 import { createServer, type AddressInfo } from "node:net";
 import { createLogger } from "@roundway/server/logger";
 import { migrateDatabase } from "@roundway/server/migrate";
-import { parseSettings } from "@roundway/server/settings";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { loadEnvironmentFile, parseSettings } from "@roundway/server/settings";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createDatabaseIfMissing, dropDatabase } from "../../dev/database";
 import { createApiClient, signIn } from "../support/api-client";
 import { startDatabaseProxy } from "../support/tcp-proxy";
@@ -19,6 +22,26 @@ describe("settings", () => {
     AUTH_SECRET: "s".repeat(32),
     PUBLIC_URL: " https://Roundway.test/ ",
   };
+
+  it("reads a .env file with a byte order mark and a line of spaces, below the environment", () => {
+    const directory = mkdtempSync(path.join(tmpdir(), "roundway-settings-"));
+    writeFileSync(
+      path.join(directory, ".env"),
+      "\uFEFFPORT=1\r\n  \r\nTRUSTED_PROXY_COUNT=2\r\nHOST=file\r\n",
+    );
+    vi.spyOn(process, "cwd").mockReturnValueOnce(directory);
+    vi.stubEnv("PORT", undefined)
+      .stubEnv("TRUSTED_PROXY_COUNT", undefined)
+      .stubEnv("HOST", "environment");
+    onTestFinished(() => {
+      vi.unstubAllEnvs();
+      rmSync(directory, { recursive: true });
+    });
+    loadEnvironmentFile();
+    expect(process.env.PORT).toBe("1");
+    expect(process.env.TRUSTED_PROXY_COUNT).toBe("2");
+    expect(process.env.HOST).toBe("environment");
+  });
 
   it("normalises values and applies defaults", () => {
     expect(parseSettings({ ...environment, PORT: " " })).toMatchObject({
