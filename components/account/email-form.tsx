@@ -1,15 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { emailSchema } from "@roundway/core/schemas/fields";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { FormTextField } from "@/components/ui/text-field";
 import { useRuntime } from "@/hooks/use-runtime";
-import { createFieldSchema } from "@/lib/forms/field-schemas";
+import { emailFormSchema } from "@/lib/forms/email-form";
 import type { PasskeyService } from "@/lib/platform/passkeys";
 import { requestSignInCode, signInWithPasskey } from "@/lib/session/sign-in";
 import { getSignInErrorMessage } from "@/lib/session/sign-in-message";
@@ -27,11 +25,7 @@ export function EmailForm({
   const runtime = useRuntime();
   const { passkeys } = runtime.services;
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(
-      z.object({
-        email: createFieldSchema(emailSchema, t("account.signIn.emailError")),
-      }),
-    ),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
   const passkeySignIn = useMutation({

@@ -1,29 +1,22 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { emailSchema } from "@roundway/core/schemas/fields";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { z } from "zod";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/text-field";
 import { SPACING } from "@/constants/layout";
 import { useAccount } from "@/hooks/use-account";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { showToast } from "@/lib/feedback/toast";
-import { createFieldSchema } from "@/lib/forms/field-schemas";
-import { i18n } from "@/lib/i18n/i18n";
+import { emailFormSchema } from "@/lib/forms/email-form";
 import { getInviteErrorMessage } from "@/lib/live/live-text";
-
-const formSchema = z.object({
-  email: createFieldSchema(emailSchema, i18n.t("account.signIn.emailError")),
-});
 
 export function InviteForm({ sessionId }: { sessionId: string }): ReactNode {
   const { t } = useTranslation();
   const { live } = useAccount();
   const { control, handleSubmit, reset, setError, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: "" },
   });
   useDiscardGuard(formState.isDirty);

@@ -4,6 +4,7 @@ import type { ChannelDescription } from "@roundway/core/schemas/live-frames";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MapScreen } from "@/components/routes/map-screen";
+import { BackButton } from "@/components/ui/back-button";
 import { RoundButton } from "@/components/ui/round-button";
 import { SPACING } from "@/constants/layout";
 import { useAppTheme } from "@/hooks/use-app-theme";
@@ -93,13 +94,7 @@ export function WatchMap({
         camera: createCamera(state, mode, requestId),
         onUserPan: () => selectMode("free"),
       }}
-      leadingControls={
-        <RoundButton
-          icon="arrow-left"
-          label={t("common.back")}
-          onPress={onLeave}
-        />
-      }
+      leadingControls={<BackButton onPress={onLeave} />}
       trailingControls={
         <>
           {channel.inviteId !== null && (

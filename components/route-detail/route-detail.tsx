@@ -6,6 +6,7 @@ import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MapScreen } from "@/components/routes/map-screen";
 import { PanelHandle } from "@/components/routes/panel-handle";
+import { BackButton } from "@/components/ui/back-button";
 import { RoundButton } from "@/components/ui/round-button";
 import { SPACING } from "@/constants/layout";
 import { useUser } from "@/hooks/use-account";
@@ -90,13 +91,7 @@ export function RouteDetail({ route }: { route: Route }): ReactNode {
             : []),
         ],
       }}
-      leadingControls={
-        <RoundButton
-          icon="arrow-left"
-          label={t("common.back")}
-          onPress={navigateBack}
-        />
-      }
+      leadingControls={<BackButton onPress={navigateBack} />}
       trailingControls={
         <>
           <ReverseButton route={route} onChange={showWholeRoute} />

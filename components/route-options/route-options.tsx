@@ -13,6 +13,7 @@ import { StyleSheet, View } from "react-native";
 import { MapPill } from "@/components/routes/map-pill";
 import { MapScreen } from "@/components/routes/map-screen";
 import { Notice } from "@/components/ui/notice";
+import { BackButton } from "@/components/ui/back-button";
 import { RoundButton } from "@/components/ui/round-button";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useAccount } from "@/hooks/use-account";
@@ -102,13 +103,7 @@ export function RouteOptions({
         onLinePress: selectMapObject,
         onMarkerPress: selectMapObject,
       }}
-      leadingControls={
-        <RoundButton
-          icon="arrow-left"
-          label={t("common.back")}
-          onPress={navigateBack}
-        />
-      }
+      leadingControls={<BackButton onPress={navigateBack} />}
       trailingControls={
         request.mode !== "snap" && (
           <SeedControls

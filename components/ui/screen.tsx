@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,7 +10,7 @@ import { CONTENT_COLUMN, SPACING } from "@/constants/layout";
 import { usePalette } from "@/hooks/use-app-theme";
 import { navigateBack } from "@/lib/navigation/navigate-back";
 import { AppText, CompactText } from "./app-text";
-import { RoundButton } from "./round-button";
+import { BackButton } from "./back-button";
 
 interface ScreenProps {
   /** A `tab` has a large title and ends at the tab bar. A `stack` screen has a back button beside its title. */
@@ -45,7 +44,6 @@ export function Screen({
   footer,
   children,
 }: ScreenProps): ReactNode {
-  const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isTab = kind === "tab";
@@ -62,14 +60,7 @@ export function Screen({
     >
       {title !== undefined && (
         <View style={[styles.header, !isTab && styles.stackHeader]}>
-          {!isTab && (
-            <RoundButton
-              variant="plain"
-              icon="arrow-left"
-              label={t("common.back")}
-              onPress={onBack}
-            />
-          )}
+          {!isTab && <BackButton variant="plain" onPress={onBack} />}
           <CompactText>
             <AppText
               role="heading"

@@ -14,7 +14,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Metric } from "@/components/ui/metric";
 import { Notice } from "@/components/ui/notice";
-import { RoundButton } from "@/components/ui/round-button";
+import { BackButton } from "@/components/ui/back-button";
 import { SPACING } from "@/constants/layout";
 import { useAccount, useFormatter } from "@/hooks/use-account";
 import { useAppTheme } from "@/hooks/use-app-theme";
@@ -198,13 +198,7 @@ export function WorkoutSetup({ plan }: { plan: WorkoutPlan }): ReactNode {
           ? { kind: "fit", bounds: getBounds(positions) }
           : fix && { kind: "follow", position: fix },
       }}
-      leftTool={
-        <RoundButton
-          icon="arrow-left"
-          label={t("common.back")}
-          onPress={leaveSetup}
-        />
-      }
+      leftTool={<BackButton onPress={leaveSetup} />}
       rightTools={<WorkoutOptions />}
       notices={
         <>
