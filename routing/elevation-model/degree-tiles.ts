@@ -28,7 +28,7 @@ export function parseTileName(fileName: string): DegreeTile | null {
   );
 }
 
-export function listTiles(bounds: Bounds): DegreeTile[] {
+export function listDegreeTiles(bounds: Bounds): DegreeTile[] {
   const tiles: DegreeTile[] = [];
   for (let south = Math.floor(bounds[1]); south <= bounds[3]; south++) {
     for (let west = Math.floor(bounds[0]); west <= bounds[2]; west++) {

@@ -4,7 +4,7 @@ import { basename, join } from "node:path";
 import type { Bounds } from "@roundway/core/geo/coordinates";
 import { isUrl, type FileLocator } from "../import/file-locator";
 import { ImportError, withImportError } from "../import/import-error";
-import { getTileNameParts, listTiles } from "./degree-tiles";
+import { getTileNameParts, listDegreeTiles } from "./degree-tiles";
 import type { ElevationGrid } from "./elevation-grid";
 import { readGeoTiff } from "./read-geotiff";
 import { readHgt } from "./read-hgt";
@@ -52,7 +52,7 @@ function isTemplate(source: string): boolean {
 
 function expandTemplate(template: string, bounds: Bounds): Set<string> {
   return new Set(
-    listTiles(bounds)
+    listDegreeTiles(bounds)
       .map(getTileNameParts)
       .map(([lat, lng]) =>
         template.replaceAll("{lat}", lat).replaceAll("{lng}", lng),

@@ -51,7 +51,7 @@ export async function loadElevationModel(
   }
   return {
     getElevationM(lat, lng) {
-      const ownTileKey = getTileKey(lat, lng);
+      const ownTileKey = getDegreeTileKey(lat, lng);
       let elevationM = NaN;
       // A neighbour's margin serves a segment that cuts the corner of a tile without vertices.
       for (const { grid, bounds, tileKey } of grids) {
@@ -64,7 +64,7 @@ export async function loadElevationModel(
   };
 }
 
-function getTileKey(lat: number, lng: number): number {
+function getDegreeTileKey(lat: number, lng: number): number {
   return Math.floor(lat) * 1000 + Math.floor(lng);
 }
 
@@ -73,7 +73,10 @@ function groupByTile(
 ): Map<number, NumberList<Float64Array>> {
   const groups = new Map<number, NumberList<Float64Array>>();
   for (let index = 0; index < coordinates.length; index += 2) {
-    const tileKey = getTileKey(coordinates[index + 1], coordinates[index]);
+    const tileKey = getDegreeTileKey(
+      coordinates[index + 1],
+      coordinates[index],
+    );
     let group = groups.get(tileKey);
     if (!group) groups.set(tileKey, (group = new NumberList(Float64Array)));
     group.push(coordinates[index]);

@@ -3,7 +3,7 @@ import { basename, extname } from "node:path";
 import { gunzipSync } from "node:zlib";
 import type { Bounds } from "@roundway/core/geo/coordinates";
 import { unzipSync } from "fflate";
-import { listTiles, parseTileName } from "./degree-tiles";
+import { listDegreeTiles, parseTileName } from "./degree-tiles";
 import {
   getGridWindow,
   toElevationM,
@@ -22,7 +22,7 @@ export async function readHgt(
   const tile = parseTileName(basename(filePath));
   if (!tile)
     throw new Error("expected a tile name such as N52E013 in its name");
-  const isNeeded = listTiles(bounds).some(
+  const isNeeded = listDegreeTiles(bounds).some(
     ({ south, west }) => south === tile.south && west === tile.west,
   );
   if (!isNeeded) return null;
