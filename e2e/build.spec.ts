@@ -76,6 +76,26 @@ test("acceptance check 2: a 5 km run gives five loops from the current position"
   });
 });
 
+test("a late scroll event of the carousel does not undo a selection", async ({
+  page,
+}) => {
+  await openSignedIn(page);
+  await buildOptions(page);
+  const card = await getOptionCards(page).first().elementHandle();
+
+  // Both events are dispatched in one task, so React cannot render between them.
+  await getRadio(page, /^Option 2/).evaluate((radio: HTMLElement, card) => {
+    let carousel: Element = card!;
+    while (getComputedStyle(carousel).overflowX !== "auto")
+      carousel = carousel.parentElement!;
+    radio.click();
+    carousel.dispatchEvent(new Event("scroll"));
+  }, card);
+
+  await expect(getOptionCards(page).nth(1)).toBeInViewport({ ratio: 0.9 });
+  await expect(getRadio(page, /^Option 2/)).toBeChecked();
+});
+
 test("acceptance check 3: a landmark 20 km away is refused for 5 km", async ({
   page,
 }) => {

@@ -176,12 +176,15 @@ function Carousel({
       scrollEventThrottle={32}
       onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
         if (layoutMeasurement.width === 0) return;
-        visibleIndexRef.current = clamp(
+        const visibleIndex = clamp(
           Math.round(contentOffset.x / pageWidth),
           0,
           cards.length - 1,
         );
-        onSelect(visibleIndexRef.current);
+        // `scrollTo` emits events too, and a late one would overwrite a newer `selectedIndex`.
+        if (visibleIndex === visibleIndexRef.current) return;
+        visibleIndexRef.current = visibleIndex;
+        onSelect(visibleIndex);
       }}
       contentContainerStyle={styles.carousel}
     >
