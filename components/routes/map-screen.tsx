@@ -124,8 +124,10 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: "box-none",
   },
+  // Controls that do not fit above the panel continue in a column to the left.
   trailingControls: {
-    alignItems: "flex-end",
+    flexWrap: "wrap-reverse",
+    alignItems: "flex-start",
     gap: SPACING.sm,
     pointerEvents: "box-none",
   },
