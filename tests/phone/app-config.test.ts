@@ -2,6 +2,7 @@ import { execFile } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
 import { promisify } from "node:util";
 import { beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
+import { LOGO } from "@/constants/logo";
 import { dependencies } from "@/package.json";
 
 const SETTINGS = {
@@ -38,6 +39,10 @@ function listLibraryPermissions(packageName: string) {
 let project: Awaited<ReturnType<typeof introspectConfig>>;
 beforeAll(async () => {
   project = await introspectConfig();
+});
+
+test("uses the logo's background as its primary colour", () => {
+  expect(project.config.primaryColor).toBe(LOGO.backgroundColor);
 });
 
 test("takes its identifiers from the server's settings", () => {
