@@ -1,15 +1,15 @@
 import { padBounds } from "@roundway/core/geo/bounds";
 import { isWithinBounds, type LatLng } from "@roundway/core/geo/coordinates";
 import type { RegionSummary } from "@roundway/core/schemas/region";
-import type { ComponentProps, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/components/ui/notice";
+import { LocationNotice } from "@/components/map/location-notice";
+import { Notice, type NoticeAction } from "@/components/ui/notice";
 import { useUser } from "@/hooks/use-account";
 import { useBuildDraft } from "@/hooks/use-build-draft";
 import type { RouteBuild } from "@/hooks/use-build-routes";
 import { useLocationAccess } from "@/hooks/use-location";
 import { useRegions } from "@/hooks/use-regions";
-import { useServices } from "@/hooks/use-runtime";
 import type { SnapEditor } from "@/hooks/use-snap-editor";
 import { ConnectionError } from "@/lib/api/errors";
 import {
@@ -49,9 +49,7 @@ export function BuildNotice({
   const snapStart = draft.mode === "snap" ? draft.snapPoints.at(0) : undefined;
   const routeStart = snapStart ?? start;
 
-  const createAction = (
-    remedy: Remedy,
-  ): ComponentProps<typeof Notice>["action"] => {
+  const createAction = (remedy: Remedy): NoticeAction => {
     switch (remedy.kind) {
       case "retry":
         return {
@@ -134,53 +132,10 @@ export function BuildNotice({
     !draft.customStart &&
     draft.mode !== "snap" && (
       <LocationNotice
-        isBlockingBuild={error !== null}
-        onChooseStart={onChooseStart}
+        purpose="build"
+        hasError={error !== null}
+        fallbackAction={createAction({ kind: "chooseStart" })}
       />
     )
-  );
-}
-
-function LocationNotice({
-  isBlockingBuild,
-  onChooseStart,
-}: {
-  isBlockingBuild: boolean;
-  onChooseStart(): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
-  const { access, isGranted, requestAccess } = useLocationAccess();
-  if (!access || (isGranted && access.isPrecise)) return null;
-  if (access.level === "undetermined")
-    return (
-      <Notice
-        icon="crosshairs-gps"
-        message={t("build.location.undetermined")}
-        action={{
-          label: t("build.location.allow"),
-          onPress: () => void requestAccess("foreground"),
-        }}
-      />
-    );
-  const deniedMessage = t(
-    openSystemSettings
-      ? "build.location.denied"
-      : "build.location.deniedInBrowser",
-  );
-  return (
-    <Notice
-      tone={isBlockingBuild ? "error" : "warning"}
-      icon="crosshairs-off"
-      message={isGranted ? t("build.location.approximate") : deniedMessage}
-      action={
-        openSystemSettings
-          ? {
-              label: t("common.openSettings"),
-              onPress: () => void openSystemSettings(),
-            }
-          : { label: t("build.start.title"), onPress: onChooseStart }
-      }
-    />
   );
 }

@@ -62,7 +62,7 @@ export function LocationStep(props: StepProps): ReactNode {
         message: t("account.onboarding.locationNote"),
       }}
       offer={{
-        label: t("account.onboarding.allowLocation"),
+        label: t("common.allowLocation"),
         onPress: () =>
           requestAccess("foreground").then(props.onDone, showErrorToast),
       }}

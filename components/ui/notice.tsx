@@ -13,11 +13,16 @@ const DEFAULT_ICONS = {
   error: "alert-circle-outline",
 } as const;
 
+export interface NoticeAction {
+  label: string;
+  onPress(): void;
+}
+
 interface NoticeProps {
   tone?: keyof typeof DEFAULT_ICONS;
   icon?: IconName;
   message: string;
-  action?: { label: string; onPress(): void };
+  action?: NoticeAction;
   /** Keeps a phone's screen reader from announcing the message. */
   isSilent?: boolean;
   style?: StyleProp<ViewStyle>;

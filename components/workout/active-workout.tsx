@@ -8,6 +8,7 @@ import type { WorkoutState } from "@roundway/core/workout/state";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { LocationNotice } from "@/components/map/location-notice";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { RoundButton } from "@/components/ui/round-button";
@@ -18,7 +19,6 @@ import type { MapCamera } from "@/lib/map/map-scene";
 import { navigateBack } from "@/lib/navigation/navigate-back";
 import type { WorkoutSnapshot } from "@/lib/workout/workout-controller";
 import { createWorkoutScene } from "@/lib/workout/workout-map-scene";
-import { LocationNotice } from "./location-notice";
 import { RecoveryCard } from "./recovery-card";
 import { TurnBanner } from "./turn-banner";
 import { VoiceNotice } from "./voice-command-control";
@@ -138,7 +138,7 @@ export function ActiveWorkout({
               )}
             />
           )}
-          <LocationNotice />
+          <LocationNotice purpose="workout" />
           <VoiceNotice />
         </>
       }

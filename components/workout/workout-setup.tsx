@@ -9,6 +9,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { LocationNotice } from "@/components/map/location-notice";
 import { ActivityPicker } from "@/components/ui/activity-picker";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -34,7 +35,6 @@ import { navigateBack } from "@/lib/navigation/navigate-back";
 import type { WorkoutPlan } from "@/lib/workout/preferences";
 import { createPositionMarker } from "@/lib/workout/workout-map-scene";
 import { GpsBadge } from "./gps-badge";
-import { LocationNotice } from "./location-notice";
 import { PANEL_BUTTON_STYLE, WorkoutLayout } from "./workout-layout";
 import { WorkoutOptions } from "./workout-options";
 
@@ -202,7 +202,7 @@ export function WorkoutSetup({ plan }: { plan: WorkoutPlan }): ReactNode {
       rightTools={<WorkoutOptions />}
       notices={
         <>
-          <LocationNotice />
+          <LocationNotice purpose="workout" />
           {status === "weak" && (
             <Notice tone="warning" message={t("workout.ready.waitHint")} />
           )}

@@ -41,7 +41,6 @@ export const account = {
     locationMessage:
       "Roundway uses your location while you use the app, to start each loop at your feet and to record your workouts.",
     locationNote: "Friends see your position only when you turn on live share.",
-    allowLocation: "Allow location",
     backgroundTitle: "Keep going with the screen off",
     backgroundMessage:
       "Choose “Always” so that guidance and recording carry on in your pocket. Roundway tracks you only during a workout.",

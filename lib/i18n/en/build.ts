@@ -89,7 +89,6 @@ export const build = {
   },
   location: {
     undetermined: "Allow location to build loops from where you stand.",
-    allow: "Allow location",
     denied:
       "Location is off. Turn it on, or press and hold the map to pick a start.",
     deniedInBrowser:

@@ -10,6 +10,7 @@ export const common = {
   loading: "Loading",
   notNow: "Not now",
   openSettings: "Open settings",
+  allowLocation: "Allow location",
   retry: "Try again",
   save: "Save",
   share: "Share",

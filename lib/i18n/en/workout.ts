@@ -33,16 +33,20 @@ export const workout = {
     approximate: "Approximate location",
     off: "Location is off",
   },
+  location: {
+    undetermined: "Allow location to record and guide this workout.",
+    denied: "Location is off. Turn it on to record and guide this workout.",
+    deniedInBrowser:
+      "Location is off. Allow it in your browser's site settings to record this workout.",
+    approximate:
+      "Roundway only has your approximate location, which is too rough to record. Turn on precise location.",
+  },
   ready: {
     free: "Go anywhere. Roundway records as you go.",
     freeWithCoach: "Go anywhere. Coach target: {{target}}",
     start: { run: "Start run", ride: "Start ride", walk: "Start walk" },
     waitHint:
       "Open sky helps. You can start now; distance counts once GPS finds you.",
-    permission:
-      "Roundway needs your location to record and guide this workout.",
-    approximate:
-      "Roundway only has your approximate location, which is too rough to record. Turn on precise location.",
     farFromRoute:
       "This route is {{distance}} away. You'll be guided to it first.",
     batteryTitle: "GPS stays on in your pocket",
