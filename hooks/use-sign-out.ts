@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { requestConfirmation } from "@/lib/feedback/confirmation";
-import { showErrorToast } from "@/lib/feedback/toast";
+import { showErrorToast, showToast } from "@/lib/feedback/toast";
 import { useAccount } from "./use-account";
 import { useRuntime } from "./use-runtime";
 
@@ -22,7 +22,10 @@ export function useSignOut(): () => void {
       confirmLabel: t("account.settings.signOut"),
       isDestructive: hasLocalOnlyData,
     });
-    if (isConfirmed) await session.signOut(account);
+    if (!isConfirmed) return;
+    const { isDelivered } = await session.signOut(account);
+    if (!isDelivered && account.live.publisher.store.getState().pendingEnd)
+      showToast({ message: t("live.share.stoppedOffline") });
   }
 
   return () => void confirmSignOut().catch(showErrorToast);

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { emailSchema } from "./fields";
+import { emailSchema, idSchema } from "./fields";
 import type { User } from "./user";
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -18,9 +18,17 @@ export const codeVerificationSchema = codeRequestSchema.extend({
   code: signInCodeSchema,
 });
 
+/** The body of `POST /auth/revoke`. */
+export const revocationRequestSchema = z.object({ signInId: idSchema });
+
 export interface SignInReply {
+  /** The sign-in's ID and a secret, joined by a dot. */
   token: string;
   user: User;
+}
+
+export function getSignInId(token: string): string {
+  return token.split(".")[0];
 }
 
 /** An element of the `passkeys` array in the reply of `GET /auth/passkeys`. */

@@ -105,7 +105,7 @@ export class LivePublisher {
     await this.reconcileWithServer();
   }
 
-  /** Ends the session, since a signed-out device cannot. */
+  /** Stops publishing without a request: the server ends the session when it revokes the sign-in. */
   async closePublisher(): Promise<void> {
     this.isClosed = true;
     clearTimeout(this.retryTimer);
@@ -125,6 +125,7 @@ export class LivePublisher {
   });
 
   private async reconcileWithServer(): Promise<void> {
+    if (this.isClosed) return;
     try {
       await this.ensureRestored();
       await this.enqueueRequest(() => this.deliverPendingEnd());

@@ -6,16 +6,21 @@ import {
   type AccountData,
 } from "@/lib/account/account-data";
 import { openAccount, type Account } from "@/lib/account/open-account";
-import { createApiClient } from "@/lib/api/api-client";
 import { ConnectionError } from "@/lib/api/errors";
 import type { Services } from "@/lib/platform/services";
 import type { Database } from "@/lib/storage/database";
 import { createTaskQueue, memoizeTask } from "@/lib/storage/task-queue";
+import { SignOutQueue } from "./sign-out-queue";
 
 /** In `expired`, the server has refused the token: the user is signed out, and the account's data and recording remain. */
 export type SessionState =
   | { status: "restoring" | "signedOut"; account: null }
   | { status: "signedIn" | "expired"; account: Account };
+
+interface SignOutResult {
+  /** False while the server still accepts the token and shows its live session. */
+  isDelivered: boolean;
+}
 
 const USER_ID_KEY = "session/user-id";
 
@@ -27,14 +32,18 @@ export class Session {
   }));
   private readonly tokensByUserId = new Map<string, string>();
   private readonly enqueueTask = createTaskQueue();
+  private readonly signOutQueue: SignOutQueue;
 
   constructor(
     private readonly services: Services,
     private readonly database: Database,
-  ) {}
+  ) {
+    this.signOutQueue = new SignOutQueue(services);
+  }
 
   /** Opens the last account from local data alone. */
   readonly ensureRestored: () => Promise<void> = memoizeTask(async () => {
+    void this.signOutQueue.deliverSignOuts();
     const userId = await this.services.keyValueStore.getItem(USER_ID_KEY);
     const data = userId ? this.createData(userId) : null;
     await data?.profile.ensureLoaded();
@@ -54,6 +63,8 @@ export class Session {
   signIn({ token, user }: SignInReply): Promise<void> {
     return this.enqueueTask(async () => {
       await this.ensureRestored();
+      // The server has just replied, so it is reachable.
+      void this.signOutQueue.deliverSignOuts();
       let { account } = this.store.getState();
       if (account && account.userId !== user.id) {
         await this.removeAccount(account, "keepUnsynced");
@@ -65,6 +76,7 @@ export class Session {
         deletedIds: [],
         revision: 0,
       });
+      await this.signOutQueue.registerSignIn(user.id, token);
       await this.services.tokenStore.writeToken(user.id, token);
       await this.services.keyValueStore.setItem(USER_ID_KEY, user.id);
       this.tokensByUserId.set(user.id, token);
@@ -73,7 +85,7 @@ export class Session {
   }
 
   /** Erases the account from the device, unless it holds data that the server lacks. */
-  signOut(account: Account): Promise<void> {
+  signOut(account: Account): Promise<SignOutResult> {
     return this.enqueueTask(() => this.removeAccount(account, "keepUnsynced"));
   }
 
@@ -94,30 +106,20 @@ export class Session {
   private async removeAccount(
     account: Account,
     mode: "keepUnsynced" | "eraseAll",
-  ): Promise<void> {
+  ): Promise<SignOutResult> {
+    await this.signOutQueue.queueSignOut(account.userId);
     await this.services.keyValueStore.removeItem(USER_ID_KEY);
     this.store.setState({ status: "signedOut", account: null });
-    await account.closeAccount();
-    const token = await this.readToken(account.userId).catch(() => null);
     // The app can be closed at any moment, so the device does not wait for the server.
-    const revocation = token && this.revokeToken(token);
+    const delivery = this.signOutQueue.deliverSignOuts();
+    await account.closeAccount();
     await this.discardToken(account.userId);
     await this.services.sharing.deleteSharedFiles().catch(console.warn);
     const shouldKeepData =
       mode === "keepUnsynced" &&
       (await account.hasLocalOnlyData().catch(() => true));
     if (!shouldKeepData) await eraseAccountData(account);
-    await revocation;
-  }
-
-  /** Never rejects: a token that is discarded offline expires on the server. */
-  private revokeToken(token: string): Promise<void> {
-    return createApiClient(this.services.apiUrl, {
-      getToken: async () => token,
-      reportInvalidToken: () => {},
-    })
-      .requestJson("DELETE", "/auth/session")
-      .catch(() => {});
+    return { isDelivered: await delivery };
   }
 
   private async expireToken(userId: string, token: string): Promise<void> {

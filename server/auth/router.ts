@@ -1,6 +1,7 @@
 import {
   codeRequestSchema,
   codeVerificationSchema,
+  revocationRequestSchema,
 } from "@roundway/core/schemas/auth";
 import { Router } from "express";
 import { parseInput } from "../http/validation";
@@ -43,6 +44,13 @@ export function createAuthModule(context: ServerContext): ServerModule {
       response.sendStatus(204);
     },
   );
+
+  // Needs no token, so that a device that signs out offline does not have to keep one.
+  router.post("/auth/revoke", async (request, response) => {
+    const { signInId } = parseInput(revocationRequestSchema, request.body);
+    await deleteSession(database, signInId);
+    response.sendStatus(204);
+  });
 
   return {
     router,

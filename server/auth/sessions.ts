@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from "node:crypto";
+import { createHash, randomBytes, randomUUID } from "node:crypto";
 import type { Queryable } from "../database/pool";
 
 const TOKEN_BYTE_COUNT = 32;
@@ -22,11 +22,12 @@ export async function createSession(
   database: Queryable,
   userId: string,
 ): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString("base64url");
+  const id = randomUUID();
+  const token = `${id}.${randomBytes(TOKEN_BYTE_COUNT).toString("base64url")}`;
   await database.query(
-    `INSERT INTO sessions (user_id, token_hash, expires_at)
-     VALUES ($1, $2, now() + $3::interval)`,
-    [userId, hashToken(token), SESSION_LIFETIME],
+    `INSERT INTO sessions (id, user_id, token_hash, expires_at)
+     VALUES ($1, $2, $3, now() + $4::interval)`,
+    [id, userId, hashToken(token), SESSION_LIFETIME],
   );
   return token;
 }

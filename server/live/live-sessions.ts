@@ -6,8 +6,9 @@ import {
 } from "@roundway/core/schemas/live";
 import type pg from "pg";
 import { runAccountTransaction } from "../account/account-transaction";
+import type { Session } from "../auth/sessions";
 import type { Queryable } from "../database/pool";
-import { NotFoundError } from "../http/api-error";
+import { NotFoundError, UnauthorizedError } from "../http/api-error";
 
 /** An ended session holds no position. It is kept so that its link says that it ended. */
 const ENDED_SESSION_RETENTION = "7 days";
@@ -35,25 +36,38 @@ async function endMatchingSessions(
   );
 }
 
-/** Returns the activity's active session, or starts one and ends the user's previous session. */
+/** Returns the active session of the same sign-in and activity, or starts one and ends the user's previous session. */
 export function startLiveSession(
   database: pg.Pool,
-  userId: string,
+  { id: signInId, userId }: Session,
   { activityId, activity, routePolyline }: LiveSessionRequest,
 ): Promise<LiveSession> {
   return runAccountTransaction(database, userId, async (transaction) => {
+    // The lock orders a concurrent sign-out after this transaction, so that it ends the new session.
+    const { rowCount } = await transaction.query(
+      "SELECT FROM sessions WHERE id = $1 FOR KEY SHARE",
+      [signInId],
+    );
+    if (rowCount === 0) throw new UnauthorizedError();
     const existing = await transaction.query<LiveSession>(
       `SELECT ${LIVE_SESSION_COLUMNS} FROM active_live_sessions live
-       WHERE user_id = $1 AND activity_id = $2`,
-      [userId, activityId],
+       WHERE user_id = $1 AND sign_in_id = $2 AND activity_id = $3`,
+      [userId, signInId, activityId],
     );
     if (existing.rows.length > 0) return existing.rows[0];
     await endMatchingSessions(transaction, "stopped", "user_id = $2", [userId]);
     const { rows } = await transaction.query<LiveSession>(
-      `INSERT INTO live_sessions AS live (user_id, activity_id, activity, route_polyline, expires_at)
-       VALUES ($1, $2, $3, $4, now() + make_interval(hours => $5))
+      `INSERT INTO live_sessions AS live (user_id, sign_in_id, activity_id, activity, route_polyline, expires_at)
+       VALUES ($1, $2, $3, $4, $5, now() + make_interval(hours => $6))
        RETURNING ${LIVE_SESSION_COLUMNS}`,
-      [userId, activityId, activity, routePolyline, MAX_LIVE_SESSION_HOURS],
+      [
+        userId,
+        signInId,
+        activityId,
+        activity,
+        routePolyline,
+        MAX_LIVE_SESSION_HOURS,
+      ],
     );
     return rows[0];
   });

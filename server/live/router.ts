@@ -36,10 +36,10 @@ export async function createLiveModule(
   const authenticate = requireSession(database);
 
   router.post("/live-sessions", authenticate, async (request, response) => {
-    const { userId } = getSession(request);
+    const signIn = getSession(request);
     const body = parseInput(liveSessionRequestSchema, request.body);
-    await rateLimiter.consumeQuota("liveSessionsPerUser", userId);
-    response.json(await startLiveSession(database, userId, body));
+    await rateLimiter.consumeQuota("liveSessionsPerUser", signIn.userId);
+    response.json(await startLiveSession(database, signIn, body));
   });
 
   router.post(

@@ -1,6 +1,8 @@
 CREATE TABLE live_sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The row of `sessions` that started it. No foreign key: an ended session outlasts that row.
+  sign_in_id uuid NOT NULL,
   -- No foreign key: the activity is uploaded after the workout.
   activity_id uuid NOT NULL,
   activity text NOT NULL,
@@ -75,6 +77,17 @@ END
 $$;
 CREATE TRIGGER handle_live_session_end AFTER UPDATE OF ended_at ON live_sessions
   FOR EACH ROW EXECUTE FUNCTION handle_live_session_end();
+
+-- A device without a valid token cannot end its session, so every revocation does.
+CREATE FUNCTION end_signed_out_live_session() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE live_sessions SET ended_at = least(now(), expires_at), end_reason = 'stopped', route_polyline = NULL
+  WHERE user_id = OLD.user_id AND sign_in_id = OLD.id AND ended_at IS NULL;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER end_signed_out_live_session AFTER DELETE ON sessions
+  FOR EACH ROW EXECUTE FUNCTION end_signed_out_live_session();
 
 CREATE FUNCTION notify_invite_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -1,3 +1,5 @@
+import { EventEmitter } from "node:events";
+import { getSignInId } from "@roundway/core/schemas/auth";
 import {
   afterAll,
   afterEach,
@@ -9,9 +11,11 @@ import {
 } from "vitest";
 import { loadCollections } from "@/lib/account/account-data";
 import { saveActivityWithTrack, updateProfile } from "@/lib/account/records";
+import { REQUEST_TIMEOUT_MS } from "@/lib/api/api-client";
 import type { Services } from "@/lib/platform/services";
 import { DatabaseLockedError } from "@/lib/platform/storage";
 import { createRuntime, type Runtime } from "@/lib/runtime";
+import { expectRevocation, POLL_OPTIONS } from "../live/scenario";
 import { signIn } from "../support/api-client";
 import {
   createActivityRecord,
@@ -26,9 +30,20 @@ beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 afterEach(() => vi.unstubAllGlobals());
 
-async function openDeviceWithUnsyncedData() {
-  const device = await openTestDevice(server);
+/** An account that stayed open would send its retries to the `fetch` stub of a later test. */
+function closeAfterTest({ session }: Runtime) {
+  onTestFinished(() => session.store.getState().account?.closeAccount());
+}
+
+async function openDevice(services: Partial<Services> = {}) {
+  const device = await openTestDevice(server, { services });
+  closeAfterTest(device.runtime);
   await device.account.syncQueue.stopSyncing();
+  return device;
+}
+
+async function openDeviceWithUnsyncedData() {
+  const device = await openDevice();
   await device.account.routes.saveRecord(createRouteRecord());
   await saveActivityWithTrack(
     device.account,
@@ -44,20 +59,40 @@ function disconnectNetwork() {
   );
 }
 
-/** Leaves each request without a reply until it is aborted or the test ends. */
+/** Leaves each request without a reply until the app aborts it or the test ends. No request times out. */
 function stallNetwork() {
   const testEnd = new AbortController();
   onTestFinished(() => testEnd.abort());
   const stalledFetch = vi.fn(
     (_url: string, { signal }: RequestInit) =>
-      new Promise((_, reject) => {
-        if (signal!.aborted) reject();
+      new Promise((resolve, reject) => {
         signal!.addEventListener("abort", reject);
-        testEnd.signal.addEventListener("abort", reject);
+        testEnd.signal.addEventListener("abort", () =>
+          resolve(new Response(null, { status: 204 })),
+        );
       }),
+  );
+  const scheduleTimeout = setTimeout;
+  vi.stubGlobal("setTimeout", (callback: () => void, delayMs: number) =>
+    scheduleTimeout(
+      delayMs === REQUEST_TIMEOUT_MS ? () => {} : callback,
+      delayMs,
+    ),
   );
   vi.stubGlobal("fetch", stalledFetch);
   return stalledFetch;
+}
+
+/** Cancels the retry timer and returns its callback. The network is then available again. */
+async function signOutOffline({ session }: Runtime) {
+  disconnectNetwork();
+  const timeoutSpy = vi.fn(setTimeout);
+  vi.stubGlobal("setTimeout", timeoutSpy);
+  const result = await session.signOut(session.store.getState().account!);
+  vi.unstubAllGlobals();
+  expect(result).toEqual({ isDelivered: false });
+  clearTimeout(timeoutSpy.mock.results.at(-1)!.value);
+  return timeoutSpy.mock.lastCall![0];
 }
 
 async function countRecords({ session }: Runtime) {
@@ -71,6 +106,7 @@ async function countRecords({ session }: Runtime) {
 
 async function restartApp(services: Services) {
   const runtime = createRuntime(services);
+  closeAfterTest(runtime);
   await runtime.session.ensureRestored();
   return runtime;
 }
@@ -92,7 +128,7 @@ test("a 401 signs out, and the unsynced data uploads at that account's next sign
   await client.delete("/auth/session");
   await account.syncQueue.syncNow();
   await expect
-    .poll(() => services.tokenStore.readToken(account.userId))
+    .poll(() => services.tokenStore.readToken(account.userId), POLL_OPTIONS)
     .toBeNull();
   expect(runtime.session.store.getState().status).toBe("expired");
 
@@ -101,14 +137,15 @@ test("a 401 signs out, and the unsynced data uploads at that account's next sign
   const nextClient = await signIn(server, client.user.email);
   await session.signIn(nextClient);
   await expect
-    .poll(async () => (await nextClient.get("/activities")).body.items, {
-      timeout: 10_000,
-    })
+    .poll(
+      async () => (await nextClient.get("/activities")).body.items,
+      POLL_OPTIONS,
+    )
     .toHaveLength(1);
 });
 
 test("a late 401 for a replaced token does not sign out", async () => {
-  const { runtime, account, client } = await openTestDevice(server);
+  const { runtime, account, client } = await openDevice();
   await runtime.session.signIn(await signIn(server, client.user.email));
   account.credentials.reportInvalidToken(client.token);
   await account.syncQueue.syncNow();
@@ -164,18 +201,63 @@ test("signing out removes the token and the data without waiting for a stalled s
   await account.syncQueue.syncNow();
   const stalledFetch = stallNetwork();
   void account.syncQueue.syncNow();
-  await expect.poll(() => stalledFetch).toHaveBeenCalled();
+  await expect.poll(() => stalledFetch, POLL_OPTIONS).toHaveBeenCalled();
   void account.syncQueue.syncNow();
 
   void runtime.session.signOut(account);
   await expect
-    .poll(() => account.keyValueStore.getAllKeys(), { timeout: 5000 })
+    .poll(() => account.keyValueStore.getAllKeys(), POLL_OPTIONS)
     .toEqual([]);
   expect(await services.tokenStore.readToken(account.userId)).toBeNull();
 });
 
-test("signing out stops location tracking while another controller is still closing", async () => {
-  const { runtime, services, account } = await openTestDevice(server);
+test("an offline sign-out leaves neither the token nor the user's ID on the device", async () => {
+  const { runtime, services, account, client } = await openDevice();
+  await signOutOffline(runtime);
+  const { keyValueStore, tokenStore } = services;
+  const keys = await keyValueStore.getAllKeys();
+  expect(keys).toEqual([`session/sign-ins/${getSignInId(client.token)}`]);
+  expect(await keyValueStore.getItem(keys[0])).toBe("signed-out");
+  expect(await tokenStore.readToken(account.userId)).toBeNull();
+});
+
+test.each(["foreground", "reconnect", "restart", "sign-in", "retry timer"])(
+  "an offline sign-out revokes the token on the next %s",
+  async (trigger) => {
+    const events = new EventEmitter();
+    const createSubscriber = (name: string) => (listener: () => void) => {
+      events.on(name, listener);
+      return () => events.off(name, listener);
+    };
+    const { runtime, services, client } = await openDevice({
+      subscribeToForeground: createSubscriber("foreground"),
+      subscribeToReconnect: createSubscriber("reconnect"),
+    });
+    const nextClient = await signIn(server);
+    const runRetry = await signOutOffline(runtime);
+    expect((await client.get("/me")).status).toBe(200);
+
+    events
+      .on("restart", () => restartApp(services))
+      .on("sign-in", () => runtime.session.signIn(nextClient))
+      .on("retry timer", runRetry)
+      .emit(trigger);
+    await expectRevocation(client);
+  },
+);
+
+test("signing out revokes a token that is unreadable", async () => {
+  const { services, client } = await openDevice();
+  vi.spyOn(services.tokenStore, "readToken").mockRejectedValue(
+    new Error("The keychain is locked"),
+  );
+  const { session } = await restartApp(services);
+  await session.signOut(session.store.getState().account!);
+  expect((await client.get("/me")).status).toBe(401);
+});
+
+test("signing out stops location tracking and live share while another controller is still closing", async () => {
+  const { runtime, services, account, client } = await openDevice();
   await updateProfile(account, { weightKg: 70 });
   await account.workout.startWorkout({ route: null, activity: "run" });
   await account.live.publisher.startSharing();
@@ -185,8 +267,9 @@ test("signing out stops location tracking while another controller is still clos
   );
 
   void runtime.session.signOut(account);
-  await expect.poll(() => stopTracking).toHaveBeenCalled();
+  await expect.poll(() => stopTracking, POLL_OPTIONS).toHaveBeenCalled();
   expect(account.live.publisher.store.getState().session).toBeNull();
+  await expectRevocation(client);
 });
 
 test("a deletion that completes while the account closes uploads at the next sign-in", async () => {
@@ -220,8 +303,7 @@ test("a second tab that takes over has the records that the first tab saved mean
 });
 
 test("a track that arrives after sign-out is not stored", async () => {
-  const { runtime, account } = await openTestDevice(server);
-  await account.syncQueue.stopSyncing();
+  const { runtime, account } = await openDevice();
   vi.stubGlobal("fetch", async () => {
     vi.unstubAllGlobals();
     await runtime.session.signOut(account);

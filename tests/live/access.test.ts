@@ -1,9 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { decodePolyline } from "@roundway/core/geo/polyline";
 import { CLOSE_CODES } from "@roundway/core/schemas/live-frames";
-import { createSession } from "@roundway/server/auth/sessions";
+import {
+  authenticateToken,
+  createSession,
+} from "@roundway/server/auth/sessions";
+import { startLiveSession } from "@roundway/server/live/live-sessions";
 import { afterAll, beforeAll, expect, it } from "vitest";
-import { createAccount } from "../support/api-client";
+import {
+  createAccount,
+  createApiClient,
+  type TestAccount,
+} from "../support/api-client";
 import {
   createLiveSession,
   createLiveUpdate,
@@ -139,20 +147,36 @@ it.each([
   },
 );
 
-it("closes the inbox and the publisher of a revoked sign-in, and no other sign-in's socket", async () => {
+/** Signs the athlete in on a second device. */
+async function createSecondSignIn({ user }: TestAccount) {
+  const token = await createSession(server.database, user.id);
+  return { ...createApiClient(server.url, token), token };
+}
+
+it("closes the sockets of a revoked sign-in, and leaves the session of another sign-in running", async () => {
   const { session, athlete, athleteSocket } = await startWatchedSession(server);
-  const inbox = await openTestSocket(server.url, "/inbox", athlete.token);
+  const laptop = await createSecondSignIn(athlete);
+  const inbox = await openTestSocket(server.url, "/inbox", laptop.token);
   await inbox.readFrame("snapshot");
-  const otherSocket = await joinChannel(
-    server.url,
-    session,
-    await createSession(server.database, athlete.user.id),
-  );
-  await athlete.delete("/auth/session");
-  for (const { closure } of [inbox, athleteSocket]) {
+  const channel = await joinChannel(server.url, session, laptop.token);
+  await laptop.delete("/auth/session");
+  for (const { closure } of [inbox, channel]) {
     expect((await closure).code).toBe(CLOSE_CODES.unauthorized);
   }
-  await otherSocket.publishUpdate(0);
+  await athleteSocket.publishUpdate(0);
+});
+
+it("starts no session for a sign-in that was revoked after its request was authenticated", async () => {
+  const athlete = await createAccount(server);
+  const signIn = await authenticateToken(server.database, athlete.token);
+  await athlete.delete("/auth/session");
+  await expect(
+    startLiveSession(server.database, signIn!, {
+      activityId: randomUUID(),
+      activity: "run",
+      routePolyline: null,
+    }),
+  ).rejects.toMatchObject({ status: 401 });
 });
 
 it("lets neither a watcher nor a stranger publish", async () => {
@@ -259,6 +283,13 @@ it.each([
     "stopped",
     ({ athlete }) => createLiveSession(athlete, []),
   ],
+  [
+    "a start of the same activity by another sign-in",
+    "stopped",
+    async ({ athlete, session: { activityId } }) =>
+      createLiveSession(await createSecondSignIn(athlete), [], { activityId }),
+  ],
+  ["sign-out", "stopped", ({ athlete }) => athlete.delete("/auth/session")],
   ["account deletion", "stopped", ({ athlete }) => athlete.delete("/me")],
 ])(
   "ends the session and deletes its trail and route on %s",

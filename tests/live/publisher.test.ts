@@ -4,10 +4,16 @@ import { ConnectionError } from "@/lib/api/errors";
 import { getAthleteStatus } from "@/lib/live/watcher";
 import { DatabaseLockedError } from "@/lib/platform/storage";
 import { createRuntime } from "@/lib/runtime";
+import { createAccount, signIn } from "../support/api-client";
 import { startTcpProxy } from "../support/tcp-proxy";
 import { startTestServer, type TestServer } from "../support/test-server";
 import { startSharedRun } from "./live-devices";
-import { expectRefusal, POLL_OPTIONS } from "./scenario";
+import {
+  countStoredUpdates,
+  expectRefusal,
+  expectRevocation,
+  POLL_OPTIONS,
+} from "./scenario";
 
 let server: TestServer;
 beforeAll(async () => {
@@ -190,9 +196,35 @@ it("ends the session on sign-out", async () => {
   await pollWatcher(({ outcome }) => outcome).toBe("stopped");
 });
 
-it("expires the sign-in when the server revokes it, and keeps recording", async () => {
-  const { athlete, device } = await startSharedRun(server);
+it.each([
+  ["nobody", async () => null],
+  ["another account", () => createAccount(server)],
+  ["the same account", (email: string) => signIn(server, email)],
+])(
+  "delivers a sign-out that was made offline, after a restart and a sign-in by %s",
+  async (_name, getNextAccount) => {
+    const { athlete, device, ...run } = await startRunBehindProxy();
+    await run.disconnectNetwork();
+    await device.runtime.session.signOut(device.account);
+    run.reconnectListeners.clear();
+    device.startProcess();
+    await device.runtime.session.ensureRestored();
+    const nextAccount = await getNextAccount(athlete.user.email);
+    if (nextAccount) await device.runtime.session.signIn(nextAccount);
+    expect(await countStoredUpdates(server, run.session)).toBe(1);
+
+    run.connectNetwork();
+    await expectRevocation(athlete);
+    expect(await countStoredUpdates(server, run.session)).toBe(0);
+    await run.pollWatcher(({ outcome }) => outcome).toBe("stopped");
+    if (nextAccount) expect((await nextAccount.get("/me")).status).toBe(200);
+  },
+);
+
+it("ends the session when the server revokes the sign-in, and keeps recording", async () => {
+  const { athlete, device, pollWatcher } = await startSharedRun(server);
   await athlete.delete("/auth/session");
+  await pollWatcher(({ outcome }) => outcome).toBe("stopped");
   await expect
     .poll(() => device.runtime.session.store.getState().status, POLL_OPTIONS)
     .toBe("expired");

@@ -2,7 +2,7 @@ import { encodePolyline } from "@roundway/core/geo/polyline";
 import type { LiveSession } from "@roundway/core/schemas/live";
 import { CLOSE_CODES } from "@roundway/core/schemas/live-frames";
 import { expect } from "vitest";
-import { createAccount } from "../support/api-client";
+import { createAccount, type ApiClient } from "../support/api-client";
 import {
   createLiveSession,
   createLiveUpdate,
@@ -57,6 +57,12 @@ export function ageSession(
     "UPDATE live_sessions SET expires_at = expires_at - $2::interval WHERE id = $1",
     [id, interval],
   );
+}
+
+export function expectRevocation(client: ApiClient) {
+  return expect
+    .poll(async () => (await client.get("/me")).status, POLL_OPTIONS)
+    .toBe(401);
 }
 
 /** Expects the server to close a new socket without sending any frame. */

@@ -17,6 +17,7 @@ const PUBLIC_ENDPOINTS = [
   "GET /regions/:id/tiles.pmtiles",
   "POST /auth/code",
   "POST /auth/verify",
+  "POST /auth/revoke",
   "POST /auth/passkey/options",
   "POST /auth/passkey/verify",
 ];

@@ -1,3 +1,4 @@
+import { getSignInId } from "@roundway/core/schemas/auth";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { createApiClient, generateEmail, signIn } from "../support/api-client";
 import { startTestServer, type TestServer } from "../support/test-server";
@@ -120,6 +121,22 @@ describe("sessions", () => {
     const phone = await signIn(server);
     const laptop = await signIn(server, phone.user.email);
     expect((await phone.delete("/auth/session")).status).toBe(204);
+    expect((await phone.get("/me")).status).toBe(401);
+    expect((await laptop.get("/me")).status).toBe(200);
+  });
+
+  it("accepts a sign-in's ID to revoke it, repeatedly, but not to authenticate", async () => {
+    const phone = await signIn(server);
+    const laptop = await signIn(server, phone.user.email);
+    const signInId = getSignInId(phone.token);
+    const client = createApiClient(server.url, signInId);
+    expect((await client.get("/me")).status).toBe(401);
+    for (const id of [signInId, signInId, phone.user.id]) {
+      const reply = await server.anonymous.post("/auth/revoke", {
+        signInId: id,
+      });
+      expect(reply.status).toBe(204);
+    }
     expect((await phone.get("/me")).status).toBe(401);
     expect((await laptop.get("/me")).status).toBe(200);
   });

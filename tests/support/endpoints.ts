@@ -69,6 +69,7 @@ export async function createPopulatedAccount(server: TestServer) {
     "POST /auth/code": { body: { email } },
     "POST /auth/verify": { body: { email, code: "123456" } },
     "DELETE /auth/session": {},
+    "POST /auth/revoke": { body: { signInId: randomUUID() } },
     "POST /auth/passkey/options": {},
     "POST /auth/passkey/verify": {
       body: attestation,

@@ -13,7 +13,13 @@ async function inviteFrom(
   email: string,
 ) {
   const sender = await findOrCreateUser(database, senderEmail);
-  const session = await startLiveSession(database, sender.id, {
+  await database.query(
+    `INSERT INTO sessions (id, user_id, token_hash, expires_at)
+     VALUES ($1, $1, $2, 'infinity') ON CONFLICT DO NOTHING`,
+    [sender.id, senderEmail],
+  );
+  const signIn = { id: sender.id, userId: sender.id };
+  const session = await startLiveSession(database, signIn, {
     activityId: sender.id,
     activity: "run",
     routePolyline: null,

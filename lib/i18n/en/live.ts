@@ -39,7 +39,7 @@ export const live = {
       "Friends stop seeing you and the live trail is deleted. Your workout keeps recording.",
     stopCancel: "Keep sharing",
     stoppedOffline:
-      "No more positions are sent. Friends see the last one until you're back online.",
+      "No more positions are sent. Friends see the last one until Roundway is open and online again.",
   },
   invite: {
     email: "Invite by e-mail",
