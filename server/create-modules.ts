@@ -8,6 +8,7 @@ import { createPasskeysModule } from "./passkeys/router";
 import { createPlacesModule } from "./places/router";
 import { createRegionsModule, loadServerRegions } from "./regions/router";
 import { createRouteBuildingModule } from "./route-building/router";
+import { createSyncEpochModule } from "./sync/epoch";
 import { SYNCED_RESOURCES } from "./sync/resources";
 import { createSyncModule } from "./sync/router";
 import { createTracksModule } from "./tracks/router";
@@ -24,6 +25,7 @@ export async function createModules(
     createPlacesModule(context, regions),
     await createRouteBuildingModule(context, regions),
     createCoachSettingsModule(context),
+    createSyncEpochModule(context),
     ...SYNCED_RESOURCES.map((resource) => createSyncModule(context, resource)),
     createTracksModule(context),
     await createLiveModule(context),

@@ -7,6 +7,16 @@ export interface TimeSpan {
   endMs: number;
 }
 
+export function parseTimeSpan(times: {
+  startedAt: string;
+  endedAt: string;
+}): TimeSpan {
+  return {
+    startMs: Date.parse(times.startedAt),
+    endMs: Date.parse(times.endedAt),
+  };
+}
+
 /** True if two recordings overlap enough to describe one workout. */
 export function isSameWorkout(left: TimeSpan, right: TimeSpan): boolean {
   const overlapMs =
@@ -43,4 +53,23 @@ export function removeDuplicates<Span extends TimeSpan>(
     }
   });
   return sortedSpans.filter((span) => !duplicates.has(span));
+}
+
+/** Returns the `spans` that describe the same workout as one of `originals`. */
+export function selectCopies<Span extends TimeSpan>(
+  spans: readonly Span[],
+  originals: readonly TimeSpan[],
+): Span[] {
+  // One sorted pass rules out nearly all spans, which avoids comparing every pair.
+  const originalSet = new Set(originals);
+  const distinctSpans = new Set(
+    removeDuplicates([...originals, ...spans], (span) =>
+      originalSet.has(span) ? Infinity : 0,
+    ),
+  );
+  return spans.filter(
+    (span) =>
+      !distinctSpans.has(span) &&
+      originals.some((original) => isSameWorkout(span, original)),
+  );
 }

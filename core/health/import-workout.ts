@@ -34,6 +34,11 @@ export interface HealthWorkoutDetails {
   fixes: LocationFix[];
 }
 
+/** Returns the id of a workout's activity, which is the same on every device. */
+export function getImportId(userId: string, externalId: string): string {
+  return createNameBasedUuid(`${userId}/${externalId}`, IMPORT_ID_NAMESPACE);
+}
+
 /** Returns the `workouts`, newest first, that neither `recordedSpans` nor a longer one of `workouts` describes. */
 export function selectDistinctWorkouts<Workout extends HealthWorkout>(
   workouts: readonly Workout[],
@@ -64,7 +69,7 @@ function estimateBestEffortsSec(
 
 /**
  * Converts a workout to an activity, or to `null` if its values are outside the schema's limits.
- * The store's totals outrank those measured from its track. Every device derives the same `id`.
+ * The store's totals outrank those measured from its track.
  */
 export function createImportedRecord(
   workout: HealthWorkout & HealthWorkoutDetails,
@@ -81,7 +86,7 @@ export function createImportedRecord(
   const avgSpeedMps = movingSec > 0 ? roundTo(distanceM / movingSec, 4) : 0;
   const { data: activity } = activitySchema.safeParse({
     ...totals,
-    id: createNameBasedUuid(`${user.id}/${externalId}`, IMPORT_ID_NAMESPACE),
+    id: getImportId(user.id, externalId),
     name: nameSchema.safeParse(workout.name).data,
     type,
     state: "finished",

@@ -10,7 +10,7 @@ import {
   timestampSchema,
 } from "./fields";
 import { syncedRecordSchema } from "./sync";
-import { MAX_TRACK_CHUNK_COUNT } from "./track";
+import { MAX_TRACK_CHUNK_COUNT, trackVersionSchema } from "./track";
 
 export const MAX_ACTIVITY_SEC = 7 * 24 * 3600;
 export const MAX_ACTIVITY_M = 3_000_000;
@@ -52,7 +52,6 @@ export const activitySchema = syncedRecordSchema.extend({
   /** A simplified trace for thumbnails. */
   previewPolyline: defaultToNull(createPolylineSchema(4000)),
   trackChunkCount: z.int().min(0).max(MAX_TRACK_CHUNK_COUNT).default(0),
-  /** Increases when the track is rewritten, which invalidates the copies on other devices. */
-  trackVersion: z.int().nonnegative().default(0),
+  trackVersion: trackVersionSchema,
 });
 export type Activity = z.infer<typeof activitySchema>;

@@ -26,8 +26,19 @@ const trackPointSchema = latLngSchema.extend({
 });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
+/** Increases when a track is rewritten, which invalidates the copies on other devices. */
+export const trackVersionSchema = z.int32().nonnegative().default(0);
+
 /** The body and reply of `/activities/:id/track-chunks/:index`. */
 export const trackChunkSchema = z.object({
   points: z.array(trackPointSchema).min(1).max(MAX_TRACK_CHUNK_POINT_COUNT),
+  trackVersion: trackVersionSchema,
 });
 export type TrackChunk = z.infer<typeof trackChunkSchema>;
+
+/** An element of the reply of `GET /tracks`: the server has chunks 0 to `chunkCount` - 1 in at least `trackVersion`. */
+export interface StoredTrack {
+  activityId: string;
+  trackVersion: number;
+  chunkCount: number;
+}

@@ -3,6 +3,7 @@ import {
   activityTypeSchema,
   createTextSchema,
   MAX_NAME_LENGTH,
+  timestampSchema,
 } from "./fields";
 
 export const MIN_WEIGHT_KG = 20;
@@ -19,9 +20,17 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
+export type ProfilePatch = Partial<Profile>;
+export const PROFILE_FIELDS = profileSchema.keyof().options;
+
 /** The body of `PATCH /me`. */
-export const profilePatchSchema = profileSchema.partial();
-export type ProfilePatch = z.infer<typeof profilePatchSchema>;
+export const profileEditSchema = profileSchema.partial().extend({
+  /** The time of each field's last edit. Of two values of a field, the one with the later time wins. */
+  fieldUpdatedAt: z
+    .partialRecord(profileSchema.keyof(), timestampSchema)
+    .default({}),
+});
+export type ProfileEdit = z.infer<typeof profileEditSchema>;
 
 export interface User extends Omit<Profile, "weightKg"> {
   id: string;

@@ -1,4 +1,8 @@
-import { removeDuplicates, type TimeSpan } from "../health/duplicates";
+import {
+  parseTimeSpan,
+  removeDuplicates,
+  type TimeSpan,
+} from "../health/duplicates";
 import type { Activity } from "../schemas/activity";
 import type { ActivityType } from "../schemas/fields";
 import {
@@ -26,15 +30,9 @@ const logCache = new WeakMap<readonly Activity[], TrainingLog>();
 export function getLogEntry(activity: Activity): LogEntry {
   let entry = entryCache.get(activity);
   if (!entry) {
-    const startMs = Date.parse(activity.startedAt);
+    const { startMs, endMs } = parseTimeSpan(activity);
     const { date, time } = getWallClock(startMs, activity.utcOffsetMin);
-    entry = {
-      activity,
-      startMs,
-      endMs: Date.parse(activity.endedAt),
-      date,
-      time,
-    };
+    entry = { activity, startMs, endMs, date, time };
     entryCache.set(activity, entry);
   }
   return entry;

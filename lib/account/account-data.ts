@@ -7,7 +7,6 @@ import {
 } from "@roundway/core/schemas/planned-workout";
 import { routeSchema, type Route } from "@roundway/core/schemas/route";
 import type { SyncedRecord } from "@roundway/core/schemas/sync";
-import { profilePatchSchema, profileSchema } from "@roundway/core/schemas/user";
 import { z } from "zod";
 import {
   createApiClient,
@@ -32,16 +31,13 @@ import {
 } from "@/lib/sync/remote-resource";
 import { SyncQueue } from "@/lib/sync/sync-queue";
 import { TrackStore } from "@/lib/sync/track-store";
+import {
+  createProfileEdit,
+  hasLaterField,
+  userRecordSchema,
+  type UserRecord,
+} from "./user-record";
 
-const userRecordSchema = profileSchema.extend({
-  id: z.string(),
-  email: z.string(),
-  weightKg: profileSchema.shape.weightKg.nullable(),
-  createdAt: z.string(),
-  updatedAt: z.string().default(new Date(0).toISOString()),
-  /** The edited fields. Only these are uploaded, so that the others keep what another device has set. */
-  pendingPatch: profilePatchSchema.default({}),
-});
 const coachSettingsRecordSchema = coachSettingsSchema.extend({
   id: z.string(),
 });
@@ -56,7 +52,7 @@ export interface AccountData {
   keyValueStore: KeyValueStore;
   syncQueue: SyncQueue;
   /** Holds one record, whose id is `userId`. */
-  profile: Collection<z.infer<typeof userRecordSchema>>;
+  profile: Collection<UserRecord>;
   /** Holds at most one record, whose id is `userId`. */
   coachSettings: Collection<z.infer<typeof coachSettingsRecordSchema>>;
   routes: Collection<Route>;
@@ -91,13 +87,14 @@ export function createAccountData(
       assertReadable: ensureOpen,
       assertWritable: ensureOpen,
     },
+    hasLaterEdit?: (record: Item, serverRecord: Item) => boolean,
   ): Collection<Item> {
     const storage = createKeyValueEntryStorage<Item>(
       createScopedStore(keyValueStore, name),
       guards,
     );
     return syncQueue.addCollection(
-      new Collection(schema, storage, services.clock),
+      new Collection(schema, storage, services.clock, hasLaterEdit),
       remote,
     );
   }
@@ -118,10 +115,11 @@ export function createAccountData(
         "/me",
         "PATCH",
         userId,
-        (user) => user.pendingPatch,
+        createProfileEdit,
       ),
       // Sign-in stores the profile and reads the coach settings, and has to work in a second tab too.
       {},
+      hasLaterField,
     ),
     coachSettings: addKeyValueCollection(
       "coach-settings",

@@ -2,6 +2,7 @@ import {
   openHealthController,
   type HealthController,
 } from "@/lib/health/health-controller";
+import { trackDeletedCopies } from "@/lib/history/delete-activity";
 import { openLiveModule, type LiveModule } from "@/lib/live/live-module";
 import { openMapData, type MapData } from "@/lib/map/open-map-data";
 import {
@@ -61,6 +62,7 @@ export async function openAccount(
     () => health.stopImporting(),
     () => notifications.stopReminding(),
     trackWorkoutCompletion(data),
+    trackDeletedCopies(data),
     () => data.syncQueue.stopSyncing(),
     map.closeMapData,
     closeWorkoutModule,
@@ -80,7 +82,7 @@ export async function openAccount(
       await workout.ensureRestored();
       return (
         workout.store.getState().state !== null ||
-        data.syncQueue.store.getState().dirtyCount > 0
+        data.syncQueue.hasUnsyncedEntries()
       );
     },
     async closeAccount() {

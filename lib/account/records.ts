@@ -4,7 +4,11 @@ import {
   type CoachSettings,
 } from "@roundway/core/schemas/coach-settings";
 import type { TrackPoint } from "@roundway/core/schemas/track";
-import type { ProfilePatch, User } from "@roundway/core/schemas/user";
+import {
+  PROFILE_FIELDS,
+  type ProfilePatch,
+  type User,
+} from "@roundway/core/schemas/user";
 import type { Draft } from "@/lib/sync/collection";
 import type { AccountData } from "./account-data";
 
@@ -13,13 +17,24 @@ export function getUser({ profile }: AccountData): User {
   return profile.store.getState().records[0];
 }
 
+/** A field whose value is unchanged does not count as edited, so it overrides no other device's edit. */
 export function updateProfile(
-  data: AccountData,
+  { profile }: AccountData,
   patch: ProfilePatch,
 ): Promise<void> {
-  return data.profile.editRecords(([user]) => [
-    { ...user, ...patch, pendingPatch: { ...user.pendingPatch, ...patch } },
-  ]);
+  return profile.editRecords(([user]) => {
+    const draft = {
+      ...user,
+      ...patch,
+      fieldUpdatedAt: { ...user.fieldUpdatedAt },
+    };
+    for (const field of PROFILE_FIELDS)
+      if (draft[field] !== user[field])
+        draft.fieldUpdatedAt[field] = profile.createEditTime(
+          user.fieldUpdatedAt[field],
+        );
+    return [draft];
+  });
 }
 
 export function getCoachSettings({

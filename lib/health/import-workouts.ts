@@ -1,5 +1,7 @@
+import { parseTimeSpan } from "@roundway/core/health/duplicates";
 import {
   createImportedRecord,
+  getImportId,
   selectDistinctWorkouts,
 } from "@roundway/core/health/import-workout";
 import type { Activity } from "@roundway/core/schemas/activity";
@@ -8,7 +10,6 @@ import type { AccountData } from "@/lib/account/account-data";
 import { getUser } from "@/lib/account/records";
 import type { HealthStore, ListedWorkout } from "@/lib/platform/health-store";
 import { readPermittedHeartRates } from "./heart-rate";
-import { markWorkoutsSeen, readSeenIds } from "./seen-workouts";
 
 /** Each save re-renders the open screens, so activities are saved in batches. */
 const SAVE_BATCH_SIZE = 50;
@@ -47,12 +48,18 @@ async function listWorkouts(
   return workouts;
 }
 
-async function selectUnseen(
-  data: AccountData,
+/** Returns the `workouts` that no activity describes, including the deleted ones. */
+function selectNewWorkouts(
+  { activities, userId }: AccountData,
   workouts: ListedWorkout[],
-): Promise<ListedWorkout[]> {
-  const seenIds = await readSeenIds(data);
-  return workouts.filter(({ externalId }) => !seenIds.has(externalId));
+): ListedWorkout[] {
+  const { records, deletedSpans } = activities.store.getState();
+  return selectDistinctWorkouts(workouts, [
+    ...getTrainingLog(records),
+    ...deletedSpans.map(parseTimeSpan),
+  ]).filter(
+    ({ externalId }) => !activities.hasEntry(getImportId(userId, externalId)),
+  );
 }
 
 /** Stores the track of `workout` and resolves to its unsaved activity, or to `null` if its values are invalid. */
@@ -118,25 +125,12 @@ export async function importWorkouts(
   options: ImportOptions,
 ): Promise<ImportResult> {
   const listedWorkouts = await listWorkouts(healthStore, options);
-  let unseenWorkouts = await selectUnseen(data, listedWorkouts);
-  if (unseenWorkouts.length > 0 && !options.signal.aborted) {
-    // Another device may have imported or recorded the same workouts.
+  let newWorkouts = selectNewWorkouts(data, listedWorkouts);
+  if (newWorkouts.length > 0 && !options.signal.aborted) {
+    // Another device may have imported, recorded or deleted the same workouts.
     await data.syncQueue.syncNow();
-    unseenWorkouts = await selectUnseen(data, unseenWorkouts);
+    newWorkouts = selectNewWorkouts(data, listedWorkouts);
   }
-  const newWorkouts = selectDistinctWorkouts(
-    unseenWorkouts,
-    getTrainingLog(data.activities.store.getState().records),
-  );
-  const newIds = new Set(newWorkouts.map(({ externalId }) => externalId));
-  // Deleting a run must not bring in the watch's copy of it.
-  await markWorkoutsSeen(
-    data,
-    unseenWorkouts
-      .map(({ externalId }) => externalId)
-      .filter((id) => !newIds.has(id)),
-  );
-
   const importedCount = await saveWorkouts(
     healthStore,
     data,

@@ -1,33 +1,39 @@
 import type { Activity } from "@roundway/core/schemas/activity";
+import type { DeletedSpan } from "@roundway/core/schemas/sync";
 import type { KeyValueStore } from "@/lib/platform/storage";
 import type { Database, SqlStatement } from "./database";
 
 /** A record and its sync state. They are stored as one value, so a crash cannot separate them. */
 export interface Entry<Item> {
   id: string;
-  /** `null` for a deletion that the server has not confirmed. */
+  /** `null` for a tombstone, which is kept so that a deletion can be repeated on a restored server. */
   record: Item | null;
   isDirty: boolean;
-  /** True once the server has confirmed any version of the record. */
-  isOnServer: boolean;
+  /** The sync epoch in which the server last confirmed this version. */
+  epoch?: string;
+  deletedSpan?: DeletedSpan;
   /** The error code with which the server refused this version. */
   rejectionCode?: string;
 }
 
+/** The position up to which the server's changes have been applied. A `revision` is valid only within its `epoch`. */
+export interface SyncCursor {
+  epoch?: string;
+  revision: number;
+}
+
 export interface EntryChanges<Item> {
   entries: Entry<Item>[];
-  removedIds?: string[];
-  /** The server revision up to which changes have been applied. */
-  revision?: number;
+  cursor?: SyncCursor | null;
 }
 
 export interface EntryStorage<Item> {
-  readAll(): Promise<{ entries: Entry<Item>[]; revision: number }>;
-  /** Stores `revision` last, so an interrupted write is repeated by the next download. */
+  readAll(): Promise<EntryChanges<Item>>;
+  /** Stores `cursor` last, so an interrupted write is repeated by the next download. */
   writeChanges(changes: EntryChanges<Item>): Promise<void>;
 }
 
-const REVISION_KEY = "revision";
+const CURSOR_KEY = "cursor";
 
 /** Each guard rejects when another app instance owns the data. */
 export interface StorageGuards {
@@ -44,21 +50,19 @@ export function createKeyValueEntryStorage<Item>(
     async readAll() {
       await assertReadable?.();
       const ids = (await store.getAllKeys()).filter(
-        (key) => key !== REVISION_KEY,
+        (key) => key !== CURSOR_KEY,
       );
       const values = await Promise.all(ids.map((id) => store.getItem(id)));
       return {
         entries: values.flatMap((value) => (value ? [JSON.parse(value)] : [])),
-        revision: Number(await store.getItem(REVISION_KEY)),
+        cursor: JSON.parse((await store.getItem(CURSOR_KEY)) ?? "null"),
       };
     },
-    async writeChanges({ entries, removedIds = [], revision }) {
+    async writeChanges({ entries, cursor }) {
       await assertWritable?.();
-      for (const id of removedIds) await store.removeItem(id);
       for (const entry of entries)
         await store.setItem(entry.id, JSON.stringify(entry));
-      if (revision !== undefined)
-        await store.setItem(REVISION_KEY, String(revision));
+      if (cursor) await store.setItem(CURSOR_KEY, JSON.stringify(cursor));
     },
   };
 }
@@ -73,33 +77,29 @@ export function createActivityEntryStorage(
       // A table scan reads each page once, where the index would read them repeatedly in random order.
       const [row] = await database.queryRows<{
         entries: string | null;
-        revision: number | null;
+        cursor: string | null;
       }>(
         `SELECT (SELECT group_concat(entry) FROM activities NOT INDEXED WHERE user_id = ?1) AS entries,
-                (SELECT revision FROM activity_revisions WHERE user_id = ?1) AS revision`,
+                (SELECT cursor FROM activity_cursors WHERE user_id = ?1) AS cursor`,
         [userId],
       );
       return {
         entries: JSON.parse(`[${row.entries ?? ""}]`),
-        revision: row.revision ?? 0,
+        cursor: JSON.parse(row.cursor ?? "null"),
       };
     },
-    writeChanges({ entries, removedIds = [], revision }) {
+    writeChanges({ entries, cursor }) {
       const statements: SqlStatement[] = [
-        [
-          "DELETE FROM activities WHERE user_id = ? AND id IN (SELECT value FROM json_each(?))",
-          [userId, JSON.stringify(removedIds)],
-        ],
         [
           `INSERT INTO activities SELECT ?, value ->> 'id', value FROM json_each(?) WHERE true
            ON CONFLICT DO UPDATE SET entry = excluded.entry`,
           [userId, JSON.stringify(entries)],
         ],
       ];
-      if (revision !== undefined)
+      if (cursor)
         statements.push([
-          "INSERT OR REPLACE INTO activity_revisions VALUES (?, ?)",
-          [userId, revision],
+          "INSERT OR REPLACE INTO activity_cursors VALUES (?, ?)",
+          [userId, JSON.stringify(cursor)],
         ]);
       return database.runTransaction(statements);
     },

@@ -1,4 +1,3 @@
-import { SEEN_WORKOUTS_SCHEMA } from "@/lib/health/seen-workouts";
 import { TILE_CACHE_SCHEMA } from "@/lib/map/tile-cache-schema";
 import { WORKOUT_JOURNAL_SCHEMA } from "@/lib/workout/journal-schema";
 
@@ -10,9 +9,9 @@ const INITIAL_SCHEMA = `
     PRIMARY KEY (user_id, id)
   );
 
-  CREATE TABLE activity_revisions (
+  CREATE TABLE activity_cursors (
     user_id TEXT PRIMARY KEY,
-    revision INTEGER NOT NULL
+    cursor TEXT NOT NULL
   );
 
   CREATE TABLE track_chunks (
@@ -22,10 +21,11 @@ const INITIAL_SCHEMA = `
     chunk_index INTEGER NOT NULL,
     is_uploaded INTEGER NOT NULL,
     points TEXT NOT NULL,
-    PRIMARY KEY (user_id, activity_id, track_version, chunk_index)
+    PRIMARY KEY (user_id, activity_id, chunk_index)
   );
 
-  CREATE TRIGGER delete_track AFTER DELETE ON activities BEGIN
+  CREATE TRIGGER delete_track AFTER UPDATE ON activities
+  WHEN NEW.entry ->> 'record' IS NULL BEGIN
     DELETE FROM track_chunks WHERE user_id = OLD.user_id AND activity_id = OLD.id;
   END;
 `;
@@ -35,8 +35,5 @@ const INITIAL_SCHEMA = `
  * element never changes. A table with a `user_id` column is erased with that account.
  */
 export const MIGRATIONS: readonly string[] = [
-  INITIAL_SCHEMA +
-    TILE_CACHE_SCHEMA +
-    SEEN_WORKOUTS_SCHEMA +
-    WORKOUT_JOURNAL_SCHEMA,
+  INITIAL_SCHEMA + TILE_CACHE_SCHEMA + WORKOUT_JOURNAL_SCHEMA,
 ];

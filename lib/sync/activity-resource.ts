@@ -11,14 +11,12 @@ export function createActivityResource(
   const resource = createListResource<Activity>(api, "/activities");
   return {
     ...resource,
-    async putRecord(activity, isOnServer) {
-      // The server accepts chunks only for a known activity. A rewritten track goes first
-      // instead, so that no device caches the old chunks under the new `trackVersion`.
-      const createdActivity = isOnServer
-        ? null
-        : await resource.putRecord(activity, isOnServer);
-      if (activity.trackChunkCount > 0) await tracks.uploadTrack(activity, api);
-      return createdActivity ?? resource.putRecord(activity, isOnServer);
+    async putRecord(activity) {
+      // The server accepts chunks only for a known activity.
+      const winner = await resource.putRecord(activity);
+      if (winner.trackChunkCount > 0) await tracks.uploadTrack(winner, api);
+      return winner;
     },
+    findIncompleteIds: () => tracks.requeueMissingChunks(api),
   };
 }

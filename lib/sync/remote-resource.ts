@@ -1,12 +1,18 @@
-import type { ChangePage, SyncedRecord } from "@roundway/core/schemas/sync";
+import type {
+  ChangePage,
+  DeletedSpan,
+  SyncedRecord,
+} from "@roundway/core/schemas/sync";
 import type { ApiClient } from "@/lib/api/api-client";
 
 /** The server's side of a collection. */
 export interface RemoteResource<Item> {
   /** Resolves to the version that won on the server. */
-  putRecord(record: Item, isOnServer: boolean): Promise<Item>;
-  deleteRecord?(id: string): Promise<void>;
+  putRecord(record: Item): Promise<Item>;
+  deleteRecord?(id: string, deletedSpan?: DeletedSpan): Promise<void>;
   listChanges(sinceRevision: number): Promise<ChangePage<Item>>;
+  /** Runs when the sync epoch changes. Resolves to the records of which the server lacks a part that `listChanges` omits. */
+  findIncompleteIds?(): Promise<string[]>;
 }
 
 export function createListResource<Item extends SyncedRecord>(
@@ -16,7 +22,11 @@ export function createListResource<Item extends SyncedRecord>(
   return {
     putRecord: (record) =>
       api.requestJson("PUT", `${path}/${record.id}`, { body: record }),
-    deleteRecord: (id) => api.requestJson("DELETE", `${path}/${id}`),
+    deleteRecord: (id, deletedSpan) =>
+      api.requestJson(
+        "DELETE",
+        `${path}/${id}${deletedSpan ? `?${new URLSearchParams(deletedSpan)}` : ""}`,
+      ),
     listChanges: (sinceRevision) =>
       api.requestJson("GET", `${path}?since=${sinceRevision}`),
   };

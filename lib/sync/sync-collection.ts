@@ -16,11 +16,8 @@ async function uploadEntry<Item>(
 ): Promise<UploadResult<Item>> {
   try {
     if (sentEntry.record)
-      return {
-        sentEntry,
-        record: await remote.putRecord(sentEntry.record, sentEntry.isOnServer),
-      };
-    await remote.deleteRecord?.(sentEntry.id);
+      return { sentEntry, record: await remote.putRecord(sentEntry.record) };
+    await remote.deleteRecord?.(sentEntry.id, sentEntry.deletedSpan);
     return { sentEntry, record: null };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
@@ -72,23 +69,51 @@ async function uploadEntries<Item extends SyncedRecord>(
   return errors;
 }
 
-/** Uploads local changes, then downloads remote ones. Throws if a later attempt has work left. */
-export async function syncCollection<Item extends SyncedRecord>(
+/** In a new `epoch`, reads all of the server's records and queues whatever the server has lost. */
+async function downloadChanges<Item extends SyncedRecord>(
   collection: Collection<Item>,
   remote: RemoteResource<Item>,
-  includeRejected: boolean,
+  epoch: string,
 ): Promise<void> {
-  await collection.ensureLoaded();
-  const entries = collection.store
-    .getState()
-    .dirtyEntries.filter(
-      ({ rejectionCode }) => includeRejected || !rejectionCode,
-    );
-  const errors = await uploadEntries(collection, remote, entries);
+  if (collection.cursor.epoch !== epoch) {
+    const incompleteIds = (await remote.findIncompleteIds?.()) ?? [];
+    await collection.requeueEntries(incompleteIds, { epoch, revision: 0 });
+  }
   for (let hasMore = true; hasMore;) {
-    const page = await remote.listChanges(collection.revision);
+    const page = await remote.listChanges(collection.cursor.revision);
     await collection.applyChangePage(page);
     hasMore = page.hasMore;
   }
+  await collection.requeueEntries(collection.listUnconfirmedIds(epoch));
+}
+
+export interface PassOptions {
+  /** The server's sync epoch, read before any other request of the pass. */
+  epoch: string;
+  includeRejected: boolean;
+}
+
+/** Uploads local changes and downloads remote ones. Throws if a later attempt has work left. */
+export async function syncCollection<Item extends SyncedRecord>(
+  collection: Collection<Item>,
+  remote: RemoteResource<Item>,
+  { epoch, includeRejected }: PassOptions,
+): Promise<void> {
+  const { dirtyEntries } = collection.store.getState();
+  const errors = await uploadEntries(
+    collection,
+    remote,
+    dirtyEntries.filter(
+      ({ rejectionCode }) => includeRejected || !rejectionCode,
+    ),
+  );
+  await downloadChanges(collection, remote, epoch);
+  errors.push(
+    ...(await uploadEntries(
+      collection,
+      remote,
+      collection.listQueuedSince(dirtyEntries),
+    )),
+  );
   if (errors.length > 0) throw errors[0];
 }

@@ -1,11 +1,10 @@
 import type { SyncedRecord } from "@roundway/core/schemas/sync";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ApiClient } from "@/lib/api/api-client";
-import { ConnectionError } from "@/lib/api/errors";
 import { createTaskQueue } from "@/lib/storage/task-queue";
 import type { Collection } from "./collection";
 import type { RemoteResource } from "./remote-resource";
-import { syncCollection } from "./sync-collection";
+import { syncCollection, type PassOptions } from "./sync-collection";
 
 const CHANGE_DEBOUNCE_MS = 200;
 const MIN_RETRY_DELAY_MS = 2000;
@@ -21,8 +20,10 @@ interface SyncState {
 }
 
 interface SyncTarget {
-  runSync(includeRejected: boolean): Promise<void>;
+  ensureLoaded(): Promise<void>;
+  runSync(options: PassOptions): Promise<void>;
   getDirtyCount(): number;
+  hasUnconfirmedEntries(): boolean;
 }
 
 /** Decides when collections are reconciled with the server: after a change, on request, on a timer and with backoff. */
@@ -51,6 +52,7 @@ export class SyncQueue {
   private isStopping = false;
   private waitingPass: Promise<void> | null = null;
   private includeRejected = false;
+  private epoch: string | undefined;
 
   /** `assertWritable` rejects when another app instance owns the local data. */
   constructor(
@@ -58,32 +60,36 @@ export class SyncQueue {
     private readonly assertWritable: () => Promise<void>,
   ) {}
 
-  /** Collections sync in the order in which they are added. The first one tests the connection, so its requests must be small. */
   addCollection<Item extends SyncedRecord>(
     collection: Collection<Item>,
     remote: RemoteResource<Item>,
   ): Collection<Item> {
     this.targets.push({
-      runSync: (includeRejected) =>
-        syncCollection(collection, remote, includeRejected),
+      ensureLoaded: collection.ensureLoaded,
+      runSync: (options) => syncCollection(collection, remote, options),
       getDirtyCount: () => collection.store.getState().dirtyEntries.length,
+      hasUnconfirmedEntries: () =>
+        collection.listUnconfirmedIds(this.epoch ?? collection.cursor.epoch)
+          .length > 0,
     });
-    collection.store.subscribe(({ dirtyEntries }, previous) => {
+    collection.store.subscribe((_state, previous) => {
       this.store.setState({
         dirtyCount: this.targets.reduce(
           (count, target) => count + target.getDirtyCount(),
           0,
         ),
       });
-      const knownEntries = new Set(previous.dirtyEntries);
-      if (
-        dirtyEntries.some(
-          (entry) => !entry.rejectionCode && !knownEntries.has(entry),
-        )
-      )
+      if (collection.listQueuedSince(previous.dirtyEntries).length > 0)
         this.schedulePass(CHANGE_DEBOUNCE_MS);
     });
     return collection;
+  }
+
+  /** True if the server lacks a change of the loaded collections, or may have lost one. */
+  hasUnsyncedEntries(): boolean {
+    return this.targets.some(
+      (target) => target.getDirtyCount() > 0 || target.hasUnconfirmedEntries(),
+    );
   }
 
   startSyncing(): void {
@@ -133,12 +139,19 @@ export class SyncQueue {
     let error: unknown = null;
     try {
       await this.assertWritable();
+      await Promise.all(this.targets.map((target) => target.ensureLoaded()));
+      // This small request also tests the connection: its failure ends the pass.
+      const { epoch } = await this.passApi.requestJson<{ epoch: string }>(
+        "GET",
+        "/sync-epoch",
+      );
+      this.epoch = epoch;
       for (const target of this.targets)
-        await target.runSync(includeRejected).catch((cause: unknown) => {
-          error ??= cause;
-          if (target === this.targets[0] && cause instanceof ConnectionError)
-            this.passController.abort();
-        });
+        await target
+          .runSync({ epoch, includeRejected })
+          .catch((cause: unknown) => {
+            error ??= cause;
+          });
     } catch (cause) {
       error = cause;
     }

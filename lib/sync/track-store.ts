@@ -1,16 +1,16 @@
 import type { Activity } from "@roundway/core/schemas/activity";
 import {
   TRACK_CHUNK_POINT_COUNT,
+  type StoredTrack,
   type TrackChunk,
   type TrackPoint,
 } from "@roundway/core/schemas/track";
 import type { ApiClient } from "@/lib/api/api-client";
-import type { SqlValue } from "@/lib/platform/storage";
 import type { Database, SqlStatement } from "@/lib/storage/database";
 
-type TrackReference = Pick<Activity, "id" | "trackVersion">;
+type TrackReference = Pick<Activity, "id" | "trackVersion" | "trackChunkCount">;
 
-const TRACK_FILTER = "user_id = ? AND activity_id = ? AND track_version = ?";
+const TRACK_FILTER = "user_id = ? AND activity_id = ?";
 
 /** Keeps tracks in chunks on the device. Each chunk uploads once and downloads on first use. */
 export class TrackStore {
@@ -20,120 +20,145 @@ export class TrackStore {
     private readonly userId: string,
   ) {}
 
-  /** Stores `points` and resolves to their chunk count. */
+  /** Replaces the track by `points` and resolves to their chunk count. */
   async writeTrack(
-    track: TrackReference,
+    { id, trackVersion }: Omit<TrackReference, "trackChunkCount">,
     points: readonly TrackPoint[],
   ): Promise<number> {
     const chunkCount = Math.ceil(points.length / TRACK_CHUNK_POINT_COUNT);
-    await this.database.runTransaction(
-      Array.from({ length: chunkCount }, (_, index) => {
+    await this.database.runTransaction([
+      [`DELETE FROM track_chunks WHERE ${TRACK_FILTER}`, [this.userId, id]],
+      ...Array.from({ length: chunkCount }, (_, index) => {
         const chunkPoints = points.slice(
           index * TRACK_CHUNK_POINT_COUNT,
           (index + 1) * TRACK_CHUNK_POINT_COUNT,
         );
-        return this.createInsert(track, index, chunkPoints, false);
+        return this.createInsert(
+          id,
+          index,
+          { trackVersion, points: chunkPoints },
+          false,
+        );
       }),
-    );
+    ]);
     return chunkCount;
   }
 
   /** Throws `ConnectionError`, or `ApiError` 404, when a chunk is neither here nor available from the server. */
-  async loadTrack(
-    activity: TrackReference & Pick<Activity, "trackChunkCount">,
-  ): Promise<TrackPoint[]> {
-    const storedChunks = await this.readChunks(activity, "true");
-    const chunks: TrackPoint[][] = [];
-    for (let index = 0; index < activity.trackChunkCount; index++) {
+  async loadTrack({
+    id,
+    trackVersion,
+    trackChunkCount,
+  }: TrackReference): Promise<TrackPoint[]> {
+    const storedChunks = await this.readChunks(
+      id,
+      "track_version >= ?",
+      trackVersion,
+    );
+    const chunks: TrackChunk[] = [];
+    for (let index = 0; index < trackChunkCount; index++)
       chunks.push(
-        storedChunks.get(index) ?? (await this.downloadChunk(activity, index)),
+        storedChunks.get(index) ?? (await this.downloadChunk(id, index)),
       );
-    }
-    if (storedChunks.size < chunks.length)
-      await this.deleteEarlierVersions(activity);
-    return chunks.flat();
+    return chunks.flatMap(({ points }) => points);
   }
 
-  async uploadTrack(track: TrackReference, api: ApiClient): Promise<void> {
-    for (const [index, points] of await this.readChunks(
-      track,
-      "NOT is_uploaded",
-    )) {
-      await api.requestJson("PUT", getChunkPath(track, index), {
-        body: { points },
-      });
+  async uploadTrack(
+    { id, trackChunkCount }: TrackReference,
+    api: ApiClient,
+  ): Promise<void> {
+    const chunks = await this.readChunks(
+      id,
+      "NOT is_uploaded AND chunk_index < ?",
+      trackChunkCount,
+    );
+    for (const [index, chunk] of chunks) {
+      await api.requestJson("PUT", getChunkPath(id, index), { body: chunk });
       await this.database.runTransaction([
         [
-          `UPDATE track_chunks SET is_uploaded = 1 WHERE ${TRACK_FILTER} AND chunk_index = ?`,
-          [...this.getKey(track), index],
+          `UPDATE track_chunks SET is_uploaded = 1 WHERE ${TRACK_FILTER} AND chunk_index = ? AND track_version = ?`,
+          [this.userId, id, index, chunk.trackVersion],
         ],
       ]);
     }
-    await this.deleteEarlierVersions(track);
   }
 
-  private async deleteEarlierVersions(track: TrackReference): Promise<void> {
-    if (track.trackVersion === 0) return;
-    await this.database.runTransaction([
-      [
-        "DELETE FROM track_chunks WHERE user_id = ? AND activity_id = ? AND track_version < ?",
-        this.getKey(track),
-      ],
-    ]);
+  /** Marks the chunks that the server lacks as not uploaded, and resolves to the ids of their activities. */
+  async requeueMissingChunks(api: ApiClient): Promise<string[]> {
+    const { tracks } = await api.requestJson<{ tracks: StoredTrack[] }>(
+      "GET",
+      "/tracks",
+    );
+    const rows = await this.database.queryRows<{ id: string }>(
+      `UPDATE track_chunks SET is_uploaded = 0
+       WHERE user_id = ?1 AND rowid NOT IN (
+         SELECT chunks.rowid FROM json_each(?2) CROSS JOIN track_chunks AS chunks
+         WHERE user_id = ?1 AND activity_id = value ->> 'activityId'
+           AND chunk_index < value ->> 'chunkCount' AND track_version <= value ->> 'trackVersion'
+       ) RETURNING activity_id AS id`,
+      [this.userId, JSON.stringify(tracks)],
+    );
+    return [...new Set(rows.map(({ id }) => id))];
   }
 
   private async readChunks(
-    track: TrackReference,
-    condition: "true" | "NOT is_uploaded",
-  ): Promise<Map<number, TrackPoint[]>> {
+    activityId: string,
+    condition: string,
+    parameter: number,
+  ): Promise<Map<number, TrackChunk>> {
     const rows = await this.database.queryRows<{
       chunk_index: number;
+      track_version: number;
       points: string;
     }>(
-      `SELECT chunk_index, points FROM track_chunks WHERE ${TRACK_FILTER} AND ${condition} ORDER BY chunk_index`,
-      this.getKey(track),
+      `SELECT chunk_index, track_version, points FROM track_chunks
+       WHERE ${TRACK_FILTER} AND ${condition} ORDER BY chunk_index`,
+      [this.userId, activityId, parameter],
     );
     return new Map(
-      rows.map((row) => [row.chunk_index, JSON.parse(row.points)]),
+      rows.map((row) => [
+        row.chunk_index,
+        { trackVersion: row.track_version, points: JSON.parse(row.points) },
+      ]),
     );
   }
 
+  /** The server returns an earlier version of a chunk until the rewritten one has been uploaded. */
   private async downloadChunk(
-    track: TrackReference,
+    activityId: string,
     index: number,
-  ): Promise<TrackPoint[]> {
-    const { points } = await this.api.requestJson<TrackChunk>(
+  ): Promise<TrackChunk> {
+    const chunk = await this.api.requestJson<TrackChunk>(
       "GET",
-      getChunkPath(track, index),
+      getChunkPath(activityId, index),
     );
     await this.database.runTransaction([
-      this.createInsert(track, index, points, true),
+      this.createInsert(activityId, index, chunk, true),
     ]);
-    return points;
+    return chunk;
   }
 
   private createInsert(
-    track: TrackReference,
+    activityId: string,
     index: number,
-    points: readonly TrackPoint[],
+    { trackVersion, points }: TrackChunk,
     isUploaded: boolean,
   ): SqlStatement {
     return [
-      "INSERT OR REPLACE INTO track_chunks VALUES (?, ?, ?, ?, ?, ?)",
+      `INSERT INTO track_chunks VALUES (?1, ?2, ?3, ?4, ?5, ?6)
+       ON CONFLICT DO UPDATE SET track_version = ?3, is_uploaded = ?5, points = ?6 WHERE track_version < ?3`,
       [
-        ...this.getKey(track),
+        this.userId,
+        activityId,
+        trackVersion,
         index,
         Number(isUploaded),
         JSON.stringify(points),
       ],
     ];
   }
-
-  private getKey({ id, trackVersion }: TrackReference): SqlValue[] {
-    return [this.userId, id, trackVersion];
-  }
 }
 
-function getChunkPath({ id }: TrackReference, index: number): string {
-  return `/activities/${id}/track-chunks/${index}`;
+function getChunkPath(activityId: string, index: number): string {
+  return `/activities/${activityId}/track-chunks/${index}`;
 }

@@ -1,7 +1,7 @@
 import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import zlib from "node:zlib";
-import { profilePatchSchema } from "@roundway/core/schemas/user";
+import { profileEditSchema } from "@roundway/core/schemas/user";
 import compression from "compression";
 import { Router } from "express";
 import { getSession, requireSession } from "../auth/require-session";
@@ -34,9 +34,9 @@ export function createAccountModule(
   });
 
   router.patch("/me", authenticate, async (request, response) => {
-    const patch = parseInput(profilePatchSchema, request.body);
+    const edit = parseInput(profileEditSchema, request.body);
     const { userId } = getSession(request);
-    response.json(await updateProfile(database, userId, patch));
+    response.json(await updateProfile(database, userId, edit));
   });
 
   router.delete("/me", authenticate, async (request, response) => {
@@ -47,7 +47,7 @@ export function createAccountModule(
       for (const module of modules) {
         await module.prepareAccountDeletion?.(transaction, user);
       }
-      await deleteUser(transaction, user.id);
+      await deleteUser(transaction, user);
     });
     response.sendStatus(204);
   });

@@ -1,4 +1,4 @@
-import type { ChangePage } from "@roundway/core/schemas/sync";
+import type { ChangePage, DeletedSpan } from "@roundway/core/schemas/sync";
 import type { Queryable } from "../database/pool";
 import type { SyncedTable } from "./records";
 
@@ -11,6 +11,7 @@ interface Change {
   revision: number;
   /** The record as JSON text, which is sent without parsing; `null` for a deletion. */
   json: string | null;
+  deletedSpan: DeletedSpan | null;
   hasMore: boolean;
 }
 
@@ -22,9 +23,9 @@ export async function listChanges(
   since: number,
 ): Promise<Change[]> {
   const { rows } = await database.query<Change>(
-    `SELECT id, revision, data::text AS json, "hasMore"
+    `SELECT id, revision, data::text AS json, deleted_span AS "deletedSpan", "hasMore"
      FROM (
-       SELECT id, revision, data,
+       SELECT id, revision, data, deleted_span,
               sum(byte_count) OVER by_revision - byte_count AS byte_offset,
               lead(true, 1, false) OVER by_revision AS "hasMore"
        FROM ${table} WHERE user_id = $1 AND revision > $2
@@ -42,6 +43,11 @@ export function serializeChangePage(changes: Change[], since: number): string {
   const items = changes.flatMap(({ json }) => json ?? []);
   const otherFields: Omit<ChangePage<never>, "items"> = {
     deletedIds: changes.filter(({ json }) => !json).map(({ id }) => id),
+    deletedSpans: Object.fromEntries(
+      changes.flatMap(({ id, deletedSpan }) =>
+        deletedSpan ? [[id, deletedSpan]] : [],
+      ),
+    ),
     revision: changes.at(-1)?.revision ?? since,
     hasMore: changes.at(-1)?.hasMore ?? false,
   };

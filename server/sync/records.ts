@@ -1,4 +1,4 @@
-import type { SyncedRecord } from "@roundway/core/schemas/sync";
+import type { DeletedSpan, SyncedRecord } from "@roundway/core/schemas/sync";
 import type { Queryable } from "../database/pool";
 import { ApiError, NotFoundError } from "../http/api-error";
 
@@ -46,6 +46,19 @@ export async function isTombstone(
   return rowCount === 1;
 }
 
+export async function listDeletedSpans(
+  database: Queryable,
+  table: SyncedTable,
+  userId: string,
+): Promise<DeletedSpan[]> {
+  const { rows } = await database.query<{ span: DeletedSpan }>(
+    `SELECT deleted_span AS span FROM ${table}
+     WHERE user_id = $1 AND deleted_span IS NOT NULL ORDER BY revision`,
+    [userId],
+  );
+  return rows.map(({ span }) => span);
+}
+
 export async function countRows(
   database: Queryable,
   table: SyncedTable,
@@ -65,13 +78,15 @@ export async function upsertRow(
   transaction: Queryable,
   { table, userId, id }: RecordKey,
   data: SyncedRecord | null,
+  deletedSpan?: DeletedSpan,
 ): Promise<void> {
   const { rowCount } = await transaction.query(
-    `INSERT INTO ${table} (id, user_id, revision, data)
-     VALUES ($1, $2, allocate_revision($2), $3)
-     ON CONFLICT (id) DO UPDATE SET revision = excluded.revision, data = excluded.data
+    `INSERT INTO ${table} (id, user_id, revision, data, deleted_span)
+     VALUES ($1, $2, allocate_revision($2), $3, $4)
+     ON CONFLICT (id) DO UPDATE
+     SET revision = excluded.revision, data = excluded.data, deleted_span = excluded.deleted_span
      WHERE ${table}.user_id = excluded.user_id`,
-    [id, userId, data],
+    [id, userId, data, deletedSpan],
   );
   if (rowCount === 0) throw new NotFoundError("Record");
 }

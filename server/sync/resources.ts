@@ -9,7 +9,10 @@ import type { SyncedRecord } from "@roundway/core/schemas/sync";
 import type { z } from "zod";
 import type { Queryable } from "../database/pool";
 import { deleteChunks } from "../tracks/chunks";
-import { reconcileTrackVersion } from "../tracks/track-version";
+import {
+  reconcileTrackVersion,
+  selectNewerTrack,
+} from "../tracks/track-version";
 import { reserveExternalId } from "./imported-workouts";
 import type { RecordKey, SyncedTable } from "./records";
 import { clearRouteReferences, dropDeletedRouteId } from "./route-references";
@@ -22,6 +25,10 @@ export interface SyncedResource<Item extends SyncedRecord = SyncedRecord> {
   name: string;
   schema: z.ZodType<Item>;
   maxRecordCount: number;
+  /** Set if tombstones keep a `DeletedSpan`: the property name of those spans in the account export. */
+  deletedSpansName?: string;
+  /** Returns the fields of `record` that win over `otherRecord` regardless of `updatedAt`. */
+  selectNewerFields?(record: Item, otherRecord: Item): Partial<Item> | null;
   /** Returns the record to store for an edit that has won. */
   prepareWrite?(
     transaction: Queryable,
@@ -47,6 +54,8 @@ const activities: SyncedResource<Activity> = {
   name: "activities",
   schema: activitySchema,
   maxRecordCount: 50_000,
+  deletedSpansName: "deletedActivities",
+  selectNewerFields: selectNewerTrack,
   async prepareWrite(transaction, userId, activity, storedActivity) {
     await reserveExternalId(transaction, userId, activity);
     const record = storedActivity

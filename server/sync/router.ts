@@ -1,3 +1,4 @@
+import { deletedSpanSchema } from "@roundway/core/schemas/sync";
 import { Router, type Request } from "express";
 import { z } from "zod";
 import { getSession, requireSession } from "../auth/require-session";
@@ -5,7 +6,7 @@ import { ApiError, NotFoundError } from "../http/api-error";
 import { idParametersSchema, parseInput } from "../http/validation";
 import type { ServerContext, ServerModule } from "../module";
 import { listChanges, serializeChangePage, streamRecords } from "./changes";
-import { findRow, type RecordKey } from "./records";
+import { findRow, listDeletedSpans, type RecordKey } from "./records";
 import type { SyncedResource } from "./resources";
 import { deleteRecord, putRecord } from "./writes";
 
@@ -18,7 +19,7 @@ export function createSyncModule(
   { database }: ServerContext,
   resource: SyncedResource,
 ): ServerModule {
-  const { path, table } = resource;
+  const { path, table, deletedSpansName } = resource;
   const router = Router();
   const authenticate = requireSession(database);
 
@@ -56,7 +57,16 @@ export function createSyncModule(
   });
 
   router.delete(`${path}/:id`, authenticate, async (request, response) => {
-    await deleteRecord(database, resource, parseRecordKey(request));
+    const deletedSpan =
+      deletedSpansName && "startedAt" in request.query
+        ? parseInput(deletedSpanSchema, request.query)
+        : undefined;
+    await deleteRecord(
+      database,
+      resource,
+      parseRecordKey(request),
+      deletedSpan,
+    );
     response.sendStatus(204);
   });
 
@@ -64,6 +74,10 @@ export function createSyncModule(
     router,
     exportSections: {
       [resource.name]: (user) => streamRecords(database, table, user.id),
+      ...(deletedSpansName && {
+        [deletedSpansName]: (user) =>
+          listDeletedSpans(database, table, user.id),
+      }),
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { SyncedRecord } from "@roundway/core/schemas/sync";
+import type { DeletedSpan, SyncedRecord } from "@roundway/core/schemas/sync";
 import type pg from "pg";
 import { runAccountTransaction } from "../account/account-transaction";
 import { LimitReachedError } from "../http/api-error";
@@ -32,8 +32,12 @@ export function putRecord(
       storedRecord?.updatedAt,
       Date.now(),
     );
-    if (storedRecord && updatedAt <= storedRecord.updatedAt)
-      return storedRecord;
+    let edit = { ...record, updatedAt, userId };
+    if (storedRecord && updatedAt <= storedRecord.updatedAt) {
+      const fields = resource.selectNewerFields?.(record, storedRecord);
+      if (!fields) return storedRecord;
+      edit = { ...storedRecord, ...fields, userId };
+    }
 
     if (!storedRecord) {
       const { recordCount } = await countRows(transaction, table, userId);
@@ -41,7 +45,6 @@ export function putRecord(
         throw new LimitReachedError(resource.maxRecordCount, resource.name);
       }
     }
-    const edit = { ...record, updatedAt, userId };
     const winner =
       (await resource.prepareWrite?.(
         transaction,
@@ -59,11 +62,12 @@ export function deleteRecord(
   database: pg.Pool,
   resource: SyncedResource,
   key: RecordKey,
+  deletedSpan: DeletedSpan | undefined,
 ): Promise<void> {
   const { table, userId } = key;
   return runAccountTransaction(database, userId, async (transaction) => {
     const storedRecord = (await findRow(transaction, key))?.data;
-    if (storedRecord === null) return;
+    if (storedRecord === null && !deletedSpan) return;
     if (!storedRecord) {
       const { tombstoneCount } = await countRows(transaction, table, userId);
       if (tombstoneCount >= MAX_TOMBSTONE_COUNT) {
@@ -73,7 +77,7 @@ export function deleteRecord(
         );
       }
     }
-    await upsertRow(transaction, key, null);
+    await upsertRow(transaction, key, null, deletedSpan);
     await resource.cascadeDeletion?.(transaction, key);
   });
 }

@@ -1,4 +1,4 @@
-import type { TrackPoint } from "@roundway/core/schemas/track";
+import type { StoredTrack, TrackChunk } from "@roundway/core/schemas/track";
 import type { Queryable } from "../database/pool";
 import { LimitReachedError } from "../http/api-error";
 
@@ -13,40 +13,60 @@ export interface ChunkKey {
   index: number;
 }
 
-/** Returns the JSON text of the chunk's points. */
-export async function findChunkPoints(
+/** Returns the JSON text of a `TrackChunk`. */
+export async function findChunk(
   database: Queryable,
   { userId, activityId, index }: ChunkKey,
 ): Promise<string | undefined> {
   const { rows } = await database.query<{ json: string }>(
-    `SELECT points::text AS json FROM track_chunks
-     WHERE user_id = $1 AND activity_id = $2 AND chunk_index = $3`,
+    `SELECT json_build_object('trackVersion', track_version, 'points', points)::text AS json
+     FROM track_chunks WHERE user_id = $1 AND activity_id = $2 AND chunk_index = $3`,
     [userId, activityId, index],
   );
   return rows.at(0)?.json;
 }
 
-/** Throws a 422, which rolls `transaction` back, if the account's tracks would exceed their limit. */
+/** Lists the user's tracks, except those with a gap between their chunks. */
+export async function listStoredTracks(
+  database: Queryable,
+  userId: string,
+): Promise<StoredTrack[]> {
+  const { rows } = await database.query<StoredTrack>(
+    `SELECT activity_id AS "activityId", min(track_version) AS "trackVersion", count(*) AS "chunkCount"
+     FROM track_chunks WHERE user_id = $1
+     GROUP BY activity_id HAVING count(*) = max(chunk_index) + 1`,
+    [userId],
+  );
+  return rows;
+}
+
+/**
+ * Stores a chunk unless a later version of it is stored. Throws a 422, which rolls `transaction`
+ * back, if the account's tracks would exceed their limit.
+ */
 export async function upsertChunk(
   transaction: Queryable,
   { userId, activityId, index }: ChunkKey,
-  points: TrackPoint[],
+  { points, trackVersion }: TrackChunk,
 ): Promise<void> {
   const { rows } = await transaction.query<{ byteCount: number }>(
     `WITH replaced AS (
        SELECT coalesce(sum(byte_count), 0) AS byte_count FROM track_chunks
        WHERE activity_id = $2 AND chunk_index = $3
      ), stored AS (
-       INSERT INTO track_chunks (user_id, activity_id, chunk_index, points) VALUES ($1, $2, $3, $4)
-       ON CONFLICT (activity_id, chunk_index) DO UPDATE SET points = excluded.points
+       INSERT INTO track_chunks (user_id, activity_id, chunk_index, track_version, points)
+       VALUES ($1, $2, $3, $4, $5)
+       ON CONFLICT (activity_id, chunk_index) DO UPDATE
+       SET track_version = excluded.track_version, points = excluded.points
+       WHERE track_chunks.track_version <= excluded.track_version
        RETURNING byte_count
      )
      UPDATE users SET track_byte_count = track_byte_count + stored.byte_count - replaced.byte_count
      FROM stored, replaced WHERE id = $1
      RETURNING track_byte_count AS "byteCount"`,
-    [userId, activityId, index, JSON.stringify(points)],
+    [userId, activityId, index, trackVersion, JSON.stringify(points)],
   );
-  if (rows[0].byteCount > MAX_ACCOUNT_TRACK_BYTES) {
+  if (rows.some(({ byteCount }) => byteCount > MAX_ACCOUNT_TRACK_BYTES)) {
     throw new LimitReachedError(MAX_ACCOUNT_TRACK_BYTES, "bytes of tracks");
   }
 }

@@ -11,7 +11,8 @@ import { idParametersSchema, parseInput } from "../http/validation";
 import type { ServerContext, ServerModule } from "../module";
 import { findRow, RecordDeletedError } from "../sync/records";
 import {
-  findChunkPoints,
+  findChunk,
+  listStoredTracks,
   streamChunks,
   upsertChunk,
   type ChunkKey,
@@ -32,15 +33,20 @@ export function createTracksModule({ database }: ServerContext): ServerModule {
   const router = Router();
   const authenticate = requireSession(database);
 
+  router.get("/tracks", authenticate, async (request, response) => {
+    const { userId } = getSession(request);
+    response.json({ tracks: await listStoredTracks(database, userId) });
+  });
+
   router.get(CHUNK_PATH, authenticate, async (request, response) => {
-    const pointsJson = await findChunkPoints(database, parseChunkKey(request));
-    if (!pointsJson) throw new NotFoundError("Track chunk");
-    response.type("json").send(`{"points":${pointsJson}}`);
+    const chunkJson = await findChunk(database, parseChunkKey(request));
+    if (!chunkJson) throw new NotFoundError("Track chunk");
+    response.type("json").send(chunkJson);
   });
 
   router.put(CHUNK_PATH, authenticate, async (request, response) => {
     const key = parseChunkKey(request);
-    const { points } = parseInput(trackChunkSchema, request.body);
+    const chunk = parseInput(trackChunkSchema, request.body);
     await runAccountTransaction(database, key.userId, async (transaction) => {
       const activity = await findRow(transaction, {
         table: "activities",
@@ -49,7 +55,7 @@ export function createTracksModule({ database }: ServerContext): ServerModule {
       });
       if (!activity) throw new NotFoundError("Record");
       if (!activity.data) throw new RecordDeletedError();
-      await upsertChunk(transaction, key, points);
+      await upsertChunk(transaction, key, chunk);
     });
     response.sendStatus(204);
   });

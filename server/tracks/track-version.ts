@@ -2,6 +2,16 @@ import type { Activity } from "@roundway/core/schemas/activity";
 import type { Queryable } from "../database/pool";
 import { deleteChunks } from "./chunks";
 
+/** Returns an activity's track fields if its track is a later version than that of `otherActivity`. */
+export function selectNewerTrack(
+  { trackVersion, trackChunkCount }: Activity,
+  otherActivity: Activity,
+): Pick<Activity, "trackVersion" | "trackChunkCount"> | null {
+  return trackVersion > otherActivity.trackVersion
+    ? { trackVersion, trackChunkCount }
+    : null;
+}
+
 /** Keeps an edited activity's track fields consistent with its chunks, and returns the record to store. */
 export async function reconcileTrackVersion(
   transaction: Queryable,
@@ -9,11 +19,7 @@ export async function reconcileTrackVersion(
   activity: Activity,
   storedActivity: Activity,
 ): Promise<Activity> {
-  const { trackVersion, trackChunkCount } = storedActivity;
-  if (activity.trackVersion < trackVersion) {
-    return { ...activity, trackVersion, trackChunkCount };
-  }
-  if (activity.trackVersion > trackVersion) {
+  if (activity.trackVersion > storedActivity.trackVersion) {
     // A rewritten track can be shorter. Its other chunks stay until their replacements arrive.
     await deleteChunks(transaction, {
       userId,
@@ -21,5 +27,5 @@ export async function reconcileTrackVersion(
       index: activity.trackChunkCount,
     });
   }
-  return activity;
+  return { ...activity, ...selectNewerTrack(storedActivity, activity) };
 }

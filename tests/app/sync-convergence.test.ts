@@ -8,6 +8,7 @@ import {
 import { saveActivityWithTrack } from "@/lib/account/records";
 import { createDatabase } from "@/lib/storage/database";
 import { signIn, type TestAccount } from "../support/api-client";
+import { backUpDatabase } from "../support/database-backup";
 import {
   createActivityRecord,
   createRouteRecord,
@@ -90,94 +91,136 @@ const stepArbitrary = fc.record({
     "sync",
     "sync",
     "sync",
+    "sync",
+    "sync",
     "deliver",
     "restart",
+    "rewriteTrack",
+    "loadTrack",
+    "backUp",
+    "restore",
   ),
   collectionName: fc.constantFrom("routes", "activities"),
   deviceIndex: fc.nat(1),
   itemIndex: fc.nat(100),
 });
-const faultArbitrary = fc.oneof(fc.constant(null), fc.constantFrom(...FAULTS));
+const faultArbitrary = fc.oneof(
+  { arbitrary: fc.constant(null), weight: 2 },
+  fc.constantFrom(...FAULTS),
+);
 
-test("two devices converge on the last edits despite dropped, repeated and reordered requests", async () => {
-  const property = fc.asyncProperty(
-    fc.array(stepArbitrary, { minLength: 40 }),
-    fc.array(faultArbitrary, { minLength: 200 }),
-    async (steps, faults) => {
-      const client = await signIn(server);
-      let timeMs = Date.now() - 60_000;
-      const starters = [
-        await createDevice(client, () => ++timeMs),
-        await createDevice(client, () => ++timeMs),
-      ];
-      const devices = [await starters[0](), await starters[1]()];
-      const expectedNames = new Map<string, string>();
-      const delayedRequests = injectFaults([...faults]);
+const SCENARIOS = fc.sample(
+  fc.record({
+    steps: fc.array(stepArbitrary, { minLength: 60, maxLength: 80 }),
+    faults: fc.array(faultArbitrary, { minLength: 300 }),
+  }),
+  { seed: 20270107, numRuns: 12, unbiased: true },
+);
 
-      for (const [
-        stepIndex,
-        { action, collectionName, deviceIndex, itemIndex },
-      ] of steps.entries()) {
-        const device = devices[deviceIndex];
-        const collection = device[collectionName];
-        const { records } = collection.store.getState();
-        const record = records[itemIndex % records.length];
-        const name = `Version ${stepIndex}`;
-        if (action === "create") {
-          const created =
-            collectionName === "routes"
-              ? createRouteRecord({ name, actualKm: 0.5 })
-              : createActivityRecord({ name });
-          await ("mode" in created
-            ? device.routes.saveRecord(created)
-            : saveActivityWithTrack(device, created, TRACK_POINTS));
-          expectedNames.set(created.id, name);
-        } else if (action === "edit" && record) {
-          await collection.saveRecord({ ...record, name } as never);
-          if (expectedNames.has(record.id)) expectedNames.set(record.id, name);
-        } else if (action === "delete" && record) {
-          await collection.deleteRecord(record.id);
-          expectedNames.delete(record.id);
-        } else if (action === "sync") {
-          await device.syncQueue.syncNow();
-        } else if (action === "deliver") {
-          await delayedRequests.splice(
-            itemIndex % delayedRequests.length,
-            1,
-          )[0]?.();
-        } else if (action === "restart") {
-          devices[deviceIndex] = await starters[deviceIndex]();
-        }
-      }
+test.each(SCENARIOS)(
+  "two devices converge despite database restores and dropped, repeated and reordered requests in scenario %#",
+  async ({ steps, faults }) => {
+    const client = await signIn(server);
+    let timeMs = Date.now() - 60_000;
+    const starters = [
+      await createDevice(client, () => ++timeMs),
+      await createDevice(client, () => ++timeMs),
+    ];
+    const devices = [await starters[0](), await starters[1]()];
+    const expectedNames = new Map<string, string>();
+    // Only the device that recorded a track rewrites it, so that its last version is defined.
+    const expectedTracks = new Map<
+      string,
+      { deviceIndex: number; points: typeof TRACK_POINTS }
+    >();
+    const restoreFunctions = [await backUpDatabase(server.database)];
+    const delayedRequests = injectFaults([...faults]);
 
-      vi.unstubAllGlobals();
-      for (const device of devices) await device.syncQueue.syncNow();
-      for (const deliverRequest of delayedRequests.reverse())
-        await deliverRequest();
-      const expected = [...expectedNames].sort();
-      for (const device of devices) {
+    for (const [
+      stepIndex,
+      { action, collectionName, deviceIndex, itemIndex },
+    ] of steps.entries()) {
+      const device = devices[deviceIndex];
+      const collection = device[collectionName];
+      const { records } = collection.store.getState();
+      const record = records[itemIndex % records.length];
+      const activities = device.activities.store.getState().records;
+      const activity = activities[itemIndex % activities.length];
+      const track = expectedTracks.get(activity?.id);
+      const name = `Version ${stepIndex}`;
+      if (action === "create") {
+        const created =
+          collectionName === "routes"
+            ? createRouteRecord({ name, actualKm: 0.5 })
+            : createActivityRecord({ name });
+        await ("mode" in created
+          ? device.routes.saveRecord(created)
+          : saveActivityWithTrack(device, created, TRACK_POINTS));
+        expectedNames.set(created.id, name);
+        expectedTracks.set(created.id, { deviceIndex, points: TRACK_POINTS });
+      } else if (action === "edit" && record) {
+        await collection.saveRecord({ ...record, name } as never);
+        if (expectedNames.has(record.id)) expectedNames.set(record.id, name);
+      } else if (action === "delete" && record) {
+        await collection.deleteRecord(record.id);
+        expectedNames.delete(record.id);
+      } else if (action === "sync") {
         await device.syncQueue.syncNow();
-        expect(device.syncQueue.store.getState()).toMatchObject({
-          error: null,
-          dirtyCount: 0,
-        });
-        expect(listNames(listRecords(device))).toEqual(expected);
-        for (const activity of device.activities.store.getState().records) {
-          expect(await device.tracks.loadTrack(activity)).toEqual(TRACK_POINTS);
-        }
+      } else if (action === "deliver") {
+        await delayedRequests.splice(
+          itemIndex % delayedRequests.length,
+          1,
+        )[0]?.();
+      } else if (action === "restart") {
+        devices[deviceIndex] = await starters[deviceIndex]();
+      } else if (
+        action === "rewriteTrack" &&
+        track?.deviceIndex === deviceIndex
+      ) {
+        track.points = TRACK_POINTS.slice(itemIndex % 40);
+        await saveActivityWithTrack(
+          device,
+          { ...activity, name },
+          track.points,
+        );
+        if (expectedNames.has(activity.id))
+          expectedNames.set(activity.id, name);
+      } else if (action === "loadTrack" && activity) {
+        await device.tracks.loadTrack(activity).catch(() => {});
+      } else if (action === "backUp") {
+        restoreFunctions.push(await backUpDatabase(server.database));
+      } else if (action === "restore") {
+        await restoreFunctions[itemIndex % restoreFunctions.length]();
       }
-      const pages = [
-        await client.get("/routes"),
-        await client.get("/activities"),
-      ];
-      expect(listNames(pages.flatMap(({ body }) => body.items))).toEqual(
-        expected,
-      );
-    },
-  );
-  await fc.assert(property, {
-    seed: 20270107,
-    numRuns: 12,
-    endOnFailure: true,
-  });
-});
+    }
+
+    vi.unstubAllGlobals();
+    for (const device of devices) await device.syncQueue.syncNow();
+    for (const deliverRequest of delayedRequests.reverse())
+      await deliverRequest();
+    const expected = [...expectedNames].sort();
+    const startNewDevice = await createDevice(client, () => ++timeMs);
+    for (const device of [...devices, await startNewDevice()]) {
+      await device.syncQueue.syncNow();
+      expect(device.syncQueue.store.getState()).toMatchObject({
+        error: null,
+        dirtyCount: 0,
+      });
+      expect(listNames(listRecords(device))).toEqual(expected);
+      for (const activity of device.activities.store.getState().records) {
+        expect(await device.tracks.loadTrack(activity)).toEqual(
+          expectedTracks.get(activity.id)!.points,
+        );
+      }
+    }
+    const pages = [
+      await client.get("/routes"),
+      await client.get("/activities"),
+    ];
+    expect(listNames(pages.flatMap(({ body }) => body.items))).toEqual(
+      expected,
+    );
+    // This keeps the later scenarios' backups small.
+    await client.delete("/me");
+  },
+);

@@ -9,15 +9,15 @@ import {
 } from "@/lib/account/records";
 import { createApiClient, REQUEST_TIMEOUT_MS } from "@/lib/api/api-client";
 import { ConnectionError } from "@/lib/api/errors";
+import { interceptRequests } from "../support/intercept-requests";
 import {
   createActivityRecord,
   createRouteRecord,
   createTrackChunk,
 } from "../support/records";
-import { openTestDevice } from "../support/test-device";
+import { openManualSyncDevice } from "../support/test-device";
 import { startTestServer, type TestServer } from "../support/test-server";
 
-const realFetch = fetch;
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
@@ -26,31 +26,13 @@ afterEach(() => {
   vi.useRealTimers();
 });
 
-/** Opens a device that syncs only on request. */
-async function openDevice(options?: Parameters<typeof openTestDevice>[1]) {
-  const device = await openTestDevice(server, options);
-  await device.account.syncQueue.stopSyncing();
-  return device;
-}
-
-function interceptRequests(
-  getReply: (request: string) => Promise<Response | void> | Response | void,
-) {
-  vi.stubGlobal(
-    "fetch",
-    async (url: string, init: RequestInit) =>
-      (await getReply(`${init.method} ${new URL(url).pathname}`)) ??
-      realFetch(url, init),
-  );
-}
-
 test.each([
   [422, "limit_reached"],
   [500, undefined],
 ])(
   "a record that gets status %d blocks no other and stays on the device",
   async (status, rejectionCode) => {
-    const { account, client } = await openDevice();
+    const { account, client } = await openManualSyncDevice(server);
     const routes = [createRouteRecord(), createRouteRecord()];
     await account.routes.saveRecords(routes);
     interceptRequests((request) => {
@@ -73,7 +55,7 @@ test.each([
 );
 
 test("an edit made during its record's upload is uploaded too", async () => {
-  const { account, client } = await openDevice();
+  const { account, client } = await openManualSyncDevice(server);
   const route = createRouteRecord();
   await account.routes.saveRecord(route);
   interceptRequests((request) =>
@@ -89,7 +71,7 @@ test("an edit made during its record's upload is uploaded too", async () => {
 });
 
 test("an edit wins over the version it replaces on a device whose clock is behind", async () => {
-  const { account, client } = await openDevice({
+  const { account, client } = await openManualSyncDevice(server, {
     services: { clock: { getTimeMs: () => Date.UTC(2001, 0) } },
   });
   const route = createRouteRecord();
@@ -101,7 +83,7 @@ test("an edit wins over the version it replaces on a device whose clock is behin
 });
 
 test("two edits in quick succession both apply", async () => {
-  const { account } = await openDevice();
+  const { account } = await openManualSyncDevice(server);
   await Promise.all([
     updateProfile(account, { weightKg: 70 }),
     updateProfile(account, { units: "mi" }),
@@ -116,7 +98,7 @@ test("two edits in quick succession both apply", async () => {
 });
 
 test("a profile edit made offline keeps the fields that another device has changed since", async () => {
-  const { account, client } = await openDevice();
+  const { account, client } = await openManualSyncDevice(server);
   await updateProfile(account, { weightKg: 70 });
   await account.syncQueue.syncNow();
   await updateProfile(account, { units: "mi" });
@@ -125,21 +107,83 @@ test("a profile edit made offline keeps the fields that another device has chang
   expect(getUser(account)).toMatchObject({ weightKg: 65, units: "mi" });
 });
 
+test.each([
+  [0, 1],
+  [1, 0],
+])(
+  "the later edit of each profile field wins when device %d uploads before device %d",
+  async (...uploadOrder) => {
+    let timeMs = Date.UTC(2026, 0);
+    const services = { clock: { getTimeMs: () => ++timeMs } };
+    const first = await openManualSyncDevice(server, { services });
+    const { email } = first.client.user;
+    const accounts = [
+      first,
+      await openManualSyncDevice(server, { services, email }),
+    ].map(({ account }) => account);
+    await updateProfile(accounts[0], { weightKg: 80 });
+    await updateProfile(accounts[1], { weightKg: 75, displayName: "Earlier" });
+    // A form submits its unchanged fields too.
+    await updateProfile(accounts[0], { weightKg: 80, displayName: "Later" });
+    for (const index of uploadOrder) await accounts[index].syncQueue.syncNow();
+    for (const account of accounts) {
+      await account.syncQueue.syncNow();
+      expect(getUser(account)).toMatchObject({
+        weightKg: 75,
+        displayName: "Later",
+      });
+    }
+  },
+);
+
+test.each([2001, 2900])(
+  "a profile edit from a clock in the year %d applies, and blocks no later edit",
+  async (year) => {
+    const { account, client } = await openManualSyncDevice(server, {
+      services: { clock: { getTimeMs: () => Date.UTC(year, 0) } },
+    });
+    await client.patch("/me", { weightKg: 60 });
+    await account.syncQueue.syncNow();
+    await updateProfile(account, { weightKg: 61 });
+    await account.syncQueue.syncNow();
+    const { body } = await client.get("/me");
+    expect(body.weightKg).toBe(61);
+    expect(body.fieldUpdatedAt.weightKg < "2900").toBe(true);
+    await client.patch("/me", { weightKg: 62 });
+    await account.syncQueue.syncNow();
+    expect(getUser(account).weightKg).toBe(62);
+  },
+);
+
+test.each(["/me", "/coach-settings", "/routes"])(
+  "a timeout of %s blocks no other collection",
+  async (path) => {
+    const { account, client } = await openManualSyncDevice(server);
+    await account.activities.saveRecord(createActivityRecord());
+    interceptRequests((request) => {
+      if (request.endsWith(path)) throw new TypeError("Aborted");
+    });
+    await account.syncQueue.syncNow();
+    expect((await client.get("/activities")).body.items).toHaveLength(1);
+  },
+);
+
 test("a pass reports an unreachable server after one request", async () => {
-  const { account } = await openDevice();
+  const { account } = await openManualSyncDevice(server);
+  await updateProfile(account, { weightKg: 70 });
   const failRequest = vi.fn(() => {
     throw new TypeError("Network request failed");
   });
   interceptRequests(failRequest);
   await account.syncQueue.syncNow();
-  expect(failRequest.mock.calls).toEqual([["GET /me"]]);
+  expect(failRequest.mock.calls).toEqual([["GET /sync-epoch"]]);
   expect(account.syncQueue.store.getState().error).toBeInstanceOf(
     ConnectionError,
   );
 });
 
 test("a route whose upload always times out blocks no other route and no download", async () => {
-  const { account, client } = await openDevice();
+  const { account, client } = await openManualSyncDevice(server);
   const routes = [
     createRouteRecord(),
     createRouteRecord(),
@@ -157,7 +201,7 @@ test("a route whose upload always times out blocks no other route and no downloa
 });
 
 test("an interrupted track upload resumes at the missing chunk", async () => {
-  const { account } = await openDevice();
+  const { account } = await openManualSyncDevice(server);
   await saveActivityWithTrack(
     account,
     createActivityRecord(),
@@ -176,7 +220,7 @@ test("an interrupted track upload resumes at the missing chunk", async () => {
 });
 
 test("deleting a route keeps its activity and clears routeId on the device and the server", async () => {
-  const { account, client } = await openDevice();
+  const { account, client } = await openManualSyncDevice(server);
   const route = createRouteRecord();
   const activity = createActivityRecord({ routeId: route.id });
   await account.routes.saveRecord(route);
@@ -191,7 +235,7 @@ test("deleting a route keeps its activity and clears routeId on the device and t
 });
 
 test("a save that storage refuses rejects and is not shown as saved", async () => {
-  const { account, services } = await openDevice();
+  const { account, services } = await openManualSyncDevice(server);
   vi.spyOn(services.keyValueStore, "setItem").mockRejectedValueOnce(
     new Error("database or disk is full"),
   );
@@ -204,7 +248,7 @@ test("a save that storage refuses rejects and is not shown as saved", async () =
 test.each([200, 401])(
   "a captive portal's page with status %d neither confirms a change nor signs out",
   async (status) => {
-    const { account, runtime } = await openDevice();
+    const { account, runtime } = await openManualSyncDevice(server);
     await account.routes.deleteRecord(createRouteRecord().id);
     interceptRequests(
       () => new Response("<html>Accept the terms</html>", { status }),

@@ -36,7 +36,7 @@ function isPrivate({ name }: { name: string }) {
 async function dumpTables() {
   const tables = await server.database.query(
     `SELECT tablename AS name FROM pg_tables
-     WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`,
+     WHERE schemaname = 'public' AND tablename NOT IN ('schema_migrations', 'user_id_salts')`,
   );
   const dump: Record<string, string[]> = {};
   for (const { name } of tables.rows) {
@@ -148,7 +148,7 @@ it("exports all records and tracks across several database pages", async () => {
   const trackChunks = Array.from({ length: 25 }, (_, index) => ({
     activityId: activity.id,
     index,
-    ...createTrackChunk(index + 1),
+    points: createTrackChunk(index + 1).points,
   }));
   for (const chunk of trackChunks) {
     await account.put(

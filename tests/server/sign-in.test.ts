@@ -37,6 +37,7 @@ describe("e-mail codes", () => {
       units: "km",
       defaultActivity: "run",
       createdAt: expect.stringMatching(/^\d{4}-.*Z$/),
+      fieldUpdatedAt: {},
     });
     const profile = await createApiClient(server.url, body.token).get("/me");
     expect(profile.body).toEqual(body.user);
@@ -167,6 +168,7 @@ describe("PATCH /me", () => {
       displayName,
       weightKg: 70.5,
       units: "mi",
+      fieldUpdatedAt: expect.any(Object),
     });
   });
 

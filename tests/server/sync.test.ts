@@ -60,6 +60,7 @@ it.each(Object.entries(RECORD_FACTORIES))(
     expect(page).toEqual({
       items: [expected],
       deletedIds: [],
+      deletedSpans: {},
       revision: expect.any(Number),
       hasMore: false,
     });
@@ -293,6 +294,27 @@ describe("track chunks", () => {
       ...track,
       name: "Tempo",
     });
+  });
+
+  it("keeps a rewritten track that arrives after a later edit, or before a delayed earlier chunk", async () => {
+    const edit = { name: "Tempo", updatedAt: LATER };
+    await putRecord("/activities", { ...activity, ...edit });
+    const track = { trackVersion: 1, trackChunkCount: 1 };
+    const { body } = await putRecord("/activities", { ...activity, ...track });
+    expect(body).toMatchObject({ ...edit, ...track });
+    const rewrittenChunk = { ...createTrackChunk(4), trackVersion: 1 };
+    await account.put(getChunkPath(0), rewrittenChunk);
+    await account.put(getChunkPath(0), chunk);
+    expect((await account.get(getChunkPath(0))).body).toEqual(rewrittenChunk);
+  });
+
+  it("lists a track under its earliest version, and not at all with a gap", async () => {
+    await account.put(getChunkPath(0), { ...chunk, trackVersion: 1 });
+    expect((await account.get("/tracks")).body.tracks).toEqual([
+      { activityId: activity.id, trackVersion: 0, chunkCount: 2 },
+    ]);
+    await account.put(getChunkPath(3), chunk);
+    expect((await account.get("/tracks")).body.tracks).toEqual([]);
   });
 
   it("rejects a chunk above the account's storage limit", async () => {

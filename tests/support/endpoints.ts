@@ -83,9 +83,18 @@ export async function createPopulatedAccount(server: TestServer) {
     "GET /auth/passkeys": {},
     "DELETE /auth/passkeys/:id": { path: `/auth/passkeys/${reply.body.id}` },
     "GET /me": {},
-    "PATCH /me": { body: { displayName: "Pacer", weightKg: 60, units: "mi" } },
+    "PATCH /me": {
+      body: {
+        displayName: "Pacer",
+        weightKg: 60,
+        units: "mi",
+        fieldUpdatedAt: { weightKg: route.updatedAt },
+      },
+    },
     "DELETE /me": {},
     "GET /me/export": {},
+    "GET /sync-epoch": {},
+    "GET /tracks": {},
     "GET /regions": {},
     "GET /regions/:id/tiles.pmtiles": {
       path: `/regions/${SAMPLE_REGION_ID}/tiles.pmtiles`,
@@ -130,6 +139,8 @@ export async function createPopulatedAccount(server: TestServer) {
     examples[`GET ${collection}`] = { path: `${collection}?since=0` };
     examples[`DELETE ${collection}/:id`] = { path };
   }
+  examples["DELETE /activities/:id"].path +=
+    `?startedAt=${activity.startedAt}&endedAt=${activity.endedAt}`;
   await storeDocument(
     "/activities/:id/track-chunks/:index",
     `/activities/${activity.id}/track-chunks/0`,

@@ -90,3 +90,12 @@ export async function openTestDevice(
     account: runtime.session.store.getState().account!,
   };
 }
+
+/** Opens a device that syncs only on request. */
+export async function openManualSyncDevice(
+  ...parameters: Parameters<typeof openTestDevice>
+) {
+  const device = await openTestDevice(...parameters);
+  await device.account.syncQueue.stopSyncing();
+  return device;
+}

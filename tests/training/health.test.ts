@@ -20,6 +20,7 @@ import { saveActivityWithTrack } from "@/lib/account/records";
 import { deleteActivity } from "@/lib/history/delete-activity";
 import { HealthAccessError } from "@/lib/platform/health-store";
 import { readAllChanges } from "../support/api-client";
+import { createTrackChunk } from "../support/records";
 import { openTestDevice } from "../support/test-device";
 import { startTestServer, type TestServer } from "../support/test-server";
 import { createActivityAt } from "../support/training";
@@ -179,6 +180,71 @@ describe("import", () => {
       expect(listActivities()).toEqual([]);
     },
   );
+
+  test.each([
+    ["has listed", [createWorkout(-2, 31)]],
+    ["has never listed", []],
+  ])(
+    "a new device does not import the watch's copy of a run deleted on a device that %s that copy",
+    async (_, listedWorkouts) => {
+      const first = await openDevice();
+      const run = createActivityAt(START);
+      await first.account.activities.saveRecord(run);
+      await first.importWorkouts(listedWorkouts);
+      await deleteActivity(first.account, run);
+      await first.countOnServer();
+
+      const second = await openDevice(first.email);
+      await second.importWorkouts([
+        createWorkout(-2, 31),
+        createWorkout(35, 60),
+      ]);
+      expect(second.account.health.store.getState()).toMatchObject({
+        result: { importedCount: 1 },
+      });
+      expect(second.listActivities()).toMatchObject([
+        { externalId: "workout-35-60" },
+      ]);
+    },
+  );
+
+  test.each(["before", "after"])(
+    "a watch's copy that another device uploads %s the run's deletion is deleted too",
+    async (order) => {
+      const first = await openDevice();
+      const second = await openDevice(first.email);
+      const network = disconnectNetwork();
+      for (const { account } of [first, second])
+        await account.syncQueue.stopSyncing();
+      const run = createActivityAt(START);
+      await first.account.activities.saveRecord(run);
+      await deleteActivity(first.account, run);
+      await second.importWorkouts([createWorkout(-2, 31)]);
+      network.mockRestore();
+      if (order === "before") expect(await second.countOnServer()).toBe(1);
+      for (const device of [first, second]) {
+        expect(await device.countOnServer()).toBe(0);
+        expect(device.listActivities()).toEqual([]);
+      }
+    },
+  );
+
+  test("a deleted false start leaves the watch's workout, and neither its track nor its figures", async () => {
+    const { account, importWorkouts, listActivities } = await openDevice();
+    const run = createActivityAt(START, { movingSec: 60, distanceM: 100 });
+    await saveActivityWithTrack(account, run, createTrackChunk(60).points);
+    await deleteActivity(account, run);
+    await account.syncQueue.syncNow();
+    expect(
+      await account.database.queryRows(
+        `SELECT entry ->> 'record' AS record, (SELECT count(*) FROM track_chunks) AS chunkCount
+         FROM activities`,
+        [],
+      ),
+    ).toEqual([{ record: null, chunkCount: 0 }]);
+    await importWorkouts([createWorkout(-1, 60)]);
+    expect(listActivities()).toHaveLength(1);
+  });
 
   test("a false start or an adjoining workout hides nothing", async () => {
     const { account, importWorkouts, listActivities } = await openDevice();
