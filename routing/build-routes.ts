@@ -16,7 +16,7 @@ import { RoutingError } from "./routing-error";
 interface BuildOptions {
   /** The place that `landmarkId` names. Landmark mode requires it. */
   landmark?: Landmark;
-  /** Epoch milliseconds after which the search returns the loops that it has. */
+  /** Epoch milliseconds after which the search returns the loops that it has, or throws a `DeadlineError`. */
   deadlineTimeMs?: number;
 }
 
@@ -28,7 +28,7 @@ function planRoutes(
   const { activity, preferences, seed } = request;
   const costModel = new CostModel(graph, activity, preferences);
   if (request.mode === "snap") {
-    return [planSnapRoute(costModel, request.points)];
+    return [planSnapRoute(costModel, request.points, deadlineTimeMs)];
   }
   const targetM = request.targetKm * 1000;
   const start = snapStart(
@@ -41,6 +41,7 @@ function planRoutes(
   if (!start) return [];
   const query = {
     costModel,
+    position: request,
     start,
     waypoints: [],
     targetM,

@@ -1,4 +1,4 @@
-import { MAX_TARGET_KM } from "@roundway/core/schemas/build-request";
+import { roundTargetKmUp } from "@roundway/core/routes/target-distance";
 import { MAX_ROUTE_KM } from "@roundway/core/schemas/route";
 import type { Units } from "@roundway/core/schemas/user";
 import { ApiError, ConnectionError } from "@/lib/api/errors";
@@ -6,11 +6,7 @@ import { getErrorMessage } from "@/lib/i18n/error-message";
 import { i18n } from "@/lib/i18n/i18n";
 import type { ResolvedDraft } from "./draft";
 import { NoRoutesError } from "./requests";
-import {
-  clampTargetKm,
-  formatTargetDistance,
-  roundTargetKmUp,
-} from "./target-distance";
+import { formatTargetDistance } from "./target-distance";
 import { NoPositionError } from "./wait-for-position";
 
 const MAX_LISTED_REGION_COUNT = 4;
@@ -64,9 +60,9 @@ export function describeBuildFailure(
     const { requiredKm, pointIndex = 0 } = error.details;
     switch (error.code) {
       case "landmark_too_far": {
-        if (requiredKm === undefined || requiredKm > MAX_TARGET_KM)
+        if (requiredKm === undefined)
           return { message: i18n.t("build.error.landmarkOutOfRange", values) };
-        const workingKm = clampTargetKm(roundTargetKmUp(requiredKm, units));
+        const workingKm = roundTargetKmUp(requiredKm, units);
         return {
           message: i18n.t("build.error.landmarkTooFar", {
             ...values,

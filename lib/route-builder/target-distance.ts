@@ -1,4 +1,5 @@
 import { clamp, roundTo } from "@roundway/core/math/numbers";
+import { ROUNDING_TOLERANCE } from "@roundway/core/routes/target-distance";
 import {
   MAX_TARGET_KM,
   MIN_TARGET_KM,
@@ -17,7 +18,6 @@ import {
 import { i18n } from "@/lib/i18n/i18n";
 
 const HALF_MARATHON_KM = 21.0975;
-const ROUNDING_TOLERANCE = 1e-9;
 
 /** In each unit system. The steps widen with the distance, so that half the slider covers everyday runs. */
 const SLIDER_DISTANCES: Record<Units, number[]> = {
@@ -55,16 +55,6 @@ export function createTargetKmFieldSchema(
     { min: Number(min.value), max: Number(max.value), unitLabel: max.unit },
     i18n.t("build.distance.outOfRange", { min: min.value, max: max.text }),
   ).transform((distance) => clampTargetKm(toKm(distance, units)));
-}
-
-/** Rounds up to a tenth of a kilometre or mile. */
-export function roundTargetKmUp(targetKm: number, units: Units): number {
-  return toKm(
-    Math.ceil(
-      10 * toDistanceUnits(targetKm * 1000, units) - ROUNDING_TOLERANCE,
-    ) / 10,
-    units,
-  );
 }
 
 export function getSliderTargetsKm(units: Units): number[] {

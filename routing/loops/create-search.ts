@@ -1,3 +1,4 @@
+import type { LatLng } from "@roundway/core/geo/coordinates";
 import {
   createRandomSource,
   type RandomSource,
@@ -14,6 +15,8 @@ import { LoopSearch } from "./loop-search";
 
 export interface LoopQuery {
   costModel: CostModel;
+  /** The requested start, before it was snapped. */
+  position: LatLng;
   start: SnappedPoint;
   /** If there are any, each loop passes one of them. */
   waypoints: readonly EdgePoint[];

@@ -41,7 +41,7 @@ export function repairCandidates(options: OptionSet): RatedLoop | null {
   const { search } = options;
   const ranked = options.rankLoops(search.candidates);
   for (let attempt = 0; attempt < REPAIR_ATTEMPT_COUNT; attempt++) {
-    if (options.loops.length > 0 && search.isPastDeadline()) break;
+    if (search.isPastDeadline()) break;
     // Later attempts start from ever worse candidates, which lie in other parts of the network.
     const maxIndex = (ranked.length * attempt) / REPAIR_ATTEMPT_COUNT;
     const { loop } = ranked[Math.floor(search.random() * maxIndex)];

@@ -1,13 +1,16 @@
 import type { LatLng } from "@roundway/core/geo/coordinates";
+import { roundTargetKmUp } from "@roundway/core/routes/target-distance";
 import { MAX_TARGET_KM } from "@roundway/core/schemas/build-request";
+import { UNIT_SYSTEMS } from "@roundway/core/schemas/user";
 import { type EdgePoint, getEdgePointPosition } from "../graph/edge-geometry";
+import { snapStart, START_SNAP_RADIUS_M } from "../graph/snapping";
 import {
   createLoopSearch,
   getDetailedLoopExtent,
   getLoopExtent,
   type LoopQuery,
 } from "../loops/create-search";
-import { MAX_DISTANCE_ERROR } from "../loops/loop-score";
+import { getDistanceError, MAX_DISTANCE_ERROR } from "../loops/loop-score";
 import type { LoopSearch } from "../loops/loop-search";
 import { connectAnchors } from "../network/connect-anchors";
 import { findLinksWithin, routeLegs } from "../network/route-legs";
@@ -30,19 +33,28 @@ const LANDMARK_AREA_COST_FACTOR = 0.65;
 const DISTANT_ROUND_TRIP_SHARE = 0.6;
 const SHORTEST_COMFORT_WEIGHT = 0.05;
 const DIRECT_COMFORT_WEIGHTS = [0.3, SHORTEST_COMFORT_WEIGHT];
+const MAX_REQUIRED_KM_ATTEMPT_COUNT = 4;
 
 interface RoundTrip {
   plan: RoutePlan;
   lengthM: number;
 }
 
+/** A query whose waypoints pass the landmark, with the shortest way there and back. */
+interface Approach {
+  query: LoopQuery;
+  area: LandmarkArea;
+  roundTrip: RoundTrip;
+}
+
 function findShortestRoundTrip(
-  { costModel, start }: LoopQuery,
+  { costModel, start, deadlineTimeMs }: LoopQuery,
   waypoint: EdgePoint,
 ): RoundTrip {
   const { network, legs } = connectAnchors(
     costModel.withComfortWeight(SHORTEST_COMFORT_WEIGHT),
     [start, waypoint],
+    deadlineTimeMs,
     (candidate) => routeLegs(candidate, () => candidate.linkCosts),
   );
   const links = legs.flat();
@@ -54,13 +66,22 @@ function findShortestRoundTrip(
   };
 }
 
-function createTooFarError(targetM: number, requiredM: number): RoutingError {
-  const requiredKm = Math.ceil(requiredM / 100) / 10;
-  return new RoutingError(
-    "landmark_too_far",
-    `The landmark needs targetKm of at least ${requiredKm}, got ${targetM / 1000}`,
-    { requiredKm },
-  );
+/** Returns `null` if no way that connects with the start passes the landmark. */
+function findApproach(query: LoopQuery, area: LandmarkArea): Approach | null {
+  const waypoints = area.findAccessPoints(query.costModel.profile, query.start);
+  if (waypoints.length === 0) return null;
+  return {
+    query: { ...query, waypoints },
+    area,
+    roundTrip: findShortestRoundTrip(query, waypoints[0]),
+  };
+}
+
+function getStraightRoundTripM(
+  { costModel, start }: LoopQuery,
+  area: LandmarkArea,
+): number {
+  return 2 * area.getDistanceM(getEdgePointPosition(costModel.graph, start));
 }
 
 function createLandmarkSearch(
@@ -107,47 +128,86 @@ function planRoutesThrough(
   return planOutAndBack({ ...query, costModel }, detailedExtent);
 }
 
+function planApproachRoutes({ query, area, roundTrip }: Approach): RoutePlan[] {
+  if (getStraightRoundTripM(query, area) > query.targetM) return [];
+  return planLaps(query, (lapQuery) =>
+    planRoutesThrough(lapQuery, area, roundTrip),
+  );
+}
+
+/** A round trip within the tolerance is the planner's fallback, so it proves a route without a search. */
+function hasRoute(approach: Approach): boolean {
+  const { query, area, roundTrip } = approach;
+  return getDistanceError(roundTrip.lengthM, query.targetM) < MAX_DISTANCE_ERROR
+    ? getStraightRoundTripM(query, area) <= query.targetM
+    : planApproachRoutes(approach).length > 0;
+}
+
+/** Returns the approach of the same request for `targetKm`, whose start can snap to a larger network. */
+function changeTarget(approach: Approach, targetKm: number): Approach | null {
+  const { costModel, position, start: previousStart } = approach.query;
+  const targetM = targetKm * 1000;
+  const start = snapStart(
+    costModel.graph,
+    position,
+    costModel.profile,
+    START_SNAP_RADIUS_M,
+    targetM,
+  );
+  if (!start) return null;
+  const query = { ...approach.query, start, targetM };
+  return start.edge === previousStart.edge
+    ? { ...approach, query }
+    : findApproach(query, approach.area);
+}
+
+/** Returns a longer target that has a route, also after the app has rounded it up in miles. */
+function findRequiredKm(
+  failedApproach: Approach | null,
+  attemptCount = MAX_REQUIRED_KM_ATTEMPT_COUNT,
+): number | undefined {
+  if (!failedApproach || attemptCount === 0) return undefined;
+  const { query, area, roundTrip } = failedApproach;
+  const minM = Math.max(getStraightRoundTripM(query, area), roundTrip.lengthM);
+  // Among one-way streets, whole laps of the round trip can be all that there is.
+  const estimateKm = (minM * (Math.floor(query.targetM / minM) + 1)) / 1000;
+  if (estimateKm > MAX_TARGET_KM) return undefined;
+  const requiredKm = Math.ceil(10 * estimateKm) / 10;
+  for (const units of UNIT_SYSTEMS) {
+    const approach = changeTarget(
+      failedApproach,
+      roundTargetKmUp(requiredKm, units),
+    );
+    if (!approach || !hasRoute(approach)) {
+      return findRequiredKm(approach, attemptCount - 1);
+    }
+  }
+  return requiredKm;
+}
+
 /** Plans routes of the target distance that pass `landmark`. */
 export function planLandmarkRoutes(
   query: LoopQuery,
   landmark: Landmark,
 ): RoutePlan[] {
-  const { costModel, start, targetM } = query;
-  const { graph, profile } = costModel;
-  const area = new LandmarkArea(graph, landmark, landmark.outline);
-  const straightRoundTripM =
-    2 * area.getDistanceM(getEdgePointPosition(graph, start));
-  if (straightRoundTripM > MAX_TARGET_KM * 1000) {
-    throw createTooFarError(targetM, straightRoundTripM);
-  }
-
-  const waypoints = area.findAccessPoints(profile, start);
-  if (waypoints.length === 0) {
-    if (straightRoundTripM > targetM) {
-      throw createTooFarError(targetM, straightRoundTripM);
-    }
+  const { costModel, targetM } = query;
+  const area = new LandmarkArea(costModel.graph, landmark, landmark.outline);
+  const straightRoundTripM = getStraightRoundTripM(query, area);
+  const approach =
+    straightRoundTripM > MAX_TARGET_KM * 1000
+      ? null
+      : findApproach(query, area);
+  if (!approach && straightRoundTripM <= targetM) {
     throw new RoutingError(
       "no_path_nearby",
       `No way that connects with the start lies within ${LANDMARK_SNAP_RADIUS_M} m of the landmark`,
     );
   }
-  const roundTrip = findShortestRoundTrip(query, waypoints[0]);
-  if (
-    straightRoundTripM > targetM ||
-    roundTrip.lengthM > (1 + MAX_DISTANCE_ERROR) * targetM
-  ) {
-    throw createTooFarError(
-      targetM,
-      Math.max(straightRoundTripM, roundTrip.lengthM),
-    );
-  }
-  const plans = planLaps({ ...query, waypoints }, (lapQuery) =>
-    planRoutesThrough(lapQuery, area, roundTrip),
-  );
-  if (plans.length > 0 || roundTrip.lengthM === 0) return plans;
-  // Among one-way streets, whole laps of the round trip can be all that there is.
-  throw createTooFarError(
-    targetM,
-    Math.ceil(targetM / roundTrip.lengthM) * roundTrip.lengthM,
+  const plans = approach ? planApproachRoutes(approach) : [];
+  if (plans.length > 0 || approach?.roundTrip.lengthM === 0) return plans;
+  throw new RoutingError(
+    "landmark_too_far",
+    `No route of targetKm=${targetM / 1000} passes the landmark`,
+    { requiredKm: findRequiredKm(approach) },
   );
 }

@@ -1,5 +1,6 @@
 /** The steps that Automatic and Landmark mode share. */
 import { ROUTE_OPTION_COUNT } from "@roundway/core/schemas/build-request";
+import { assertBeforeDeadline } from "../deadline";
 import { getEdgePointPosition } from "../graph/edge-geometry";
 import { getLoopExtent, type LoopQuery } from "../loops/create-search";
 import { findLoops, MAX_REPEATED_SHARE } from "../loops/find-loops";
@@ -11,7 +12,8 @@ import { selectSubgraph } from "../network/select-subgraph";
 import { createPlan, type RoutePlan } from "./route-plan";
 
 const MIN_LAP_M = 200;
-const LAP_COUNT_GROWTH = 1.25;
+/** The tolerances of consecutive lap lengths overlap, so that no circuit falls between them. */
+const LAP_COUNT_GROWTH = 1.2;
 
 function createLoopPlan(
   { network, requiredNodes }: LoopSearch,
@@ -45,11 +47,15 @@ export function planLoops(
   return plans;
 }
 
-/** Returns at most one plan. Its network keeps the dead ends that no loop can use. */
+/**
+ * Returns at most one plan. Its network keeps the dead ends that no loop can use. It follows
+ * every loop search that fails, so its deadline check also ends the search for laps.
+ */
 export function planOutAndBack(
   query: LoopQuery,
   extent = getLoopExtent(query),
 ): RoutePlan[] {
+  assertBeforeDeadline(query.deadlineTimeMs);
   const { costModel, start, targetM } = query;
   const { graph, profile } = costModel;
   const waypoints = query.waypoints.slice(0, 1);
@@ -78,7 +84,7 @@ export function planLaps(
   for (
     let lapCount = 1;
     query.targetM / lapCount >= MIN_LAP_M;
-    lapCount = Math.ceil(lapCount * LAP_COUNT_GROWTH)
+    lapCount = Math.max(lapCount + 1, Math.floor(lapCount * LAP_COUNT_GROWTH))
   ) {
     const plans = planLap({ ...query, targetM: query.targetM / lapCount });
     if (plans.length === 0) continue;

@@ -7,6 +7,7 @@ import {
 import { decodePolyline } from "@roundway/core/geo/polyline";
 import { reverseRoute } from "@roundway/core/routes/reverse-route";
 import type { Route } from "@roundway/core/schemas/route";
+import { assertBeforeDeadline } from "../deadline";
 import { projectOnLine } from "../graph/edge-geometry";
 import type { Graph } from "../graph/graph";
 import { type SnappedPoint, snapPosition } from "../graph/snapping";
@@ -136,7 +137,11 @@ function followLine(
 }
 
 /** Returns `route` in the opposite direction, with legal detours around its one-way streets. */
-export function rerouteReversed(graph: Graph, route: Route): Route {
+export function rerouteReversed(
+  graph: Graph,
+  route: Route,
+  deadlineTimeMs = Infinity,
+): Route {
   const line = measureLine(decodePolyline(route.polyline).reverse());
   if (
     getDistanceError(line.lengthM, route.actualKm * 1000) > MAX_DISTANCE_ERROR
@@ -162,6 +167,7 @@ export function rerouteReversed(graph: Graph, route: Route): Route {
     ) {
       return { ...route, ...describePath(path, route.activity) };
     }
+    assertBeforeDeadline(deadlineTimeMs);
   }
   throw new RoutingError(
     "not_reversible",

@@ -75,10 +75,12 @@ function findLegs(network: SearchNetwork): number[][] | null {
 export function planSnapRoute(
   costModel: CostModel,
   taps: readonly LatLng[],
+  deadlineTimeMs: number,
 ): RoutePlan {
   const { network, legs } = connectAnchors(
     costModel.withComfortWeight(COMFORT_WEIGHT),
     snapTaps(costModel, taps),
+    deadlineTimeMs,
     findLegs,
   );
   const { lengthM } = sumLinks(network, legs.flat());

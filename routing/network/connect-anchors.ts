@@ -1,4 +1,5 @@
 import { getDistanceM } from "@roundway/core/geo/coordinates";
+import { assertBeforeDeadline } from "../deadline";
 import { type EdgePoint, getEdgePointPosition } from "../graph/edge-geometry";
 import { getNorm } from "../planar/lines";
 import type { CostModel } from "../profiles/cost-model";
@@ -39,6 +40,7 @@ function isWithinDetour(
 export function connectAnchors(
   costModel: CostModel,
   anchors: readonly EdgePoint[],
+  deadlineTimeMs: number,
   findLegs: (network: SearchNetwork) => number[][] | null,
 ): Tour {
   const { graph } = costModel;
@@ -65,6 +67,7 @@ export function connectAnchors(
     const network = buildSearchNetwork(costModel, anchors, extent);
     const legs = findLegs(network);
     if (legs) return { network, legs };
+    assertBeforeDeadline(deadlineTimeMs);
   }
   throw new RangeError("anchors must lie in one strongly connected component");
 }

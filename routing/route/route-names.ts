@@ -1,5 +1,4 @@
-import { getBearingDeg } from "@roundway/core/geo/coordinates";
-import { getPositionAt } from "@roundway/core/geo/measured-line";
+import { getBearingDeg, getBounds } from "@roundway/core/geo/coordinates";
 import { getName } from "../graph/graph";
 import type { TracedPath } from "./traced-path";
 
@@ -47,10 +46,11 @@ function listFeatureNames({
 }
 
 function getCompassPoint({ line }: TracedPath): string {
-  const bearingDeg = getBearingDeg(
-    line.positions[0],
-    getPositionAt(line, line.lengthM / 2),
-  );
+  const [west, south, east, north] = getBounds(line.positions);
+  const bearingDeg = getBearingDeg(line.positions[0], {
+    lat: (south + north) / 2,
+    lng: (west + east) / 2,
+  });
   return COMPASS_POINTS[
     Math.round((bearingDeg / 360) * COMPASS_POINTS.length) %
       COMPASS_POINTS.length

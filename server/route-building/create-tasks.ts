@@ -1,5 +1,8 @@
 import { getDistanceM, type LatLng } from "@roundway/core/geo/coordinates";
-import type { BuildRequest } from "@roundway/core/schemas/build-request";
+import {
+  type BuildRequest,
+  MAX_TARGET_KM,
+} from "@roundway/core/schemas/build-request";
 import type { Route } from "@roundway/core/schemas/route";
 import type { Landmark } from "@roundway/routing/modes/landmark";
 import { findRegion } from "@roundway/routing/regions/coverage";
@@ -23,14 +26,23 @@ export function createBuildTask(
       regionId: selectRegionId(regions, [...points, request], radiusM),
     };
   }
+  const regionId = selectRegionId(
+    regions,
+    [request],
+    getReachM(request.targetKm),
+  );
+  if (request.mode === "auto") return { type: "build", request, regionId };
+  // The choice ignores `targetKm`, because `requiredKm` holds only in the region that computed it.
+  const landmarkRegion = findRegion(
+    regions.filter(({ places }) => places.getLandmark(request.landmarkId)),
+    request,
+    getReachM(MAX_TARGET_KM),
+  );
   return {
     type: "build",
     request,
-    regionId: selectRegionId(regions, [request], getReachM(request.targetKm)),
-    landmark:
-      request.mode === "landmark"
-        ? getLandmark(regions, request.landmarkId)
-        : undefined,
+    regionId: landmarkRegion?.summary.id ?? regionId,
+    landmark: getLandmark(regions, request.landmarkId),
   };
 }
 

@@ -1,6 +1,7 @@
 import { buildRequestSchema } from "@roundway/core/schemas/build-request";
 import { ACTIVITY_TYPES } from "@roundway/core/schemas/fields";
 import { buildRoutes } from "@roundway/routing/build-routes";
+import { DeadlineError } from "@roundway/routing/deadline";
 import { openGraph } from "@roundway/routing/graph/graph-file";
 import { rerouteReversed } from "@roundway/routing/modes/reverse";
 import { RoutingError } from "@roundway/routing/routing-error";
@@ -27,9 +28,10 @@ export function runTask({ task, deadlineTimeMs }: QueuedTask): TaskResult {
             landmark: task.landmark,
             deadlineTimeMs,
           })
-        : [rerouteReversed(graph, task.route)];
+        : [rerouteReversed(graph, task.route, deadlineTimeMs)];
     return { status: "completed", routes };
   } catch (error) {
+    if (error instanceof DeadlineError) return { status: "expired" };
     if (!(error instanceof RoutingError)) throw error;
     const { code, message, details } = error;
     return { status: "failed", code, message, details };

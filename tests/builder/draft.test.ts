@@ -126,11 +126,7 @@ describe("describeBuildFailure", () => {
   });
 
   test.each([
-    [
-      createApiError("landmark_too_far", { requiredKm: 61 }),
-      "Pick a closer place",
-      undefined,
-    ],
+    [createApiError("landmark_too_far"), "Pick a closer place", undefined],
     [
       createApiError("landmark_not_found"),
       "no longer on the map",

@@ -1,3 +1,4 @@
+import { DeadlineError } from "@roundway/routing/deadline";
 import { describe, expect, test } from "vitest";
 import { createDrawnMap } from "./test-graph";
 
@@ -150,13 +151,22 @@ L-------------------M-----N-A---B
   });
 });
 
-test("a distance beyond the network's size is run in laps", () => {
+describe("a distance beyond the network's size", () => {
   const map = createDrawnMap("A-B\nD-C", 200, {
     ABCDA: { "oneway:foot": "yes" },
   });
-  const [route] = map.requestRoutes("A", { targetKm: 2.4 });
-  expect(route.name).toBe("Southeast loop, 3 laps");
-  expect(map.listNodes(route)).toBe("ABCDABCDABCDA");
+
+  test.each([3, 6, 8])("is run in %i laps", (lapCount) => {
+    const [route] = map.requestRoutes("A", { targetKm: 0.8 * lapCount });
+    expect(route.name).toBe(`Southeast loop, ${lapCount} laps`);
+    expect(map.listNodes(route)).toBe(`${"ABCD".repeat(lapCount)}A`);
+  });
+
+  test("is not searched further past the deadline", () => {
+    expect(() =>
+      map.requestRoutes("A", { targetKm: 2.4 }, { deadlineTimeMs: 0 }),
+    ).toThrow(DeadlineError);
+  });
 });
 
 describe("an island beside the mainland", () => {

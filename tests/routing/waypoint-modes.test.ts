@@ -1,4 +1,7 @@
 import { getDistanceM } from "@roundway/core/geo/coordinates";
+import { roundTargetKmUp } from "@roundway/core/routes/target-distance";
+import { UNIT_SYSTEMS } from "@roundway/core/schemas/user";
+import { DeadlineError } from "@roundway/routing/deadline";
 import { rerouteReversed } from "@roundway/routing/modes/reverse";
 import { describe, expect, test } from "vitest";
 import { createDrawnMap, createTestMap } from "./test-graph";
@@ -83,6 +86,45 @@ describe("Landmark mode", () => {
     expect(() => requestLoops("I", "X", 10)).toThrow(
       matchError("no_path_nearby"),
     );
+  });
+
+  test("no distance is named for a landmark that no distance reaches", () => {
+    expect(() => requestLoops("I", "X", 1)).toThrow(
+      matchError("landmark_too_far"),
+    );
+  });
+
+  test.each([
+    [
+      "a longer target moves the start to a larger network",
+      `
+S-----------T C-------------D
+                            |
+B---------------------------E`,
+      { ST: {}, BEDC: {} },
+    ],
+    [
+      "only laps of a one-way circuit exist",
+      "S-----B\n|     |\nD-----T",
+      { SBTDS: { oneway: "yes" } },
+    ],
+  ])("the named distance works in both units where %s", (_, drawing, ways) => {
+    const map = createDrawnMap(drawing, 100, ways);
+    const requestRide = (targetKm) =>
+      map.requestRoutes(
+        "S",
+        { mode: "landmark", landmarkId: "1", activity: "ride", targetKm },
+        { landmark: { name: "Tower", ...map.getPosition("T") } },
+      );
+    expect.assertions(UNIT_SYSTEMS.length);
+    try {
+      requestRide(0.5);
+    } catch ({ details }) {
+      for (const units of UNIT_SYSTEMS) {
+        const [route] = requestRide(roundTargetKmUp(details.requiredKm, units));
+        expect(route.landmarkName).toBe("Tower");
+      }
+    }
   });
 });
 
@@ -189,6 +231,12 @@ H-----------S-----------G`;
     expect(() =>
       rerouteReversed(map.graph, map.requestSnapRoute("SBC", request)),
     ).toThrow(matchError("not_reversible"));
+  });
+
+  test("is not attempted again past the deadline", () => {
+    const map = createDrawnMap(ONE_WAY_PAIR, 100, ways);
+    const [route] = map.requestRoutes("S", request);
+    expect(() => rerouteReversed(map.graph, route, 0)).toThrow(DeadlineError);
   });
 
   test.each(["??", "_p~iF~ps|U_ulLnnqC", "~~~~~~~~~~?"])(
