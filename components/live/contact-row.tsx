@@ -1,13 +1,9 @@
-import { useMutation } from "@tanstack/react-query";
+import { isUndelivered } from "@roundway/core/schemas/live";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
-import { useAccount } from "@/hooks/use-account";
-import { useServices } from "@/hooks/use-runtime";
-import { showToast } from "@/lib/feedback/toast";
-import { getInviteErrorMessage } from "@/lib/live/live-text";
+import { useInvitation, usePublisherState } from "@/hooks/use-live-share";
 import type { Contact } from "@/lib/platform/contacts";
 import { PersonRow } from "./person-row";
 
@@ -20,20 +16,20 @@ export function ContactRow({
   contact: Contact;
 }): ReactNode {
   const { t } = useTranslation();
-  const { live } = useAccount();
-  const { playHaptic } = useServices();
   const { name, email } = contact;
-  const isInvited = useStore(live.publisher.store, ({ invites }) =>
-    invites.some((invite) => invite.email === email),
+  const invite = usePublisherState().invites.find(
+    (sent) => sent.email === email,
   );
-  const invitation = useMutation({
-    mutationFn: () => live.inviteWatcher(sessionId, contact),
-    onSuccess: () => playHaptic?.("light"),
-    onError: (error) => showToast({ message: getInviteErrorMessage(error) }),
-  });
+  const invitation = useInvitation(sessionId, contact);
   return (
     <PersonRow name={name} email={email}>
-      {isInvited ? (
+      {invite && isUndelivered(invite) ? (
+        <Badge
+          tone="warning"
+          icon="email-alert-outline"
+          label={t("live.mail.notSent")}
+        />
+      ) : invite ? (
         <Badge icon="check" label={t("live.share.invited")} />
       ) : (
         <Button

@@ -1,24 +1,15 @@
-import { getWatchPath } from "@roundway/core/schemas/live";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
+import { useLinkSharing } from "@/hooks/use-live-share";
 import { useServices } from "@/hooks/use-runtime";
-import { showErrorToast, showToast } from "@/lib/feedback/toast";
 
 export function InviteOptions({ channelId }: { channelId: string }): ReactNode {
   const { t } = useTranslation();
-  const { publicUrl, contacts, sharing } = useServices();
-
-  async function shareLink(): Promise<void> {
-    const { isCopied } = await sharing.shareLink({
-      message: t("live.invite.linkMessage"),
-      url: publicUrl + getWatchPath(channelId),
-    });
-    if (isCopied) showToast({ message: t("live.invite.linkCopied") });
-  }
-
+  const { contacts } = useServices();
+  const shareLink = useLinkSharing(channelId);
   return (
     <ListSection>
       {contacts && (
@@ -33,7 +24,7 @@ export function InviteOptions({ channelId }: { channelId: string }): ReactNode {
         label={t("live.invite.link")}
         hint={t("live.invite.linkHint")}
         accessory={null}
-        onPress={() => shareLink().catch(showErrorToast)}
+        onPress={shareLink}
       />
     </ListSection>
   );

@@ -1,3 +1,4 @@
+import { isUndelivered } from "@roundway/core/schemas/live";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -47,6 +48,14 @@ export function LiveShareControl(): ReactNode {
       icon="access-point-off"
       caption={t("live.control.reconnecting")}
       label={t("live.control.reconnectingLabel")}
+      onPress={handlePress}
+    />
+  ) : invites.some(isUndelivered) ? (
+    <WorkoutControl
+      isDestructive
+      icon="email-alert-outline"
+      caption={t("live.control.on")}
+      label={t("live.control.undeliveredLabel")}
       onPress={handlePress}
     />
   ) : (

@@ -1,3 +1,4 @@
+import { isUndelivered } from "@roundway/core/schemas/live";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -23,6 +24,7 @@ export function SharingStatus(): ReactNode {
   const message = isReconnecting
     ? t("live.share.reconnectingMessage")
     : audienceText;
+  const undeliveredCount = invites.filter(isUndelivered).length;
   return (
     <ThemeProvider theme={DARK_THEME}>
       <Card role="status" style={styles.card}>
@@ -40,6 +42,11 @@ export function SharingStatus(): ReactNode {
             )}
           </AppText>
           <AppText color="mutedText">{message}</AppText>
+          {undeliveredCount > 0 && (
+            <AppText variant="label" color="warning">
+              {t("live.mail.undelivered", { count: undeliveredCount })}
+            </AppText>
+          )}
           <Announcement text={message} />
         </View>
       </Card>

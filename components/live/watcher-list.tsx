@@ -1,5 +1,5 @@
-import type { SentInvite } from "@roundway/core/schemas/live";
-import type { ReactNode } from "react";
+import { isUndelivered, type SentInvite } from "@roundway/core/schemas/live";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { ListSection } from "@/components/ui/list-section";
@@ -8,14 +8,15 @@ import { useAccount } from "@/hooks/use-account";
 import { usePublisherState } from "@/hooks/use-live-share";
 import { requestConfirmation } from "@/lib/feedback/confirmation";
 import { showErrorToast } from "@/lib/feedback/toast";
+import { MailFailure } from "./mail-failure";
 import { PersonRow } from "./person-row";
 
 export function WatcherList(): ReactNode {
   const { t } = useTranslation();
   const { live } = useAccount();
-  const { invites, isReconnecting } = usePublisherState();
+  const { session, invites, isReconnecting } = usePublisherState();
   const { contacts } = useStore(live.recentWatchers.store);
-  if (invites.length === 0) return null;
+  if (!session || invites.length === 0) return null;
 
   async function confirmRemoval(
     invite: SentInvite,
@@ -38,22 +39,26 @@ export function WatcherList(): ReactNode {
           contacts.find((contact) => contact.email === email)?.name ?? "";
         const isWatching = invite.isWatching && !isReconnecting;
         return (
-          <PersonRow
-            key={invite.id}
-            name={name}
-            email={email}
-            status={t(
-              isWatching ? "live.share.watching" : "live.share.invited",
+          <Fragment key={invite.id}>
+            <PersonRow
+              name={name}
+              email={email}
+              status={t(
+                isWatching ? "live.share.watching" : "live.share.invited",
+              )}
+              isActive={isWatching}
+            >
+              <RoundButton
+                variant="plain"
+                icon="close"
+                label={t("live.share.removeNamed", { name: name || email })}
+                onPress={() => confirmRemoval(invite, name || email)}
+              />
+            </PersonRow>
+            {isUndelivered(invite) && (
+              <MailFailure session={session} invite={invite} />
             )}
-            isActive={isWatching}
-          >
-            <RoundButton
-              variant="plain"
-              icon="close"
-              label={t("live.share.removeNamed", { name: name || email })}
-              onPress={() => confirmRemoval(invite, name || email)}
-            />
-          </PersonRow>
+          </Fragment>
         );
       })}
     </ListSection>

@@ -69,6 +69,16 @@ export interface SentInvite {
   id: string;
   email: string;
   isWatching: boolean;
+  /** In `limited`, the sender has reached the daily limit of e-mails to this address. */
+  mailFailure: "failed" | "limited" | null;
+}
+
+/** True if the recipient got no e-mail and is not watching, so may not know of the invite. */
+export function isUndelivered({
+  isWatching,
+  mailFailure,
+}: SentInvite): boolean {
+  return !isWatching && mailFailure !== null;
 }
 
 export function getAthleteName({ displayName, email }: Athlete): string {

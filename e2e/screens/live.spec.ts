@@ -1,3 +1,4 @@
+import pg from "pg";
 import { createLiveSession } from "../../tests/support/live";
 import {
   createAccount,
@@ -23,6 +24,17 @@ import {
   pressStart,
   startFreeWorkout,
 } from "../support/workout";
+
+async function markMailAsFailed(databaseUrl: string, email: string) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  const query = `UPDATE invite_mails mail SET status = 'failed' FROM live_invites
+    WHERE id = invite_id AND email = $1 AND mail.status = 'sent'`;
+  await expect
+    .poll(async () => (await client.query(query, [email])).rowCount)
+    .toBe(1);
+  await client.end();
+}
 
 test("screens of a shared run", async ({
   page,
@@ -59,6 +71,13 @@ test("screens of a shared run", async ({
   await getButton(page, "Back").click();
   await expect(page.getByText("1 watching · 2 invited")).toBeVisible();
   await captureScreen("live-share");
+
+  await markMailAsFailed(server.databaseUrl, "friend@roundway.test");
+  const resendButton = getButton(page, "Send again to friend@roundway.test");
+  await resendButton.scrollIntoViewIfNeeded();
+  await captureScreen("live-share-mail-failed");
+  await resendButton.click();
+  await expect(resendButton).toBeHidden();
 
   await getButton(page, "Remove Pacer").click();
   await pressDialogButton(page, "Remove");

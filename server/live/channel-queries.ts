@@ -62,7 +62,8 @@ export async function readChannel(
               ORDER BY sequence DESC LIMIT CASE WHEN $4 IS NULL THEN 1 END
             ) AS updates,
             ARRAY(
-              SELECT json_build_object('id', id, 'email', email, 'isWatching', watching_until IS NOT NULL)
+              SELECT json_build_object('id', id, 'email', email, 'isWatching', watching_until IS NOT NULL,
+                'mailFailure', (SELECT status FROM invite_mails WHERE invite_id = id AND status IN ('failed', 'limited')))
               FROM live_invites WHERE session_id = $3 AND status <> 'revoked' ORDER BY created_at
             ) AS invites
           FROM live_sessions live

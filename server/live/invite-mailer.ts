@@ -1,20 +1,20 @@
-import { setMaxListeners } from "node:events";
-import { setTimeout as sleep } from "node:timers/promises";
 import {
   getAthleteName,
   getWatchPath,
   MAX_LIVE_SESSION_HOURS,
   type Athlete,
 } from "@roundway/core/schemas/live";
+import { getUser } from "../account/users";
 import type { MailMessage } from "../mail/mailer";
 import type { ServerContext } from "../module";
+import { claimDueMails, storeMailResult, type DueMail } from "./mail-queue";
 
-const RETRY_DELAYS_MS = [15_000, 60_000, 240_000];
+export const MAIL_POLL_INTERVAL_MS = 15_000;
 
 interface InviteMailer {
-  /** Returns at once: a reply that waited for the mail server would reveal who blocks the sender. */
-  queueMail(athlete: Athlete, email: string, channelId: string): void;
-  /** Awaits the attempts in progress and cancels the retries. */
+  /** Returns at once. The sender's socket reports each result. */
+  sendDueMails(): void;
+  /** Awaits the attempts in progress. */
   close(): Promise<void>;
 }
 
@@ -39,38 +39,48 @@ function composeInviteMessage(
 }
 
 export function createInviteMailer({
+  database,
+  logger,
   mailer,
   settings,
 }: ServerContext): InviteMailer {
-  const deliveries = new Set<Promise<void>>();
-  const shutdown = new AbortController();
-  setMaxListeners(Infinity, shutdown.signal);
+  const batches = new Set<Promise<unknown>>();
+  const logFailure = (error: unknown): void =>
+    logger.warn({ error }, "Invite mail queue failed");
 
-  async function deliverMessage(message: MailMessage): Promise<void> {
-    for (const delayMs of RETRY_DELAYS_MS) {
-      try {
-        return await mailer.sendMail(message);
-      } catch {
-        await sleep(delayMs, undefined, { signal: shutdown.signal });
-      }
-    }
-    await mailer.sendMail(message);
+  async function deliverMail(mail: DueMail): Promise<void> {
+    const message = composeInviteMessage(
+      await getUser(database, mail.senderId),
+      mail.email,
+      settings.publicUrl + getWatchPath(mail.channelId),
+    );
+    // An e-mail that could never fail would reveal the block during an outage.
+    const [{ status }] = await Promise.allSettled([
+      mail.isBlocked ? mailer.simulateDelivery() : mailer.sendMail(message),
+    ]);
+    await storeMailResult(
+      database,
+      mail.inviteId,
+      status === "fulfilled" ? "sent" : "failed",
+    );
   }
 
-  return {
-    queueMail(athlete, email, channelId) {
-      const link = settings.publicUrl + getWatchPath(channelId);
-      const delivery = deliverMessage(
-        composeInviteMessage(athlete, email, link),
+  function sendDueMails(): void {
+    const batch = claimDueMails(database)
+      .then((mails) =>
+        Promise.all(mails.map((mail) => deliverMail(mail).catch(logFailure))),
       )
-        // The mailer has logged each failure.
-        .catch(() => {})
-        .finally(() => deliveries.delete(delivery));
-      deliveries.add(delivery);
-    },
+      .catch(logFailure)
+      .finally(() => batches.delete(batch));
+    batches.add(batch);
+  }
+
+  const timer = setInterval(sendDueMails, MAIL_POLL_INTERVAL_MS);
+  return {
+    sendDueMails,
     async close() {
-      shutdown.abort();
-      await Promise.all(deliveries);
+      clearInterval(timer);
+      await Promise.all(batches);
     },
   };
 }

@@ -6,9 +6,7 @@ import type pg from "pg";
 import { runAccountTransaction } from "../account/account-transaction";
 import type { Queryable } from "../database/pool";
 import { ApiError, NotFoundError } from "../http/api-error";
-
-/** The daily limit for one sender and address. Further invites appear only in the app. */
-const MAX_DAILY_MAIL_COUNT = 10;
+import { queueMail } from "./mail-queue";
 
 /** An `Athlete`, from the `users` row with the alias `athlete`. */
 export const ATHLETE_COLUMN = `json_build_object(
@@ -20,28 +18,11 @@ interface NewInvite {
   email: string;
 }
 
-async function isMailAllowed(
-  database: Queryable,
-  { userId, email }: NewInvite,
-): Promise<boolean> {
-  const { rows } = await database.query<{ isAllowed: boolean }>(
-    `SELECT sum(send_count) <= $3 AND NOT EXISTS (
-       SELECT FROM blocked_users block JOIN users ON users.id = block.user_id
-       WHERE block.blocked_id = $1 AND users.email = $2
-     ) AS "isAllowed"
-     FROM live_invites invite JOIN live_sessions live ON live.id = invite.session_id
-     WHERE live.user_id = $1 AND invite.email = $2 AND invite.created_at > now() - interval '1 day'`,
-    [userId, email, MAX_DAILY_MAIL_COUNT],
-  );
-  return rows[0].isAllowed;
-}
-
-/** Stores the invite, or renews a declined or revoked one. The sender must not learn `shouldSendMail`. */
+/** Stores the invite, or renews a declined or revoked one, and queues its e-mail. */
 export function storeInvite(
   database: pg.Pool,
-  invite: NewInvite,
-): Promise<{ shouldSendMail: boolean }> {
-  const { userId, sessionId, email } = invite;
+  { userId, sessionId, email }: NewInvite,
+): Promise<void> {
   return runAccountTransaction(database, userId, async (transaction) => {
     const { rows } = await transaction.query<{ otherInviteCount: number }>(
       `SELECT (
@@ -58,16 +39,14 @@ export function storeInvite(
         `A live session can have at most ${MAX_INVITE_COUNT} invites`,
       );
     }
-    const { rowCount } = await transaction.query(
+    const stored = await transaction.query<{ id: string }>(
       `INSERT INTO live_invites AS invite (session_id, email) VALUES ($1, $2)
-       ON CONFLICT (session_id, email) DO UPDATE SET status = 'sent', send_count = invite.send_count + 1
-       WHERE invite.status <> 'sent'`,
+       ON CONFLICT (session_id, email) DO UPDATE
+       SET status = 'sent', send_count = invite.send_count + (invite.status = 'revoked')::integer
+       RETURNING id`,
       [sessionId, email],
     );
-    return {
-      shouldSendMail:
-        rowCount === 1 && (await isMailAllowed(transaction, invite)),
-    };
+    await queueMail(transaction, stored.rows[0].id, userId, email);
   });
 }
 
@@ -78,11 +57,17 @@ export async function cancelInvite(
   inviteId: string,
 ): Promise<void> {
   const { rowCount } = await database.query(
-    `UPDATE live_invites invite
-     SET status = CASE WHEN live.user_id = $1 OR status = 'revoked' THEN 'revoked' ELSE 'declined' END
-     FROM live_sessions live
-     WHERE invite.id = $2 AND live.id = invite.session_id
-       AND (live.user_id = $1 OR invite.email = (SELECT email FROM users WHERE id = $1))`,
+    `WITH cancelled AS (
+       UPDATE live_invites invite
+       SET status = CASE WHEN live.user_id = $1 OR status = 'revoked' THEN 'revoked' ELSE 'declined' END
+       FROM live_sessions live
+       WHERE invite.id = $2 AND live.id = invite.session_id
+         AND (live.user_id = $1 OR invite.email = (SELECT email FROM users WHERE id = $1))
+       RETURNING invite.id, invite.status
+     ), dequeued AS (
+       DELETE FROM invite_mails WHERE invite_id IN (SELECT id FROM cancelled WHERE status = 'revoked')
+     )
+     SELECT FROM cancelled`,
     [userId, inviteId],
   );
   if (rowCount === 0) throw new NotFoundError("Invite");

@@ -58,10 +58,9 @@ export async function createLiveModule(
       }
       await rateLimiter.consumeQuota("invitesPerUser", user.id);
       await rateLimiter.consumeQuota("dailyInvitesPerUser", user.id);
-      const invite = { userId: user.id, sessionId: id, email };
-      const { shouldSendMail } = await storeInvite(database, invite);
+      await storeInvite(database, { userId: user.id, sessionId: id, email });
       response.sendStatus(204);
-      if (shouldSendMail) inviteMailer.queueMail(user, email, id);
+      inviteMailer.sendDueMails();
     },
   );
 

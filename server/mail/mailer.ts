@@ -1,4 +1,4 @@
-import { createTransport } from "nodemailer";
+import { createTransport, type NodemailerError } from "nodemailer";
 import type { Logger } from "pino";
 import { ApiError } from "../http/api-error";
 import type { Settings } from "../settings";
@@ -15,6 +15,8 @@ export interface MailMessage {
 export interface Mailer {
   /** Resolves once the SMTP server has accepted `message`; otherwise throws a 502 `mail_failed`. */
   sendMail(message: MailMessage): Promise<void>;
+  /** Sends nothing. Fails like `sendMail` if the SMTP login fails, or the server refused the last message. */
+  simulateDelivery(): Promise<void>;
 }
 
 export function createMailer(settings: Settings, logger: Logger): Mailer {
@@ -28,18 +30,28 @@ export function createMailer(settings: Settings, logger: Logger): Mailer {
     },
     { from: settings.mailFrom },
   );
+  /** The last refusal since an accepted message, unless it concerned only the recipient. */
+  let lastRefusal: NodemailerError | null = null;
+
+  function reportFailure(error: NodemailerError): never {
+    if (error.command === "MAIL FROM" || error.command === "DATA")
+      lastRefusal = error;
+    logger.error({ error }, "Mail delivery failed");
+    throw new ApiError(
+      502,
+      "mail_failed",
+      "The mail server did not accept the message",
+    );
+  }
+
   return {
     async sendMail(message) {
-      try {
-        await transport.sendMail(message);
-      } catch (error) {
-        logger.error({ error }, "Mail delivery failed");
-        throw new ApiError(
-          502,
-          "mail_failed",
-          "The mail server did not accept the message",
-        );
-      }
+      await transport.sendMail(message).catch(reportFailure);
+      lastRefusal = null;
+    },
+    async simulateDelivery() {
+      await transport.verify().catch(reportFailure);
+      if (lastRefusal) reportFailure(lastRefusal);
     },
   };
 }

@@ -46,6 +46,17 @@ CREATE TABLE live_invites (
 CREATE INDEX ON live_invites (email);
 CREATE INDEX ON live_invites (watching_until) WHERE watching_until IS NOT NULL;
 
+-- The e-mail of each invite that is not revoked. Its sender sees only 'failed' and 'limited':
+-- the time from 'sending' to 'sent' would reveal a block.
+CREATE TABLE invite_mails (
+  invite_id uuid PRIMARY KEY REFERENCES live_invites ON DELETE CASCADE,
+  status text NOT NULL CHECK (status IN ('sending', 'sent', 'failed', 'limited')),
+  attempt_count integer NOT NULL DEFAULT 0,
+  -- The time of the next attempt, or NULL if none follows.
+  due_at timestamptz
+);
+CREATE INDEX ON invite_mails (due_at) WHERE due_at IS NOT NULL;
+
 CREATE TABLE blocked_users (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -70,6 +81,7 @@ CREATE VIEW received_invites AS
 CREATE FUNCTION handle_live_session_end() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   DELETE FROM live_updates WHERE session_id = NEW.id;
+  DELETE FROM invite_mails USING live_invites WHERE id = invite_id AND session_id = NEW.id;
   PERFORM pg_notify('live_change', NEW.id::text);
   PERFORM pg_notify('live_change', user_id::text) FROM received_invites WHERE session_id = NEW.id;
   RETURN NULL;
@@ -103,6 +115,17 @@ CREATE TRIGGER notify_invite_change AFTER INSERT OR DELETE OR UPDATE OF status O
 CREATE TRIGGER notify_presence_change AFTER UPDATE OF watching_until ON live_invites
   FOR EACH ROW WHEN ((NEW.watching_until IS NULL) <> (OLD.watching_until IS NULL))
   EXECUTE FUNCTION notify_invite_change();
+
+CREATE FUNCTION notify_mail_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_notify('live_change', live.user_id::text)
+  FROM live_invites invite JOIN live_sessions live ON live.id = invite.session_id
+  WHERE invite.id = NEW.invite_id;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER notify_mail_change AFTER UPDATE OF status ON invite_mails
+  FOR EACH ROW WHEN ('failed' IN (OLD.status, NEW.status)) EXECUTE FUNCTION notify_mail_change();
 
 CREATE FUNCTION notify_block_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -1,5 +1,4 @@
 import { MAX_INVITE_COUNT } from "@roundway/core/schemas/live";
-import { storeInvite } from "@roundway/server/live/invites";
 import { RATE_LIMITS } from "@roundway/server/rate-limits/rules";
 import { afterAll, beforeAll, expect, it } from "vitest";
 import { createAccount, generateEmail, signIn } from "../support/api-client";
@@ -78,6 +77,7 @@ it("shows the sender no difference between an unknown address, an account, a dec
       id: expect.any(String),
       email,
       isWatching: false,
+      mailFailure: null,
     })),
   );
   expect((await athlete.get("/me/export")).body.liveSessions[1]).toMatchObject({
@@ -86,7 +86,7 @@ it("shows the sender no difference between an unknown address, an account, a dec
   });
 });
 
-it("withholds a blocked sender's invites and mail until the block is undone", async () => {
+it("withholds a blocked sender's invites until the block is undone", async () => {
   const { athlete, watcher } = await startWatchedSession(server);
   const blockPath = `/blocked-users/${athlete.user.id}`;
   await watcher.put(blockPath);
@@ -100,15 +100,7 @@ it("withholds a blocked sender's invites and mail until the block is undone", as
     expectedUsers,
   );
 
-  const session = await createLiveSession(athlete, []);
-  const invite = {
-    userId: athlete.user.id,
-    sessionId: session.id,
-    email: watcher.user.email,
-  };
-  expect(await storeInvite(server.database, invite)).toEqual({
-    shouldSendMail: false,
-  });
+  const session = await createLiveSession(athlete, [watcher.user.email]);
   expect((await watcher.get("/invites")).body.invites).toEqual([]);
   await expectRefusal(server, session.channelId, watcher.token, "notFound");
 
@@ -132,26 +124,6 @@ it("readmits a removed watcher only on a new invite", async () => {
 
   const nextSession = await createLiveSession(athlete, []);
   await expectRefusal(server, nextSession.channelId, watcher.token, "notFound");
-});
-
-it("mails once per invite, and at most ten times a day from one sender to one address", async () => {
-  const athlete = await createAccount(server);
-  const email = generateEmail();
-  const mailDecisions = [];
-  while (mailDecisions.length < 11) {
-    const invite = {
-      userId: athlete.user.id,
-      sessionId: (await createLiveSession(athlete, [])).id,
-      email,
-    };
-    mailDecisions.push(
-      (await storeInvite(server.database, invite)).shouldSendMail,
-    );
-    expect(await storeInvite(server.database, invite)).toEqual({
-      shouldSendMail: false,
-    });
-  }
-  expect(mailDecisions).toEqual([...Array(10).fill(true), false]);
 });
 
 it("refuses the sender's own address, too many watchers and too frequent invites", async () => {

@@ -6,6 +6,7 @@ import { createAccount, type ApiClient } from "../support/api-client";
 import {
   createLiveSession,
   createLiveUpdate,
+  insertInvite,
   joinChannel,
   openTestSocket,
   type TestSocket,
@@ -22,9 +23,10 @@ export async function startWatchedSession(
 ) {
   const athlete = await createAccount(server);
   const watcher = await createAccount(server);
-  const session = await createLiveSession(athlete, [watcher.user.email], {
+  const session = await createLiveSession(athlete, [], {
     routePolyline: ROUTE_POLYLINE,
   });
+  await insertInvite(server.database, session, watcher.user.email);
   const athleteSocket = await joinChannel(server.url, session, athlete.token);
   const watcherSocket = await joinChannel(
     watcherServerUrl,

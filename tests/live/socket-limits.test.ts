@@ -1,6 +1,5 @@
 import { once } from "node:events";
 import { CLOSE_CODES } from "@roundway/core/schemas/live-frames";
-import { HEARTBEAT_INTERVAL_MS } from "@roundway/server/live/socket-server";
 import {
   afterAll,
   afterEach,
@@ -11,24 +10,17 @@ import {
   vi,
 } from "vitest";
 import { createLiveUpdate, joinChannel, openTestSocket } from "../support/live";
-import { startTestServer, type TestServer } from "../support/test-server";
+import { startLiveServer, type LiveServer } from "./live-server";
 import {
   ageSession,
   countStoredUpdates,
   startWatchedSession,
 } from "./scenario";
 
-let server: TestServer;
-let runHeartbeat: () => void;
+let server: LiveServer;
 let scenario: Awaited<ReturnType<typeof startWatchedSession>>;
 beforeAll(async () => {
-  const intervalSpy = vi.spyOn(globalThis, "setInterval");
-  server = await startTestServer();
-  const index = intervalSpy.mock.calls.findIndex(
-    ([, delayMs]) => delayMs === HEARTBEAT_INTERVAL_MS,
-  );
-  [runHeartbeat] = intervalSpy.mock.calls[index];
-  clearInterval(intervalSpy.mock.results[index].value);
+  server = await startLiveServer({ environment: { TRUSTED_PROXY_COUNT: "1" } });
 });
 afterAll(() => server.close());
 
@@ -62,7 +54,7 @@ async function exchangeHeartbeat() {
       await client.readFrame("pong");
     },
   );
-  runHeartbeat();
+  server.runHeartbeat();
   await Promise.all(exchanges);
 }
 

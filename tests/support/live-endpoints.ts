@@ -1,9 +1,8 @@
 import { findOrCreateUser } from "@roundway/server/account/users";
-import { storeInvite } from "@roundway/server/live/invites";
 import { startLiveSession } from "@roundway/server/live/live-sessions";
 import { generateEmail, type TestAccount } from "./api-client";
 import type { ExampleRequest } from "./endpoints";
-import { createLiveSession, joinChannel } from "./live";
+import { createLiveSession, insertInvite, joinChannel } from "./live";
 import type { TestServer } from "./test-server";
 
 /** All accounts share the sender, so that only the invite is added to the database. */
@@ -24,11 +23,7 @@ async function inviteFrom(
     activity: "run",
     routePolyline: null,
   });
-  await storeInvite(database, {
-    userId: sender.id,
-    sessionId: session.id,
-    email,
-  });
+  await insertInvite(database, session, email);
   return sender;
 }
 
@@ -39,7 +34,8 @@ export async function populateLiveShare(
   routePolyline: string,
 ) {
   const email = generateEmail();
-  const session = await createLiveSession(account, [email], { routePolyline });
+  const session = await createLiveSession(account, [], { routePolyline });
+  await insertInvite(server.database, session, email);
   const channel = await joinChannel(server.url, session, account.token);
   const [invite] = channel.frames[1].invites;
   await channel.publishUpdate(0);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { LiveSession } from "@roundway/core/schemas/live";
 import type { LiveUpdate } from "@roundway/core/schemas/live-frames";
+import type { Queryable } from "@roundway/server/database/pool";
 import { WebSocket } from "ws";
 import type { ApiClient } from "./api-client";
 
@@ -35,6 +36,19 @@ export async function createLiveSession(
     if (status !== 204) throw new Error(`The invite failed with ${status}`);
   }
   return session;
+}
+
+/** Stores an invite as already mailed, so that no delivery changes it in the background. */
+export async function insertInvite(
+  database: Queryable,
+  { id }: LiveSession,
+  email: string,
+) {
+  await database.query(
+    `WITH invite AS (INSERT INTO live_invites (session_id, email) VALUES ($1, $2) RETURNING id)
+     INSERT INTO invite_mails (invite_id, status) SELECT id, 'sent' FROM invite`,
+    [id, email],
+  );
 }
 
 /** Opens a socket that records its frames. With a `token`, it sends the auth frame. */

@@ -6,6 +6,7 @@ export const live = {
     onWithWatchers: "Live · {{count}}",
     reconnecting: "Offline",
     onLabel: "Live share is on, {{count}} watching",
+    undeliveredLabel: "Live share is on, but an invite e-mail was not sent",
     reconnectingLabel: "Live share is offline",
     signInAgain: "Sign in again to share live. Your workout keeps recording.",
   },
@@ -57,6 +58,17 @@ export const live = {
     ownAddress: "That's your own address. Enter a friend's.",
     limitReached: "Up to {{max}} people can watch. Remove someone first.",
     rateLimited: "You've sent a lot of invites. Try again later.",
+  },
+  mail: {
+    notSent: "Not sent",
+    failed: "The e-mail didn't go out, so they may not know that you're live.",
+    limited:
+      "You've reached today's e-mail limit for this address. Send them the link instead.",
+    undelivered_one: "{{count}} e-mail not sent",
+    undelivered_other: "{{count}} e-mails not sent",
+    resend: "Send again",
+    resendNamed: "Send again to {{name}}",
+    linkNamed: "Send a link to {{name}}",
   },
   contacts: {
     title: "Contacts",
