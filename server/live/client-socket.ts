@@ -8,8 +8,8 @@ import type { Logger } from "pino";
 import type { WebSocket } from "ws";
 import { UnauthorizedError } from "../http/api-error";
 
-const FIRST_FRAME_TIMEOUT_MS = 10_000;
-const CLOSE_HANDSHAKE_TIMEOUT_MS = 2000;
+export const FIRST_FRAME_TIMEOUT_MS = 10_000;
+export const CLOSE_HANDSHAKE_TIMEOUT_MS = 2000;
 const RATE_WINDOW_MS = 5000;
 const MAX_FRAMES_PER_WINDOW = 40;
 /** Above the size of the largest snapshot. */

@@ -14,7 +14,12 @@ import { TopicIndex } from "./topic-index";
 
 /** Below the pool's size, so that thousands of reconnecting sockets delay neither updates nor HTTP requests. */
 const MAX_CONCURRENT_QUERY_COUNT = 4;
-const MAX_SOCKETS_PER_USER_AND_PATH = 10;
+/** An address's authenticated sockets are not limited, because a carrier's phones share one. */
+const SOCKET_LIMITS = {
+  address: { maxCount: 100, scope: "unauthenticated per client address" },
+  account: { maxCount: 50, scope: "per account" },
+  path: { maxCount: 10, scope: "per account and path" },
+};
 
 interface Connection {
   socket: ClientSocket;
@@ -23,19 +28,26 @@ interface Connection {
   /** Set by the `auth` frame. */
   subscription?: Subscription;
   unsubscribe?(): void;
+  /** Each removes the socket from the count of one limit. */
+  limitReleases: (() => void)[];
 }
 
 /** Authenticates this instance's sockets and routes database notifications to them. */
 export class SocketHub {
   private readonly connections = new Set<Connection>();
   private readonly topics = new TopicIndex<Subscription>();
+  private readonly countedSockets = new TopicIndex<ClientSocket>();
   private readonly limitQueries = pLimit(MAX_CONCURRENT_QUERY_COUNT);
 
   constructor(
     private readonly context: Pick<ServerContext, "database" | "logger">,
   ) {}
 
-  addSocket(webSocket: WebSocket, channelId: string | null): void {
+  addSocket(
+    webSocket: WebSocket,
+    channelId: string | null,
+    clientKey: string,
+  ): void {
     // Frames apply in order. After a failure the rest are skipped, since the client sends them again.
     let lastFrame = Promise.resolve();
     const socket = new ClientSocket(webSocket, this.context.logger, (frame) => {
@@ -43,11 +55,13 @@ export class SocketHub {
       lastFrame.catch(reportError);
     });
     const reportError = (error: unknown): void => socket.closeWithError(error);
-    const connection: Connection = { socket, channelId };
+    const connection: Connection = { socket, channelId, limitReleases: [] };
     this.connections.add(connection);
+    this.applyLimit(connection, "address", clientKey);
     webSocket.on("close", () => {
       const { subscription, unsubscribe } = connection;
       unsubscribe?.();
+      this.releaseLimits(connection);
       const isShutdown = !this.connections.delete(connection);
       if (!isShutdown && subscription instanceof ChannelSubscription) {
         subscription.releasePresence().catch(reportError);
@@ -101,6 +115,27 @@ export class SocketHub {
     this.connections.clear();
   }
 
+  /** Counts the socket for `subject`, or closes it if `subject` has reached the limit. */
+  private applyLimit(
+    { socket, limitReleases }: Connection,
+    name: keyof typeof SOCKET_LIMITS,
+    subject: string,
+  ): void {
+    const { maxCount, scope } = SOCKET_LIMITS[name];
+    const key = `${name}/${subject}`;
+    if (this.countedSockets.listSubscribers(key).length >= maxCount)
+      socket.close(
+        "rateLimited",
+        `Too many sockets: at most ${maxCount} ${scope}`,
+      );
+    if (socket.isOpen)
+      limitReleases.push(this.countedSockets.addSubscriber(socket, [key]));
+  }
+
+  private releaseLimits({ limitReleases }: Connection): void {
+    for (const releaseLimit of limitReleases.splice(0)) releaseLimit();
+  }
+
   private async handleFrame(
     connection: Connection,
     frame: ClientFrame,
@@ -131,12 +166,9 @@ export class SocketHub {
     if (!socket.isOpen) return;
     const signIn = await limitQueries(authenticateToken, database, token);
     if (!signIn) throw new UnauthorizedError();
-    const pathTopic = `${signIn.userId}/${channelId}`;
-    if (
-      topics.listSubscribers(pathTopic).length >= MAX_SOCKETS_PER_USER_AND_PATH
-    ) {
-      socket.close("rateLimited", "Too many sockets");
-    }
+    this.releaseLimits(connection);
+    this.applyLimit(connection, "path", `${signIn.userId}/${channelId}`);
+    this.applyLimit(connection, "account", signIn.userId);
     if (!socket.isOpen) return;
 
     const context = { database, limitQueries, socket, signIn };
@@ -145,7 +177,6 @@ export class SocketHub {
       : new InboxSubscription(context);
     connection.subscription = subscription;
     connection.unsubscribe = topics.addSubscriber(subscription, [
-      pathTopic,
       signIn.id,
       signIn.userId,
       ...(channelId ? [channelId] : []),

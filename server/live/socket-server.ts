@@ -1,6 +1,7 @@
 import { idSchema } from "@roundway/core/schemas/fields";
 import { WebSocketServer } from "ws";
 import type { ServerContext, ServerModule } from "../module";
+import { getUpgradeClientKey } from "../rate-limits/client-key";
 import { endExpiredSessions } from "./live-sessions";
 import { NotificationListener } from "./notification-listener";
 import { clearExpiredPresence, setPresence } from "./presence";
@@ -20,7 +21,7 @@ function parseChannelId(url = ""): string | null | undefined {
 export async function startSocketServer(
   context: ServerContext,
 ): Promise<Required<Pick<ServerModule, "closeConnections" | "close">>> {
-  const { database, httpServer, logger } = context;
+  const { database, httpServer, logger, settings } = context;
   const hub = new SocketHub(context);
   const listener = new NotificationListener(context, {
     channels: {
@@ -44,8 +45,9 @@ export async function startSocketServer(
       stream.end("HTTP/1.1 404 Not Found\r\n\r\n", () => stream.destroy());
       return;
     }
+    const clientKey = getUpgradeClientKey(request, settings.trustedProxyCount);
     webSocketServer.handleUpgrade(request, stream, head, (webSocket) =>
-      hub.addSocket(webSocket, channelId),
+      hub.addSocket(webSocket, channelId, clientKey),
     );
   });
 

@@ -1,6 +1,10 @@
 import { once } from "node:events";
 import { CLOSE_CODES } from "@roundway/core/schemas/live-frames";
 import {
+  CLOSE_HANDSHAKE_TIMEOUT_MS,
+  FIRST_FRAME_TIMEOUT_MS,
+} from "@roundway/server/live/client-socket";
+import {
   afterAll,
   afterEach,
   beforeAll,
@@ -9,11 +13,20 @@ import {
   it,
   vi,
 } from "vitest";
-import { createLiveUpdate, joinChannel, openTestSocket } from "../support/live";
+import { createAccount } from "../support/api-client";
+import {
+  createLiveSession,
+  createLiveUpdate,
+  insertInvite,
+  joinChannel,
+  openTestSocket,
+} from "../support/live";
+import { suspendTimeouts } from "../support/suspend-timeouts";
 import { startLiveServer, type LiveServer } from "./live-server";
 import {
   ageSession,
   countStoredUpdates,
+  POLL_OPTIONS,
   startWatchedSession,
 } from "./scenario";
 
@@ -111,6 +124,60 @@ it("closes the socket that sends too many frames", async () => {
 it("refuses a user's eleventh socket on a channel", async () => {
   await Promise.all(Array.from({ length: 9 }, joinAsAthlete));
   await expect(joinAsAthlete()).rejects.toThrow("Too many sockets");
+});
+
+it("refuses an account's 51st socket across channels", async () => {
+  const { user, token } = await createAccount(server);
+  for (let count = 0; count < 5; count++) {
+    const session = await createLiveSession(await createAccount(server), []);
+    await insertInvite(server.database, session, user.email);
+    await Promise.all(
+      Array.from({ length: 10 }, () => joinChannel(server.url, session, token)),
+    );
+  }
+  const inbox = await openTestSocket(server.url, "/inbox", token);
+  await expect(inbox.readFrame("snapshot")).rejects.toThrow();
+  expect(await inbox.closure).toEqual({
+    code: CLOSE_CODES.rateLimited,
+    reason: "Too many sockets: at most 50 per account",
+  });
+});
+
+it("refuses a client address's 101st unauthenticated socket, and counts neither authenticated nor closed ones", async () => {
+  suspendTimeouts(FIRST_FRAME_TIMEOUT_MS);
+  const { token } = scenario.watcher;
+  const openFrom = (address: string) =>
+    openTestSocket(server.url, "/inbox", undefined, {
+      "X-Forwarded-For": address,
+    });
+  async function connectFrom(address: string) {
+    const { sendFrame, readFrame, closure } = await openFrom(address);
+    sendFrame({ type: "auth", token });
+    return readFrame("snapshot").then(
+      () => "admitted",
+      () => closure,
+    );
+  }
+  const expectedRefusal = {
+    code: CLOSE_CODES.rateLimited,
+    reason: "Too many sockets: at most 100 unauthenticated per client address",
+  };
+  const [first, second] = await Promise.all(
+    Array.from({ length: 100 }, () => openFrom("192.0.2.1")),
+  );
+  expect(await connectFrom("192.0.2.9, 192.0.2.1")).toEqual(expectedRefusal);
+  expect(await connectFrom("192.0.2.2")).toBe("admitted");
+
+  first.sendFrame({ type: "auth", token });
+  await first.readFrame("snapshot");
+  expect(await connectFrom("192.0.2.1")).toBe("admitted");
+
+  await openFrom("192.0.2.1");
+  expect(await connectFrom("192.0.2.1")).toEqual(expectedRefusal);
+  second.socket.close();
+  await expect
+    .poll(() => connectFrom("192.0.2.1"), POLL_OPTIONS)
+    .toBe("admitted");
 });
 
 it("closes the socket that starts with another frame than auth", async () => {

@@ -56,8 +56,11 @@ export async function openTestSocket(
   serverUrl: string,
   path: string,
   token?: string,
+  headers?: Record<string, string>,
 ) {
-  const socket = new WebSocket(serverUrl.replace(/^http/, "ws") + path);
+  const socket = new WebSocket(serverUrl.replace(/^http/, "ws") + path, {
+    headers,
+  });
   const frames: any[] = [];
   socket.on("message", (data) => frames.push(JSON.parse(data.toString())));
   const closure = new Promise<{ code: number; reason: string }>((resolve) =>
