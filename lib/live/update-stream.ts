@@ -19,7 +19,7 @@ const UPDATE_INTERVAL_MS = 9500;
 const MAX_QUEUE_AGE_MS = 60_000;
 /** An older position is not published, so that watchers see a loss of GPS as stale. */
 const MAX_POSITION_AGE_MS = 20_000;
-const FLUSH_TIMEOUT_MS = 2000;
+export const FLUSH_TIMEOUT_MS = 2000;
 
 interface StreamHandlers {
   onConnectionChange(isConnected: boolean): void;

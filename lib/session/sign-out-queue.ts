@@ -4,7 +4,7 @@ import type { Services } from "@/lib/platform/services";
 import type { KeyValueStore } from "@/lib/platform/storage";
 import { createScopedStore } from "@/lib/storage/scoped-store";
 
-const RETRY_DELAY_MS = 15_000;
+export const RETRY_DELAY_MS = 15_000;
 /** Shorter than the user ID that it replaces, so that it fits into a full store. */
 const SIGNED_OUT = "signed-out";
 

@@ -15,6 +15,7 @@ import { REQUEST_TIMEOUT_MS } from "@/lib/api/api-client";
 import type { Services } from "@/lib/platform/services";
 import { DatabaseLockedError } from "@/lib/platform/storage";
 import { createRuntime, type Runtime } from "@/lib/runtime";
+import { RETRY_DELAY_MS } from "@/lib/session/sign-out-queue";
 import { expectRevocation, POLL_OPTIONS } from "../live/scenario";
 import { signIn } from "../support/api-client";
 import {
@@ -22,6 +23,7 @@ import {
   createRouteRecord,
   createTrackChunk,
 } from "../support/records";
+import { suspendTimeouts } from "../support/suspend-timeouts";
 import { openTestDevice } from "../support/test-device";
 import { startTestServer, type TestServer } from "../support/test-server";
 
@@ -72,27 +74,19 @@ function stallNetwork() {
         );
       }),
   );
-  const scheduleTimeout = setTimeout;
-  vi.stubGlobal("setTimeout", (callback: () => void, delayMs: number) =>
-    scheduleTimeout(
-      delayMs === REQUEST_TIMEOUT_MS ? () => {} : callback,
-      delayMs,
-    ),
-  );
+  suspendTimeouts(REQUEST_TIMEOUT_MS);
   vi.stubGlobal("fetch", stalledFetch);
   return stalledFetch;
 }
 
-/** Cancels the retry timer and returns its callback. The network is then available again. */
+/** Suspends the retry timer and returns its callback. The network is then available again. */
 async function signOutOffline({ session }: Runtime) {
   disconnectNetwork();
-  const timeoutSpy = vi.fn(setTimeout);
-  vi.stubGlobal("setTimeout", timeoutSpy);
+  const retries = suspendTimeouts(RETRY_DELAY_MS);
   const result = await session.signOut(session.store.getState().account!);
   vi.unstubAllGlobals();
   expect(result).toEqual({ isDelivered: false });
-  clearTimeout(timeoutSpy.mock.results.at(-1)!.value);
-  return timeoutSpy.mock.lastCall![0];
+  return retries[0];
 }
 
 async function countRecords({ session }: Runtime) {

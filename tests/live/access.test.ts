@@ -18,7 +18,7 @@ import {
   joinChannel,
   openTestSocket,
 } from "../support/live";
-import { startTestServer, type TestServer } from "../support/test-server";
+import { startLiveServer, type LiveServer } from "./live-server";
 import {
   ageSession,
   countStoredUpdates,
@@ -29,9 +29,9 @@ import {
   startWatchedSession,
 } from "./scenario";
 
-let server: TestServer;
+let server: LiveServer;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startLiveServer();
 });
 afterAll(() => server.close());
 

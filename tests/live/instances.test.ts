@@ -1,8 +1,9 @@
 import { CLOSE_CODES } from "@roundway/core/schemas/live-frames";
 import { createLogger } from "@roundway/server/logger";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
-import { startDatabaseProxy } from "../support/tcp-proxy";
-import { startTestServer, type TestServer } from "../support/test-server";
+import { startTcpProxy } from "../support/tcp-proxy";
+import { generateDatabaseUrl } from "../support/test-server";
+import { startLiveServer, type LiveServer } from "./live-server";
 import { startSharedRun } from "./live-devices";
 import {
   ageSession,
@@ -12,26 +13,63 @@ import {
   startWatchedSession,
 } from "./scenario";
 
-let server: TestServer;
+let server: LiveServer;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startLiveServer();
 });
 afterAll(() => server.close());
 
 /** Starts another instance on the same database. */
-async function startInstance(options = {}) {
-  const instance = await startTestServer({
+async function startInstance() {
+  const instance = await startLiveServer({
     databaseUrl: server.databaseUrl,
     logger: createLogger("silent"),
-    ...options,
   });
   onTestFinished(() => instance.close());
   return instance;
 }
 
+/** A proxy keeps the URL stable, because another process can take the port of a stopped instance. */
+async function startRestartableInstance() {
+  let instance = await startInstance();
+  const target = { host: "127.0.0.1", port: instance.port };
+  const proxy = await startTcpProxy(target);
+  onTestFinished(() => proxy.close());
+  return {
+    url: `http://127.0.0.1:${proxy.port}`,
+    async restartInstance(runDuringOutage: () => Promise<unknown>) {
+      await instance.close();
+      proxy.setAvailable(false);
+      await runDuringOutage();
+      instance = await startInstance();
+      target.port = instance.port;
+      proxy.setAvailable(true);
+    },
+  };
+}
+
+/** Ends the LISTEN connection of the newest instance, whose reconnects fail until the result is called. */
+async function interruptListener({ context: { settings } }: LiveServer) {
+  settings.databaseUrl = generateDatabaseUrl();
+  const { rows } = await server.database.query(
+    `SELECT pid FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = 'roundway-listener'
+     ORDER BY backend_start DESC`,
+  );
+  const query =
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE pid = $1 AND datname = current_database()";
+  await expect
+    .poll(
+      async () => (await server.database.query(query, [rows[0].pid])).rowCount,
+      POLL_OPTIONS,
+    )
+    .toBe(0);
+  return () => void (settings.databaseUrl = server.databaseUrl);
+}
+
 it("delivers updates across instances, and loses none when either instance restarts", async () => {
-  const athleteInstance = await startInstance();
-  const watcherInstance = await startInstance();
+  const athleteInstance = await startRestartableInstance();
+  const watcherInstance = await startRestartableInstance();
   const { device, pollWatcher } = await startSharedRun(
     server,
     athleteInstance.url,
@@ -39,9 +77,7 @@ it("delivers updates across instances, and loses none when either instance resta
   );
   let expectedLength = 1;
   for (const instance of [athleteInstance, watcherInstance]) {
-    await instance.close();
-    await device.advanceTime(20);
-    await startInstance({ port: instance.port });
+    await instance.restartInstance(() => device.advanceTime(20));
     await pollWatcher(({ trail }) => trail).toHaveLength((expectedLength += 2));
     await device.advanceTime(10);
     await pollWatcher(({ trail }) => trail).toHaveLength(++expectedLength);
@@ -49,15 +85,13 @@ it("delivers updates across instances, and loses none when either instance resta
 });
 
 it("ends a session at start-up whose six hours passed while the server was down", async () => {
-  const instance = await startInstance();
+  const instance = await startRestartableInstance();
   const { session, pollWatcher, pollPublisher } = await startSharedRun(
     server,
     instance.url,
     instance.url,
   );
-  await instance.close();
-  await ageSession(server, session, "6 hours");
-  await startInstance({ port: instance.port });
+  await instance.restartInstance(() => ageSession(server, session, "6 hours"));
   await pollWatcher(({ outcome }) => outcome).toBe("expired");
   await pollPublisher((state) => state.session).toBeNull();
   await expect
@@ -66,14 +100,11 @@ it("ends a session at start-up whose six hours passed while the server was down"
 });
 
 it("catches up after its LISTEN connection was down, and applies the revocations that it missed", async () => {
-  const proxy = await startDatabaseProxy(server.databaseUrl);
-  onTestFinished(() => proxy.close());
-  const instance = await startInstance({ databaseUrl: proxy.databaseUrl });
+  const instance = await startInstance();
   const kept = await startWatchedSession(server, instance.url);
   const removed = await startWatchedSession(server, instance.url);
   const signedOut = await startWatchedSession(server, instance.url);
   const scenarios = [kept, removed, signedOut];
-  // After two relayed updates, no query of the instance is in progress.
   for (const { athleteSocket, watcherSocket } of scenarios) {
     for (const index of [0, 1]) {
       await athleteSocket.publishUpdate(index);
@@ -81,12 +112,12 @@ it("catches up after its LISTEN connection was down, and applies the revocations
     }
   }
 
-  proxy.setAvailable(false);
+  const restoreListener = await interruptListener(instance);
   await removed.athlete.delete(`/invites/${removed.inviteId}`);
   await signedOut.watcher.delete("/auth/session");
   for (const { athleteSocket } of scenarios)
     await athleteSocket.publishUpdate(2);
-  proxy.setAvailable(true);
+  restoreListener();
 
   await kept.watcherSocket.readFrame("update");
   await kept.athleteSocket.publishUpdate(3);

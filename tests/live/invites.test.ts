@@ -7,12 +7,12 @@ import {
   joinChannel,
   openTestSocket,
 } from "../support/live";
-import { startTestServer, type TestServer } from "../support/test-server";
+import { startLiveServer, type LiveServer } from "./live-server";
 import { expectRefusal, POLL_OPTIONS, startWatchedSession } from "./scenario";
 
-let server: TestServer;
+let server: LiveServer;
 beforeAll(async () => {
-  server = await startTestServer({ rateLimits: RATE_LIMITS });
+  server = await startLiveServer({ rateLimits: RATE_LIMITS });
 });
 afterAll(() => server.close());
 

@@ -2,7 +2,10 @@ import { expect, onTestFinished } from "vitest";
 import type { PublisherState } from "@/lib/live/publisher";
 import { createLiveWatcher, type WatchState } from "@/lib/live/watcher";
 import { createAccount } from "../support/api-client";
-import { createTestServices } from "../support/test-device";
+import {
+  createMemoryKeyValueStore,
+  createTestServices,
+} from "../support/test-device";
 import type { TestServer } from "../support/test-server";
 import { WorkoutDevice } from "../workout/workout-device";
 import { POLL_OPTIONS } from "./scenario";
@@ -24,6 +27,10 @@ export async function startSharedRun(
       return () => reconnectListeners.delete(listener);
     },
   });
+  // Discards the device's initial account, which the server does not know.
+  await device.account.closeAccount();
+  device.services.keyValueStore = createMemoryKeyValueStore();
+  device.startProcess();
   Object.assign(device.signInReply, { token: athlete.token, user });
   await device.signIn();
   onTestFinished(() => device.account?.closeAccount());

@@ -1,12 +1,15 @@
 import { decodePolyline } from "@roundway/core/geo/polyline";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
 import { ConnectionError } from "@/lib/api/errors";
+import { FLUSH_TIMEOUT_MS } from "@/lib/live/update-stream";
 import { getAthleteStatus } from "@/lib/live/watcher";
 import { DatabaseLockedError } from "@/lib/platform/storage";
 import { createRuntime } from "@/lib/runtime";
+import { RETRY_DELAY_MS } from "@/lib/session/sign-out-queue";
 import { createAccount, signIn } from "../support/api-client";
+import { suspendTimeouts } from "../support/suspend-timeouts";
 import { startTcpProxy } from "../support/tcp-proxy";
-import { startTestServer, type TestServer } from "../support/test-server";
+import { startLiveServer, type LiveServer } from "./live-server";
 import { startSharedRun } from "./live-devices";
 import {
   countStoredUpdates,
@@ -15,9 +18,9 @@ import {
   POLL_OPTIONS,
 } from "./scenario";
 
-let server: TestServer;
+let server: LiveServer;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startLiveServer();
 });
 afterAll(() => server.close());
 
@@ -50,6 +53,7 @@ async function readStoredSeconds(sessionId: string) {
 }
 
 it("publishes every 10 s, a pause at once, and the final figures before the end", async () => {
+  suspendTimeouts(FLUSH_TIMEOUT_MS);
   const { device, session, watcher, pollWatcher } =
     await startSharedRun(server);
   await device.advanceTime(35);
@@ -192,7 +196,9 @@ it("clears a removed watcher's map, and no longer suggests them", async () => {
 
 it("ends the session on sign-out", async () => {
   const { device, pollWatcher } = await startSharedRun(server);
-  await device.runtime.session.signOut(device.account);
+  expect(await device.runtime.session.signOut(device.account)).toEqual({
+    isDelivered: true,
+  });
   await pollWatcher(({ outcome }) => outcome).toBe("stopped");
 });
 
@@ -203,6 +209,7 @@ it.each([
 ])(
   "delivers a sign-out that was made offline, after a restart and a sign-in by %s",
   async (_name, getNextAccount) => {
+    suspendTimeouts(RETRY_DELAY_MS);
     const { athlete, device, ...run } = await startRunBehindProxy();
     await run.disconnectNetwork();
     await device.runtime.session.signOut(device.account);

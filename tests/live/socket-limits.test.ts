@@ -111,9 +111,16 @@ it("relays no unknown field", async () => {
 });
 
 it("closes the socket that sends too many frames", async () => {
-  const { sendFrame, closure } = await joinAsAthlete();
+  vi.spyOn(performance, "now").mockReturnValue(performance.now());
+  const timeouts = suspendTimeouts(CLOSE_HANDSHAKE_TIMEOUT_MS);
+  const { socket, sendFrame, closure } = await joinAsAthlete();
   for (let index = 0; index < 200; index++)
     sendFrame({ type: "update", ...createLiveUpdate(index) });
+  // The server has stopped reading, so only its timeout ends the closing handshake.
+  await expect
+    .poll(() => socket.readyState, POLL_OPTIONS)
+    .not.toBe(socket.OPEN);
+  for (const expireTimeout of timeouts) expireTimeout();
   expect(await closure).toEqual({
     code: CLOSE_CODES.rateLimited,
     reason: "Too many frames",
@@ -189,12 +196,10 @@ it("closes the socket that starts with another frame than auth", async () => {
   });
 });
 
-it("sends nothing to a socket that never authenticates, and closes it after 10 s", async () => {
-  const timeoutSpy = vi.spyOn(globalThis, "setTimeout");
+it("sends nothing to a socket that never authenticates, and closes it on its timeout", async () => {
+  const timeouts = suspendTimeouts(FIRST_FRAME_TIMEOUT_MS);
   const { frames, closure } = await openWithoutToken();
-  const [expireTimeout] = timeoutSpy.mock.calls.find(
-    ([, delayMs]) => delayMs === 10_000,
-  )!;
+  const [expireTimeout] = timeouts;
   await scenario.athleteSocket.publishUpdate(0);
   expireTimeout();
   expect(await closure).toEqual({
@@ -231,6 +236,7 @@ it("ends a silent session after six hours, and expires the presence that a crash
 });
 
 it("closes the socket that stops reading", async () => {
+  suspendTimeouts(CLOSE_HANDSHAKE_TIMEOUT_MS);
   const { socket, closure } = await joinAsAthlete();
   socket.pause();
   await exchangeHeartbeat();

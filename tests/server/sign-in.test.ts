@@ -101,12 +101,14 @@ describe("e-mail codes", () => {
     const { token } = await signIn(server);
     const { email, code } = await requestCode();
     const { rows } = await server.database.query(
-      `SELECT email_hash || code_hash AS text FROM sign_in_codes
+      `SELECT email_hash || ' ' || code_hash AS text FROM sign_in_codes
        UNION ALL SELECT encode(token_hash, 'escape') FROM sessions`,
     );
-    for (const value of [token, email, code]) {
+    for (const value of [token, email]) {
       expect(JSON.stringify(rows)).not.toContain(value);
     }
+    // Six digits can occur inside a hash by chance.
+    expect(JSON.stringify(rows)).not.toMatch(new RegExp(`\\b${code}\\b`));
   });
 });
 
