@@ -5,6 +5,8 @@ import type { Collection, UploadResult } from "./collection";
 import type { RemoteResource } from "./remote-resource";
 
 const UPLOAD_BATCH_SIZE = 4;
+/** Storing results costs a disk flush and a render. An upload whose result a crash loses is repeated. */
+const RESULT_STORE_INTERVAL_MS = 500;
 /** Statuses that refuse one record, and that repeating the same request does not change. */
 const REJECTION_STATUSES = new Set([400, 404, 409, 413, 422]);
 /** Error codes after which the local copy has no reason to exist. */
@@ -40,6 +42,8 @@ async function uploadEntries<Item extends SyncedRecord>(
   entries: Entry<Item>[],
 ): Promise<unknown[]> {
   const errors: unknown[] = [];
+  const results: UploadResult<Item>[] = [];
+  let lastStoreMs = performance.now();
   for (let offset = 0; offset < entries.length;) {
     // The first entry goes alone, so that a weak signal still makes progress within the timeout.
     const batch = entries.slice(
@@ -50,11 +54,12 @@ async function uploadEntries<Item extends SyncedRecord>(
     const outcomes = await Promise.allSettled(
       batch.map((entry) => uploadEntry(remote, entry)),
     );
-    await collection.applyUploadResults(
-      outcomes.flatMap((outcome) =>
-        outcome.status === "fulfilled" ? [outcome.value] : [],
-      ),
-    );
+    for (const outcome of outcomes)
+      if (outcome.status === "fulfilled") results.push(outcome.value);
+    if (performance.now() - lastStoreMs >= RESULT_STORE_INTERVAL_MS) {
+      await collection.applyUploadResults(results.splice(0));
+      lastStoreMs = performance.now();
+    }
     const batchErrors = outcomes.flatMap((outcome) =>
       outcome.status === "rejected" ? [outcome.reason] : [],
     );
@@ -66,6 +71,7 @@ async function uploadEntries<Item extends SyncedRecord>(
     )
       break;
   }
+  await collection.applyUploadResults(results);
   return errors;
 }
 
