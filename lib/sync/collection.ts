@@ -18,7 +18,7 @@ interface CollectionState<Item> {
   isLoaded: boolean;
   /** In no particular order. The array's identity changes only when a record does. */
   records: readonly Item[];
-  /** Those of the tombstones. The array's identity changes only when such a tombstone does. */
+  /** Each tombstone's `deletedSpan`. The array's identity changes only when a tombstone with one does. */
   deletedSpans: readonly DeletedSpan[];
   /** The local changes that the server has not confirmed. */
   dirtyEntries: readonly Entry<Item>[];
@@ -84,10 +84,10 @@ export class Collection<Item extends SyncedRecord> {
   }
 
   /** Lists the entries that the server confirmed only before `currentEpoch`, and so may have lost. */
-  listUnconfirmedIds(currentEpoch: string | undefined): string[] {
-    return [...this.entries.values()]
-      .filter(({ isDirty, epoch }) => !isDirty && epoch !== currentEpoch)
-      .map(({ id }) => id);
+  listUnconfirmedEntries(currentEpoch = this.cursor.epoch): Entry<Item>[] {
+    return [...this.entries.values()].filter(
+      ({ isDirty, epoch }) => !isDirty && epoch !== currentEpoch,
+    );
   }
 
   /** Returns a time that outranks `previousEditTime` even when this device's clock is behind. */

@@ -90,7 +90,9 @@ async function downloadChanges<Item extends SyncedRecord>(
     await collection.applyChangePage(page);
     hasMore = page.hasMore;
   }
-  await collection.requeueEntries(collection.listUnconfirmedIds(epoch));
+  await collection.requeueEntries(
+    collection.listUnconfirmedEntries(epoch).map(({ id }) => id),
+  );
 }
 
 export interface PassOptions {

@@ -68,9 +68,11 @@ export class SyncQueue {
       ensureLoaded: collection.ensureLoaded,
       runSync: (options) => syncCollection(collection, remote, options),
       getDirtyCount: () => collection.store.getState().dirtyEntries.length,
+      // An entry without an epoch was confirmed between sign-in and the first download.
       hasUnconfirmedEntries: () =>
-        collection.listUnconfirmedIds(this.epoch ?? collection.cursor.epoch)
-          .length > 0,
+        collection
+          .listUnconfirmedEntries(this.epoch)
+          .some(({ epoch }) => epoch),
     });
     collection.store.subscribe((_state, previous) => {
       this.store.setState({

@@ -44,6 +44,15 @@ async function openOtherDevice({ client }: Device) {
   return device;
 }
 
+async function syncWithoutDownloads({ account }: Device) {
+  interceptRequests((request) => {
+    if (request.startsWith("GET") && request !== "GET /sync-epoch")
+      throw new TypeError("Network request failed");
+  });
+  await account.syncQueue.syncNow();
+  vi.unstubAllGlobals();
+}
+
 async function loadTrack({ account }: Device, activityId: string) {
   const activity = account.activities.getRecord(activityId);
   return activity && account.tracks.loadTrack(activity);
@@ -128,18 +137,19 @@ test("signing out before the comparison with a restored server has ended keeps t
   const { id } = await uploadActivity(device);
 
   await restoreDatabase();
-  interceptRequests((request) => {
-    if (request.startsWith("GET") && request !== "GET /sync-epoch")
-      throw new TypeError("Network request failed");
-  });
-  await account.syncQueue.syncNow();
-  vi.unstubAllGlobals();
+  await syncWithoutDownloads(device);
   await runtime.session.signOut(account);
   await runtime.session.signIn(await signIn(server, client.user.email));
   await runtime.session.store.getState().account!.syncQueue.syncNow();
   expect(await loadTrack(await openOtherDevice(device), id)).toEqual(
     TRACK_POINTS,
   );
+});
+
+test("a new device does not take its first epoch for a restore", async () => {
+  const device = await openManualSyncDevice(server);
+  await syncWithoutDownloads(device);
+  expect(await device.account.hasLocalOnlyData()).toBe(false);
 });
 
 test("an account that was created after the backup gets its data back at the next sign-in", async () => {
