@@ -24,6 +24,8 @@ const MIN_INFIX_LENGTH = 4;
 /** In these scripts one or two characters are already a word. */
 const DENSE_SCRIPT_PATTERN =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
+/** A syllable block or an ideograph says more than a letter, so one character fewer identifies a word. */
+const SYLLABLE_PATTERN = /[가-힣\p{sc=Han}]/u;
 
 /** Returns one bit for each distinct letter, modulo 32, which rules most words out without reading them. */
 export function getLetterMask(word: string): number {
@@ -40,7 +42,10 @@ export function createWordMatcher(
   const allowsInfix =
     queryWord.length >= MIN_INFIX_LENGTH ||
     DENSE_SCRIPT_PATTERN.test(queryWord);
-  const allowsTypo = queryWord.length >= MIN_TYPO_LENGTH;
+  const weightedLength =
+    queryWord.length + Number(SYLLABLE_PATTERN.test(queryWord));
+  const allowsTypo = weightedLength >= MIN_TYPO_LENGTH;
+  const allowsTypoInPrefix = weightedLength >= MIN_TYPO_PREFIX_LENGTH;
   const synonyms = ABBREVIATIONS.filter((pair) =>
     pair.includes(queryWord),
   ).flat();
@@ -63,7 +68,7 @@ export function createWordMatcher(
     }
     if (allowsInfix && word.includes(queryWord)) return MATCH_QUALITY.infix;
     return allowsTypo
-      ? matchWithTypo(queryWord, word, commonLength)
+      ? matchWithTypo(queryWord, word, commonLength, allowsTypoInPrefix)
       : MATCH_QUALITY.none;
   };
 }
@@ -80,6 +85,7 @@ function matchWithTypo(
   queryWord: string,
   word: string,
   typoIndex: number,
+  allowsPrefix: boolean,
 ): number {
   let quality: number = MATCH_QUALITY.none;
   for (const { queryLength, wordLength } of TYPOS) {
@@ -95,9 +101,7 @@ function matchWithTypo(
     if (index !== queryWord.length) continue;
     if (queryLength === 2 && !isSwapped(queryWord, word, typoIndex)) continue;
     if (index + shift === word.length) return MATCH_QUALITY.typo;
-    if (queryWord.length >= MIN_TYPO_PREFIX_LENGTH) {
-      quality = MATCH_QUALITY.typoInPrefix;
-    }
+    if (allowsPrefix) quality = MATCH_QUALITY.typoInPrefix;
   }
   return quality;
 }

@@ -36,7 +36,8 @@ export class PlaceIndex {
     records.forEach(({ searchNames }, recordIndex) => {
       // People leave spaces out: "goldengate".
       const joinedName = searchNames[0].replaceAll(" ", "");
-      for (const word of [joinedName, ...searchNames.join(" ").split(" ")]) {
+      const words = [joinedName, ...searchNames.join(" ").split(" ")];
+      for (const word of [...words, ...words.map(composeSyllables)]) {
         const posting = postingsByWord.get(word);
         if (!posting) postingsByWord.set(word, [recordIndex]);
         else if (posting.at(-1) !== recordIndex) posting.push(recordIndex);
@@ -88,19 +89,32 @@ export class PlaceIndex {
     return best;
   }
 
-  /** Returns each record's best match quality for `queryWord`. */
+  /**
+   * Returns each record's best match quality for `queryWord`. A wrong syllable is tolerated
+   * only if the word matches nothing as typed, because it matches many unrelated names.
+   */
   private matchWord(queryWord: string): Float32Array {
     const qualities = new Float32Array(this.records.length);
-    const getQuality = createWordMatcher(queryWord);
-    this.words.forEach((word, wordIndex) => {
-      const quality = getQuality(word, this.letterMasks[wordIndex]);
-      if (quality === MATCH_QUALITY.none) return;
-      for (const index of this.postings[wordIndex]) {
-        qualities[index] = Math.max(qualities[index], quality);
-      }
-    });
+    for (const spelling of new Set([queryWord, composeSyllables(queryWord)])) {
+      const getQuality = createWordMatcher(spelling);
+      let maxQuality: number = MATCH_QUALITY.none;
+      this.words.forEach((word, wordIndex) => {
+        const quality = getQuality(word, this.letterMasks[wordIndex]);
+        if (quality === MATCH_QUALITY.none) return;
+        maxQuality = Math.max(maxQuality, quality);
+        for (const index of this.postings[wordIndex]) {
+          qualities[index] = Math.max(qualities[index], quality);
+        }
+      });
+      if (maxQuality > MATCH_QUALITY.typo) break;
+    }
     return qualities;
   }
+}
+
+/** Normalised Hangul is jamo, in which one wrong syllable is up to three typos. */
+function composeSyllables(word: string): string {
+  return word.normalize("NFC");
 }
 
 export function compareScores(a: ScoredRecord, b: ScoredRecord): number {

@@ -92,6 +92,10 @@ describe("matching", () => {
     ["ГОРЬК", "Парк Горького"],
     ["公園", "代々木公園"],
     ["시민고", "부산시민공원"],
+    ["부산시민공윈", "부산시민공원"],
+    ["부천시민공원", "부산시민공원"],
+    ["부천시민", "부산시민공원"],
+    ["부산민공원", "부산시민공원"],
     ["citizens", "부산시민공원"],
   ])("%j finds %s", (query, expectedName) => {
     expect(
@@ -99,12 +103,18 @@ describe("matching", () => {
     ).toEqual([expectedName]);
   });
 
-  test.each(["zzzz", "golden tor", "%", ".*", "🏃"])(
+  test.each(["zzzz", "golden tor", "부천", "부천시장공원", "%", ".*", "🏃"])(
     "%j finds nothing",
     (query) => {
       expect(searchIds(region, query)).toEqual([]);
     },
   );
+
+  test("tolerates a wrong syllable only if the query matches nothing as typed", () => {
+    const districts = createRegion([{ name: "범천동" }, { name: "범일동" }]);
+    expect(searchIds(districts, "범천동")).toEqual(["n0"]);
+    expect(searchIds(districts, "범학동")).toHaveLength(2);
+  });
 
   test("lists a place of overlapping regions once, and none of a distant region", () => {
     expect(searchPlaces([region, region], "golden", START)).toHaveLength(1);
