@@ -41,6 +41,7 @@ function addCycles(
 
   function visitNode(node: number, distanceM: number): void {
     if (++stepCount > MAX_STEP_COUNT || loopCount >= MAX_LOOP_COUNT) return;
+    const lastLink = links.at(-1);
     depths[node] = links.length;
     distancesM[node] = distanceM;
     for (
@@ -49,7 +50,7 @@ function addCycles(
       slot++
     ) {
       const link = nodeLinks[slot];
-      if (linkCosts[link] === Infinity || (link ^ 1) === links.at(-1)) continue;
+      if (linkCosts[link] === Infinity || (link ^ 1) === lastLink) continue;
       const head = linkHeads[link];
       const headDistanceM = distanceM + chainLengthsM[link >> 1];
       const returnM = getNorm(

@@ -1,9 +1,12 @@
 import type { RandomSource } from "@roundway/core/math/random";
 import { getTurn } from "../graph/heading";
 import { PathTree } from "../network/path-tree";
-import type { SearchNetwork } from "../network/search-network";
+import { getLinkPoints, type SearchNetwork } from "../network/search-network";
 import type { Corridor } from "../planar/corridor";
+import { samplePoints } from "../planar/lines";
 import { estimateScore, getFaultScore } from "./loop-score";
+
+const MAX_SAMPLE_SPACING_M = 20;
 
 export interface Loop {
   links: number[];
@@ -13,6 +16,7 @@ export interface Loop {
   selfCrossingCount: number;
   /** The share of repeated links. Near its limit it is measured again, with parallel ways included. */
   repeatedShare: number;
+  hasMeasuredRepeats: boolean;
   /** The share that runs within the corridor of an earlier part; 0 until the loop has a `corridor`. */
   adjacentShare: number;
   corridor: Corridor | null;
@@ -32,11 +36,13 @@ export class LoopSearch {
   readonly requiredNodes: number[];
   /** Every distinct loop found so far. */
   readonly candidates: Loop[] = [];
-  /** Two trees that any step may overwrite. */
+  /** Any step may overwrite these. */
   readonly scratchTrees: [PathTree, PathTree];
+  readonly scratchCosts: Float32Array;
   private readonly candidateKeys = new Set<number>();
   private readonly chainVisits: Int32Array;
   private readonly nodeVisits: Int32Array;
+  private readonly chainSamples = new Map<number, number[]>();
   private visit = 0;
 
   constructor(
@@ -49,12 +55,26 @@ export class LoopSearch {
   ) {
     [this.start, ...this.requiredNodes] = network.anchorNodes;
     this.scratchTrees = [new PathTree(network), new PathTree(network)];
+    this.scratchCosts = new Float32Array(network.linkCosts.length);
     this.chainVisits = new Int32Array(network.chainLengthsM.length);
     this.nodeVisits = new Int32Array(network.nodeCount);
   }
 
   isPastDeadline(): boolean {
     return Date.now() >= this.deadlineTimeMs;
+  }
+
+  /** Returns the midpoints of equal parts of `chain`. */
+  getChainSamples(chain: number): number[] {
+    let samples = this.chainSamples.get(chain);
+    if (!samples) {
+      const lengthM = this.network.chainLengthsM[chain];
+      const spacingM = lengthM / Math.ceil(lengthM / MAX_SAMPLE_SPACING_M);
+      const points = getLinkPoints(this.network, [2 * chain]);
+      samples = samplePoints(points, spacingM, spacingM / 2);
+      this.chainSamples.set(chain, samples);
+    }
+    return samples;
   }
 
   /** Measures a closed walk and adds it, unless it is known or misses the required nodes. */
@@ -106,6 +126,7 @@ export class LoopSearch {
         estimateScore(lengthM, cost, areaM2, this.targetM) +
         getFaultScore(uturnCount, selfCrossingCount),
       repeatedShare: repeatedM / lengthM,
+      hasMeasuredRepeats: false,
       selfCrossingCount,
       adjacentShare: 0,
       corridor: null,

@@ -10,6 +10,7 @@ import {
   SAME_STREET_DISTANCE_M,
 } from "./loop-score";
 import type { Loop, LoopSearch } from "./loop-search";
+import { SelectedLoop } from "./selected-loop";
 
 /** Ranks every invalid loop behind every valid one, and by its distance from validity. */
 const INVALID_SCORE = 1000;
@@ -25,6 +26,10 @@ const MIN_CORRIDOR_RADIUS_M = 24;
 const CORRIDOR_RADIUS_SHARE = 0.016;
 /** How much more of a loop may run beside itself, as on switchbacks, than may repeat itself. */
 const ADJACENT_ALLOWANCE_SHARE = 0.1;
+/** The wide corridor takes a spur of this length for a bend. */
+const HIDDEN_SPUR_M = 50;
+/** With this overlap by links, parallel ways often take a loop beyond the limit. */
+const MIN_SUSPECT_OVERLAP_SHARE = 0.4;
 /** An overlap is first measured on a subset of the samples, which suffices far from its limit. */
 const COARSE_SAMPLE_STRIDE = 3;
 const MAX_COARSE_OVERLAP_SHARE = 0.5;
@@ -37,22 +42,28 @@ export interface RatedLoop {
 
 /** The loops that have been selected, and the rating of a candidate as the next one. */
 export class OptionSet {
-  readonly loops: Loop[] = [];
-  /** Bit `i` is set on the chains of `loops[i]`. */
-  private readonly chainMasks: Uint8Array;
+  private readonly corridorRadiusM: number;
 
+  /** Candidates cache their overlap with one set, so a new set invalidates the previous one. */
   constructor(
     readonly search: LoopSearch,
-    private readonly maxRepeatedShare: number,
+    readonly maxRepeatedShare: number,
+    readonly selected: SelectedLoop[] = [],
   ) {
-    this.chainMasks = new Uint8Array(search.network.chainLengthsM.length);
+    this.corridorRadiusM = clamp(
+      CORRIDOR_RADIUS_SHARE * search.targetM,
+      MIN_CORRIDOR_RADIUS_M,
+      MAX_CORRIDOR_RADIUS_M,
+    );
+    for (const loop of search.candidates) {
+      loop.overlapShare = loop.ratedOptionCount = loop.measuredOptionCount = 0;
+    }
   }
 
   addLoop(loop: Loop): void {
-    for (const link of loop.links) {
-      this.chainMasks[link >> 1] |= 1 << this.loops.length;
-    }
-    this.loops.push(loop);
+    this.selected.push(
+      new SelectedLoop(this.search, loop, this.getCorridor(loop)),
+    );
   }
 
   /** Rates `candidates` without measuring any further geometry, best first. */
@@ -71,85 +82,109 @@ export class OptionSet {
     incumbent: RatedLoop | null = null,
   ): RatedLoop | null {
     let best = incumbent;
-    for (const estimate of this.rankLoops(candidates)) {
+    const validEstimates: RatedLoop[] = [];
+    for (const loop of candidates) {
+      const estimate = this.rateLoop(loop);
+      if (estimate.isValid) validEstimates.push(estimate);
+      else if (!best || estimate.score < best.score) best = estimate;
+    }
+    for (const estimate of validEstimates.sort((a, b) => a.score - b.score)) {
       if (best && estimate.score >= best.score - MIN_SCORE_GAIN) break;
-      const rated = estimate.isValid
-        ? this.measureLoop(estimate.loop)
-        : estimate;
+      const rated = this.measureLoop(estimate.loop);
       if (!best || rated.score < best.score) best = rated;
     }
     return best;
   }
 
-  /** Rates `loop` by its geometry, which also finds repeats and overlaps on parallel ways. */
+  /**
+   * Rates `loop` by its geometry, which also finds repeats and overlaps on parallel ways.
+   * The cheapest measures come first, and an invalid loop skips the rest.
+   */
   measureLoop(loop: Loop): RatedLoop {
+    for (const option of this.selected) {
+      if (option.estimateOverlapShare(loop) > MIN_SUSPECT_OVERLAP_SHARE) {
+        loop.overlapShare = Math.max(
+          loop.overlapShare,
+          option.measureOverlapShare(loop),
+        );
+      }
+    }
+    const isValid = (): boolean => this.getViolation(loop) === 0;
+    if (!isValid()) return this.rateLoop(loop);
     const corridor = this.getCorridor(loop);
-    while (loop.measuredOptionCount < this.loops.length) {
-      const other = this.getCorridor(this.loops[loop.measuredOptionCount++]);
-      let share = corridor.getOverlapShare(other, COARSE_SAMPLE_STRIDE);
+    while (loop.measuredOptionCount < this.selected.length && isValid()) {
+      const option = this.selected[loop.measuredOptionCount++];
+      let share = corridor.getOverlapShare(
+        option.corridor,
+        COARSE_SAMPLE_STRIDE,
+      );
       // The options are sorted later, so a share near the limit must hold in both directions.
       if (share > MAX_COARSE_OVERLAP_SHARE) {
         share = Math.max(
-          corridor.getOverlapShare(other),
-          other.getOverlapShare(corridor),
+          option.measureOverlapShare(loop),
+          option.corridor.getOverlapShare(corridor),
         );
       }
       loop.overlapShare = Math.max(loop.overlapShare, share);
     }
+    if (
+      !loop.hasMeasuredRepeats &&
+      loop.adjacentShare + HIDDEN_SPUR_M / loop.lengthM >
+        this.maxRepeatedShare / 2 &&
+      isValid()
+    ) {
+      loop.hasMeasuredRepeats = true;
+      loop.repeatedShare = this.createCorridor(
+        loop,
+        SAME_STREET_DISTANCE_M,
+      ).getRepeatedShare();
+    }
     return this.rateLoop(loop);
+  }
+
+  private createCorridor({ links }: Loop, radiusM: number): Corridor {
+    return new Corridor(getLinkPoints(this.search.network, links), radiusM);
   }
 
   private getCorridor(loop: Loop): Corridor {
     if (!loop.corridor) {
-      const { network, targetM } = this.search;
-      const points = getLinkPoints(network, loop.links);
-      const radiusM = clamp(
-        CORRIDOR_RADIUS_SHARE * targetM,
-        MIN_CORRIDOR_RADIUS_M,
-        MAX_CORRIDOR_RADIUS_M,
-      );
-      loop.corridor = new Corridor(points, radiusM);
+      loop.corridor = this.createCorridor(loop, this.corridorRadiusM);
       loop.adjacentShare = loop.corridor.getRepeatedShare();
-      if (loop.adjacentShare > this.maxRepeatedShare / 2) {
-        loop.repeatedShare = new Corridor(
-          points,
-          SAME_STREET_DISTANCE_M,
-        ).getRepeatedShare();
-      }
     }
     return loop.corridor;
   }
 
   private updateOverlapShare(loop: Loop): number {
-    const { chainLengthsM } = this.search.network;
-    while (loop.ratedOptionCount < this.loops.length) {
-      const optionMask = 1 << loop.ratedOptionCount++;
-      let sharedM = 0;
-      for (const link of loop.links) {
-        if (this.chainMasks[link >> 1] & optionMask) {
-          sharedM += chainLengthsM[link >> 1];
-        }
-      }
-      loop.overlapShare = Math.max(loop.overlapShare, sharedM / loop.lengthM);
+    while (loop.ratedOptionCount < this.selected.length) {
+      loop.overlapShare = Math.max(
+        loop.overlapShare,
+        this.selected[loop.ratedOptionCount++].estimateOverlapShare(loop),
+      );
     }
     return loop.overlapShare;
   }
 
-  private rateLoop(loop: Loop): RatedLoop {
+  /** Returns how far the known measures of `loop` exceed their limits. */
+  private getViolation(loop: Loop): number {
     const overlapShare = this.updateOverlapShare(loop);
     const distanceError = getDistanceError(loop.lengthM, this.search.targetM);
     const repeatedShare = Math.max(
       loop.repeatedShare,
       loop.adjacentShare - ADJACENT_ALLOWANCE_SHARE,
     );
-    const violation =
+    return (
       Math.max(0, distanceError - MAX_DISTANCE_ERROR) +
       Math.max(0, repeatedShare - this.maxRepeatedShare) +
       Math.max(0, overlapShare - MAX_OVERLAP_SHARE) +
       Math.max(0, loop.selfCrossingCount - MAX_SELF_CROSSING_COUNT) *
-        VIOLATION_PER_SELF_CROSSING;
+        VIOLATION_PER_SELF_CROSSING
+    );
+  }
+
+  private rateLoop(loop: Loop): RatedLoop {
+    const violation = this.getViolation(loop);
     const isValid = violation === 0;
-    const score = getOwnScore(loop) + getOverlapScore(overlapShare);
+    const score = getOwnScore(loop) + getOverlapScore(loop.overlapShare);
     return {
       loop,
       isValid,

@@ -7,13 +7,16 @@ import {
 import { traceViaPath, visitViaPaths } from "../network/via-paths";
 import { BestList } from "./best-list";
 import { estimateScore, MAX_DISTANCE_ERROR, REPEAT_WEIGHT } from "./loop-score";
-import type { Loop } from "./loop-search";
+import type { Loop, LoopSearch } from "./loop-search";
 import type { OptionSet, RatedLoop } from "./option-set";
 
 /** The trees miss the faults of a via path, so several are traced: more where the faults matter most. */
 const IMPROVEMENT_COUNT = 2;
 const REPAIR_COUNT = 5;
 const OVERLAP_COST_PER_M = 0.4;
+/** A repair avoids most the options with which the loop is near or beyond the overlap limit. */
+const CONFLICT_OVERLAP_SHARE = 0.6;
+const CONFLICT_COST_PER_M = 1;
 /** A valid loop does not improve by moving farther from the target than this. */
 const MAX_LENGTHENING_SHARE = 0.01;
 
@@ -39,16 +42,30 @@ function findLinkRange(
   return [fromIndex, toIndex];
 }
 
+/** Copies the link costs to `scratchCosts`. `comfortWeight` scales every cost other than distance. */
+function blendCosts(
+  { network, scratchCosts: costs }: LoopSearch,
+  comfortWeight: number,
+): Float32Array {
+  const { linkCosts, chainLengthsM } = network;
+  costs.set(linkCosts);
+  for (let link = 0; comfortWeight < 1 && link < costs.length; link++) {
+    const lengthM = chainLengthsM[link >> 1];
+    costs[link] = lengthM + (costs[link] - lengthM) * comfortWeight;
+  }
+  return costs;
+}
+
 /**
  * Replaces `section` by the via paths that bring the loop nearest to the target while they
  * avoid the rest of the loop and the selected options. `penaltyFactor` multiplies both
- * penalties. Returns the new candidates.
+ * penalties, and a `comfortWeight` below 1 favours direct ways. Returns the new candidates.
  */
 export function rerouteSection(
   options: OptionSet,
   { loop, isValid }: RatedLoop,
   section: Section,
-  penaltyFactor = 1,
+  { penaltyFactor, comfortWeight } = { penaltyFactor: 1, comfortWeight: 1 },
 ): Loop[] {
   const { links } = loop;
   const { search } = options;
@@ -64,14 +81,15 @@ export function rerouteSection(
     : (1 + MAX_DISTANCE_ERROR) * targetM;
   const maxLengthM = maxLoopM - kept.lengthM;
 
-  const costs = network.linkCosts.slice();
+  const costs = blendCosts(search, comfortWeight);
   penalizeLinks(network, costs, keptLinks, penaltyFactor * REPEAT_WEIGHT);
-  for (const option of options.loops) {
-    penalizeLinks(
-      network,
+  for (const option of options.selected) {
+    const isConflicting =
+      !isValid && option.estimateOverlapShare(loop) > CONFLICT_OVERLAP_SHARE;
+    option.penalizeOverlaps(
       costs,
-      option.links,
-      penaltyFactor * OVERLAP_COST_PER_M,
+      penaltyFactor *
+        (isConflicting ? CONFLICT_COST_PER_M : OVERLAP_COST_PER_M),
     );
   }
 

@@ -44,7 +44,8 @@ interface RoundTrip {
 interface Approach {
   query: LoopQuery;
   area: LandmarkArea;
-  roundTrip: RoundTrip;
+  /** `null` if no way that connects with the start passes the landmark within the longest target. */
+  roundTrip: RoundTrip | null;
 }
 
 function findShortestRoundTrip(
@@ -66,14 +67,16 @@ function findShortestRoundTrip(
   };
 }
 
-/** Returns `null` if no way that connects with the start passes the landmark. */
-function findApproach(query: LoopQuery, area: LandmarkArea): Approach | null {
-  const waypoints = area.findAccessPoints(query.costModel.profile, query.start);
-  if (waypoints.length === 0) return null;
+function findApproach(query: LoopQuery, area: LandmarkArea): Approach {
+  const waypoints =
+    getStraightRoundTripM(query, area) > MAX_TARGET_KM * 1000
+      ? []
+      : area.findAccessPoints(query.costModel.profile, query.start);
   return {
     query: { ...query, waypoints },
     area,
-    roundTrip: findShortestRoundTrip(query, waypoints[0]),
+    roundTrip:
+      waypoints.length > 0 ? findShortestRoundTrip(query, waypoints[0]) : null,
   };
 }
 
@@ -129,7 +132,9 @@ function planRoutesThrough(
 }
 
 function planApproachRoutes({ query, area, roundTrip }: Approach): RoutePlan[] {
-  if (getStraightRoundTripM(query, area) > query.targetM) return [];
+  if (!roundTrip || getStraightRoundTripM(query, area) > query.targetM) {
+    return [];
+  }
   return planLaps(query, (lapQuery) =>
     planRoutesThrough(lapQuery, area, roundTrip),
   );
@@ -138,23 +143,24 @@ function planApproachRoutes({ query, area, roundTrip }: Approach): RoutePlan[] {
 /** A round trip within the tolerance is the planner's fallback, so it proves a route without a search. */
 function hasRoute(approach: Approach): boolean {
   const { query, area, roundTrip } = approach;
-  return getDistanceError(roundTrip.lengthM, query.targetM) < MAX_DISTANCE_ERROR
+  return roundTrip &&
+    getDistanceError(roundTrip.lengthM, query.targetM) < MAX_DISTANCE_ERROR
     ? getStraightRoundTripM(query, area) <= query.targetM
     : planApproachRoutes(approach).length > 0;
 }
 
 /** Returns the approach of the same request for `targetKm`, whose start can snap to a larger network. */
-function changeTarget(approach: Approach, targetKm: number): Approach | null {
+function changeTarget(approach: Approach, targetKm: number): Approach {
   const { costModel, position, start: previousStart } = approach.query;
   const targetM = targetKm * 1000;
-  const start = snapStart(
-    costModel.graph,
-    position,
-    costModel.profile,
-    START_SNAP_RADIUS_M,
-    targetM,
-  );
-  if (!start) return null;
+  const start =
+    snapStart(
+      costModel.graph,
+      position,
+      costModel.profile,
+      START_SNAP_RADIUS_M,
+      targetM,
+    ) ?? previousStart;
   const query = { ...approach.query, start, targetM };
   return start.edge === previousStart.edge
     ? { ...approach, query }
@@ -163,12 +169,15 @@ function changeTarget(approach: Approach, targetKm: number): Approach | null {
 
 /** Returns a longer target that has a route, also after the app has rounded it up in miles. */
 function findRequiredKm(
-  failedApproach: Approach | null,
+  failedApproach: Approach,
   attemptCount = MAX_REQUIRED_KM_ATTEMPT_COUNT,
 ): number | undefined {
-  if (!failedApproach || attemptCount === 0) return undefined;
+  if (attemptCount === 0) return undefined;
   const { query, area, roundTrip } = failedApproach;
-  const minM = Math.max(getStraightRoundTripM(query, area), roundTrip.lengthM);
+  const minM = Math.max(
+    getStraightRoundTripM(query, area),
+    roundTrip?.lengthM ?? 0,
+  );
   // Among one-way streets, whole laps of the round trip can be all that there is.
   const estimateKm = (minM * (Math.floor(query.targetM / minM) + 1)) / 1000;
   if (estimateKm > MAX_TARGET_KM) return undefined;
@@ -178,7 +187,7 @@ function findRequiredKm(
       failedApproach,
       roundTargetKmUp(requiredKm, units),
     );
-    if (!approach || !hasRoute(approach)) {
+    if (!hasRoute(approach)) {
       return findRequiredKm(approach, attemptCount - 1);
     }
   }
@@ -192,19 +201,18 @@ export function planLandmarkRoutes(
 ): RoutePlan[] {
   const { costModel, targetM } = query;
   const area = new LandmarkArea(costModel.graph, landmark, landmark.outline);
-  const straightRoundTripM = getStraightRoundTripM(query, area);
-  const approach =
-    straightRoundTripM > MAX_TARGET_KM * 1000
-      ? null
-      : findApproach(query, area);
-  if (!approach && straightRoundTripM <= targetM) {
+  const approach = findApproach(query, area);
+  const isInRange = getStraightRoundTripM(query, area) <= targetM;
+  if (isInRange && !approach.roundTrip) {
     throw new RoutingError(
       "no_path_nearby",
       `No way that connects with the start lies within ${LANDMARK_SNAP_RADIUS_M} m of the landmark`,
     );
   }
-  const plans = approach ? planApproachRoutes(approach) : [];
-  if (plans.length > 0 || approach?.roundTrip.lengthM === 0) return plans;
+  const plans = planApproachRoutes(approach);
+  if (plans.length > 0 || (isInRange && approach.roundTrip?.lengthM === 0)) {
+    return plans;
+  }
   throw new RoutingError(
     "landmark_too_far",
     `No route of targetKm=${targetM / 1000} passes the landmark`,

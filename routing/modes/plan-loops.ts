@@ -3,7 +3,12 @@ import { ROUTE_OPTION_COUNT } from "@roundway/core/schemas/build-request";
 import { assertBeforeDeadline } from "../deadline";
 import { getEdgePointPosition } from "../graph/edge-geometry";
 import { getLoopExtent, type LoopQuery } from "../loops/create-search";
-import { findLoops, MAX_REPEATED_SHARE } from "../loops/find-loops";
+import {
+  findLoops,
+  findNearbyLoops,
+  findRepeatingLoops,
+  findScarceLoops,
+} from "../loops/find-loops";
 import type { Loop, LoopSearch } from "../loops/loop-search";
 import { findOutAndBack } from "../loops/out-and-back";
 import { contractSubgraph } from "../network/contract-subgraph";
@@ -26,25 +31,36 @@ function createLoopPlan(
   return createPlan(expandLinks(network, links), "loop", waypoints);
 }
 
-/** Runs searches in order until one finds five true loops, and returns the result with the most. */
+/**
+ * Runs searches in order until one finds five true loops, and returns the result with the
+ * most. The first search gives up early. The others fall back to lesser loops only if no
+ * search finds a true loop through the start.
+ */
 export function planLoops(
   searchFactories: readonly (() => LoopSearch)[],
 ): RoutePlan[] {
+  const searches: LoopSearch[] = [];
   let plans: RoutePlan[] = [];
-  let maxTrueLoopCount = 0;
   for (const createSearch of searchFactories) {
     const search = createSearch();
-    const loops = findLoops(search);
-    const trueLoopCount = loops.filter(
-      ({ repeatedShare }) => repeatedShare <= MAX_REPEATED_SHARE,
-    ).length;
-    if (plans.length === 0 || trueLoopCount > maxTrueLoopCount) {
+    const loops =
+      searches.length === 0 ? findLoops(search) : findScarceLoops(search);
+    searches.push(search);
+    if (loops.length > plans.length) {
       plans = loops.map((loop) => createLoopPlan(search, loop));
-      maxTrueLoopCount = trueLoopCount;
     }
-    if (trueLoopCount === ROUTE_OPTION_COUNT || search.isPastDeadline()) break;
+    if (plans.length === ROUTE_OPTION_COUNT || search.isPastDeadline()) break;
   }
-  return plans;
+  if (plans.length > 0) return plans;
+  for (const findFallbackLoops of [findNearbyLoops, findRepeatingLoops]) {
+    for (const search of searches.slice(1)) {
+      const loops = findFallbackLoops(search);
+      if (loops.length > 0) {
+        return loops.map((loop) => createLoopPlan(search, loop));
+      }
+    }
+  }
+  return [];
 }
 
 /**

@@ -1,9 +1,11 @@
-import { type Points, samplePoints } from "./lines";
+import { getNorm, type Points, samplePoints } from "./lines";
 
 const SAMPLES_PER_RADIUS = 1.5;
 /** Samples that are at most this many apart along a loop are neighbours, not repeats. */
 const NEIGHBOR_SAMPLE_COUNT = 6;
 const NO_SAMPLE = -1;
+/** Two directions agree if they differ by less than 60°. */
+const MIN_DIRECTION_COSINE = 0.5;
 
 /** The points within `radiusM` of a line: the line's samples in a spatial hash table. */
 export class Corridor {
@@ -16,7 +18,7 @@ export class Corridor {
 
   constructor(
     points: Points,
-    private readonly radiusM: number,
+    readonly radiusM: number,
   ) {
     const samples = samplePoints(points, radiusM / SAMPLES_PER_RADIUS);
     this.samples = samples;
@@ -42,6 +44,7 @@ export class Corridor {
     y: number,
     firstSample = 0,
     endSample = this.sampleCount,
+    acceptsSample?: (sample: number) => boolean,
   ): boolean {
     const { samples, bucketHeads, nextSamples, radiusM, cellsPerM } = this;
     const column = Math.floor((x - radiusM) * cellsPerM);
@@ -59,7 +62,8 @@ export class Corridor {
         const deltaY = samples[2 * sample + 1] - y;
         if (
           sample >= firstSample &&
-          deltaX * deltaX + deltaY * deltaY <= radiusM * radiusM
+          deltaX * deltaX + deltaY * deltaY <= radiusM * radiusM &&
+          (!acceptsSample || acceptsSample(sample))
         ) {
           return true;
         }
@@ -68,16 +72,43 @@ export class Corridor {
     return false;
   }
 
+  /** Returns the share of `points` that lie in this corridor, from every `stride`-th point. */
+  getContainedShare(points: Points, stride = 1): number {
+    let count = 0;
+    for (let index = 0; index < points.length; index += 2 * stride) {
+      if (this.containsPoint(points[index], points[index + 1])) count++;
+    }
+    return count / Math.max(1, Math.ceil(points.length / 2 / stride));
+  }
+
   /** Returns the share of this line that lies in `other`, from every `stride`-th sample. */
   getOverlapShare(other: Corridor, stride = 1): number {
-    const { samples, sampleCount } = this;
+    return other.getContainedShare(this.samples, stride);
+  }
+
+  /** Returns the share of the line `points` that lies in this corridor and runs in its direction. */
+  getFollowingShare(points: Points): number {
+    const { samples, sampleCount, radiusM } = this;
+    const steps = samplePoints(points, radiusM / SAMPLES_PER_RADIUS);
+    steps.push(points[points.length - 2], points[points.length - 1]);
     let count = 0;
-    for (let sample = 0; sample < sampleCount; sample += stride) {
-      if (other.containsPoint(samples[2 * sample], samples[2 * sample + 1])) {
-        count++;
-      }
+    for (let index = 2; index < steps.length; index += 2) {
+      const deltaX = steps[index] - steps[index - 2];
+      const deltaY = steps[index + 1] - steps[index - 1];
+      const isFollowing = this.containsPoint(
+        steps[index] - deltaX / 2,
+        steps[index + 1] - deltaY / 2,
+        1,
+        sampleCount,
+        (sample) =>
+          deltaX * (samples[2 * sample] - samples[2 * sample - 2]) +
+            deltaY * (samples[2 * sample + 1] - samples[2 * sample - 1]) >
+          (MIN_DIRECTION_COSINE * getNorm(deltaX, deltaY) * radiusM) /
+            SAMPLES_PER_RADIUS,
+      );
+      if (isFollowing) count++;
     }
-    return count / Math.ceil(sampleCount / stride);
+    return count / Math.max(1, steps.length / 2 - 1);
   }
 
   /** Returns the share of this closed line that retraces an earlier part. An out-and-back gives 0.5. */

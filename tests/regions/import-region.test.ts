@@ -9,6 +9,7 @@ import {
 import { buildCoverage, findRegion } from "@roundway/routing/regions/coverage";
 import { loadRegions } from "@roundway/routing/regions/load-region";
 import { REGION_FILE_NAMES } from "@roundway/routing/regions/region-files";
+import { createBuildTask } from "@roundway/server/route-building/create-tasks";
 import { describe, expect, test } from "vitest";
 import { encodeOsmPbf } from "../../dev/sample-region/encode-osm-pbf";
 import {
@@ -207,5 +208,25 @@ describe("findRegion", () => {
     expect(findRegion(regions, { lat: degrees, lng: degrees }, 2500)?.id).toBe(
       expectedId,
     );
+  });
+
+  test("a landmark's region does not change with the target distance", () => {
+    const landmarkRegions = regions.map((region) => ({
+      ...region,
+      summary: region,
+      places: { getLandmark: () => ({ name: "Tower" }) },
+    }));
+    const request = {
+      mode: "landmark",
+      landmarkId: "1",
+      lat: 0.025,
+      lng: 0.025,
+    };
+    expect(
+      [0.5, 10].map(
+        (targetKm) =>
+          createBuildTask(landmarkRegions, { ...request, targetKm }).regionId,
+      ),
+    ).toEqual(["county", "county"]);
   });
 });
