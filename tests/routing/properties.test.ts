@@ -1,12 +1,15 @@
 import { getDistanceM } from "@roundway/core/geo/coordinates";
 import { decodePolyline } from "@roundway/core/geo/polyline";
+import { roundTargetKmUp } from "@roundway/core/routes/target-distance";
 import { ACTIVITY_TYPES } from "@roundway/core/schemas/fields";
+import { UNIT_SYSTEMS } from "@roundway/core/schemas/user";
 import { rerouteReversed } from "@roundway/routing/modes/reverse";
+import { getSignedAreaM2 } from "@roundway/routing/planar/lines";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { BLOCK_M, createRandomTown } from "./random-town";
 import { assertValidRoute } from "./route-invariants";
-import { toPosition } from "./test-graph";
+import { toPoint, toPosition } from "./test-graph";
 
 const TOWN_SIZE = 12;
 const towns = [1, 2, 3, 4, 5, 6].map((seed) =>
@@ -92,7 +95,11 @@ describe("every route is closed, legal, within tolerance and consistent with its
         routes = requestLoops({});
       } catch (error) {
         if (error.code !== "landmark_too_far") throw error;
-        routes = requestLoops({ targetKm: error.details.requiredKm });
+        routes = UNIT_SYSTEMS.flatMap((units) =>
+          requestLoops({
+            targetKm: roundTargetKmUp(error.details.requiredKm, units),
+          }),
+        );
       }
       for (const route of routes) {
         assertValidRoute(town, route);
@@ -129,6 +136,40 @@ describe("every route is closed, legal, within tolerance and consistent with its
       expect(reversed.polyline).not.toBe(route.polyline);
     });
   });
+});
+
+describe("where loops are scarce", () => {
+  test.each([
+    [0, "10,0", "run"],
+    [1, "2,9", "ride"],
+    [2, "10,0", "run"],
+  ])("town %i has five from %s for a %s", (townIndex, start, activity) => {
+    const town = towns[townIndex];
+    const routes = town.requestRoutes(start, { activity, targetKm: 1.8 });
+    expect(routes).toHaveLength(5);
+    for (const route of routes) assertValidRoute(town, route);
+  });
+
+  test.each([
+    [0, "6,9"],
+    [1, "0,0"],
+    [2, "6,3"],
+  ])(
+    "a reversed ride in town %i from %s is fitted to the distance",
+    (townIndex, start) => {
+      const town = towns[townIndex];
+      const [route] = town.requestRoutes(start, {
+        activity: "ride",
+        targetKm: 2.4,
+      });
+      const reversed = rerouteReversed(town.graph, route);
+      assertValidRoute(town, reversed);
+      const [areaM2, reversedAreaM2] = [route, reversed].map(({ polyline }) =>
+        getSignedAreaM2(decodePolyline(polyline).flatMap(toPoint)),
+      );
+      expect(reversedAreaM2 / areaM2).toBeLessThan(-0.5);
+    },
+  );
 });
 
 describe("a town that is large enough for the backbone levels", () => {

@@ -233,6 +233,17 @@ H-----------S-----------G`;
     ).toThrow(matchError("not_reversible"));
   });
 
+  test("is refused where the only legal loop has the same direction", () => {
+    const map = createDrawnMap("S---A\n|   |\nC---B", 100, {
+      BCSA: { oneway: "yes" },
+      AB: {},
+    });
+    const [route] = map.requestRoutes("S", { ...request, targetKm: 0.8 });
+    expect(() => rerouteReversed(map.graph, route)).toThrow(
+      matchError("not_reversible"),
+    );
+  });
+
   test("is not attempted again past the deadline", () => {
     const map = createDrawnMap(ONE_WAY_PAIR, 100, ways);
     const [route] = map.requestRoutes("S", request);
