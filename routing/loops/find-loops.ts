@@ -1,3 +1,4 @@
+import { clamp } from "@roundway/core/math/numbers";
 import { ROUTE_OPTION_COUNT } from "@roundway/core/schemas/build-request";
 import {
   addCircleLoops,
@@ -17,7 +18,10 @@ const FALLBACK_MAX_REPEATED_SHARE = 0.35;
 const MAX_ENUMERATED_NODE_COUNT = 150;
 const MAX_FIRST_WAYPOINT_COUNT = 2;
 const QUICK_REPAIR_ATTEMPT_COUNT = 4;
-const REPAIR_ATTEMPT_COUNT = 16;
+/** A larger network has more loops to try. */
+const NODES_PER_REPAIR_ATTEMPT = 16;
+const MIN_REPAIR_ATTEMPT_COUNT = 16;
+const MAX_REPAIR_ATTEMPT_COUNT = 48;
 const RANDOM_WALK_COUNT = 300;
 const FIRST_LOOP_RANDOM_WALK_COUNT = 3000;
 
@@ -109,7 +113,11 @@ export function findScarceLoops(search: LoopSearch): Loop[] {
   addInitialCandidates(search);
   let options = fillOptions(
     new OptionSet(search, MAX_REPEATED_SHARE),
-    REPAIR_ATTEMPT_COUNT,
+    clamp(
+      Math.round(search.network.nodeCount / NODES_PER_REPAIR_ATTEMPT),
+      MIN_REPAIR_ATTEMPT_COUNT,
+      MAX_REPAIR_ATTEMPT_COUNT,
+    ),
   );
   const isFinished = (): boolean =>
     isComplete(options) || search.isPastDeadline();

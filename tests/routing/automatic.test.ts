@@ -1,6 +1,6 @@
 import { DeadlineError } from "@roundway/routing/deadline";
 import { describe, expect, test } from "vitest";
-import { createDrawnMap } from "./test-graph";
+import { createDrawnMap, createTestMap } from "./test-graph";
 
 const expectEitherDirection = (nodes, expectedNodes) =>
   expect([expectedNodes, [...expectedNodes].reverse().join("")]).toContain(
@@ -149,6 +149,28 @@ L-------------------M-----N-A---B
     ]);
     expect(routes[0].actualKm).toBeCloseTo(0.8, 2);
   });
+});
+
+test("a 500 m loop with two spurs on parallel ways is no true loop", () => {
+  const map = createTestMap({
+    points: {
+      S: [0, 0],
+      A: [52, 3],
+      B: [99.6, 47.6],
+      C: [147.2, 3],
+      D: [199.2, 0],
+      E: [147.2, -3],
+      F: [99.6, -47.6],
+      G: [52, -3],
+      H: [0, 125],
+      I: [-125, 125],
+      J: [-125, 0],
+    },
+    ways: [["SABCDEFGS"], ["SHIJS"]],
+  });
+  const routes = map.requestRoutes("S", { targetKm: 0.5 });
+  expect(routes).toHaveLength(1);
+  expectEitherDirection(map.listNodes(routes[0]), "SHIJS");
 });
 
 describe("a distance beyond the network's size", () => {
