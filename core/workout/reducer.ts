@@ -124,7 +124,10 @@ function resumeWorkout(state: WorkoutState, timeMs: number): WorkoutState {
 }
 
 /** Returns the last time before `recoveryTimeMs` at which the workout is known to have run. */
-function getCrashTimeMs(state: WorkoutState, recoveryTimeMs: number): number {
+export function getCrashTimeMs(
+  state: WorkoutState,
+  recoveryTimeMs: number,
+): number {
   const reportTimesMs = [state.lastReportedFix, state.latestHeartRate]
     .map((report) => report?.timeMs ?? 0)
     .filter((timeMs) => timeMs <= recoveryTimeMs);

@@ -1,8 +1,10 @@
 import type { HeartRateSample } from "@roundway/core/analysis/heart-rate";
+import { getLastActiveMs } from "@roundway/core/recording/recorder";
 import type { LocationFix } from "@roundway/core/schemas/location-fix";
 import { getUtcOffsetMin } from "@roundway/core/stats/calendar";
 import type { StartEvent, WorkoutEvent } from "@roundway/core/workout/events";
 import {
+  getCrashTimeMs,
   reduceWorkout,
   replayWorkout,
   startWorkout,
@@ -17,6 +19,7 @@ import { getUser, saveActivityWithTrack } from "@/lib/account/records";
 import type { Services, Unsubscribe } from "@/lib/platform/services";
 import { createTaskQueue, memoizeTask } from "@/lib/storage/task-queue";
 import { Journal, type JournalStartEvent } from "./journal";
+import { MonotonicClock } from "./monotonic-clock";
 import {
   getWorkoutSettings,
   type WorkoutPlan,
@@ -54,10 +57,13 @@ export class WorkoutController {
   private readonly listeners = new Set<(update: WorkoutUpdate) => void>();
   private readonly enqueueCommand = createTaskQueue();
   private readonly enqueueWrite = createTaskQueue();
+  /** The recorder drops a fix that is dated before the previous one. */
+  private clock: MonotonicClock;
   private plan: WorkoutPlan | null = null;
   private isTracking = false;
   private isClosed = false;
-  private automaticResumeDeadlineMs = 0;
+  /** When the earlier process stopped recording, unless the user had paused it. */
+  private crashTimeMs = -Infinity;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -69,23 +75,28 @@ export class WorkoutController {
     private readonly preferences: StoreApi<WorkoutPreferences>,
   ) {
     this.journal = new Journal(data.database, data.userId);
+    this.clock = new MonotonicClock(services.clock);
   }
 
   /** Replays the journal that an earlier process left. */
   readonly ensureRestored: () => Promise<void> = memoizeTask(async () => {
     const events = await this.journal.readEvents();
     if (!events) return;
+    // The journal of a stored activity can lack its last events, including the finish.
+    if (await this.isActivityStored(events[0]))
+      return this.journal.deleteEvents();
     const state = replayWorkout(events);
     const status = getWorkoutStatus(state);
     this.plan = events[0];
     this.store.setState({ state, isInterrupted: status !== "finished" });
     if (status === "finished") return this.writeChanges();
-    if (status !== "paused") {
-      this.automaticResumeDeadlineMs =
-        (state.lastReportedFix ?? state.start).timeMs +
-        MAX_AUTOMATIC_RESUME_GAP_MS;
-    }
-    this.applyEvents([{ type: "recover", timeMs: this.getTimeMs() }]);
+    this.clock = new MonotonicClock(
+      this.services.clock,
+      getLastActiveMs(state.recorder),
+    );
+    const timeMs = this.clock.getTimeMs();
+    if (status !== "paused") this.crashTimeMs = getCrashTimeMs(state, timeMs);
+    this.applyEvents([{ type: "recover", timeMs }]);
   });
 
   /** Calls `listener` for each new event, and not for replayed ones. */
@@ -103,7 +114,8 @@ export class WorkoutController {
       if (weightKg === null)
         throw new Error("startWorkout requires a profile with weightKg");
       await this.startTracking();
-      const timeMs = this.getTimeMs();
+      this.clock = new MonotonicClock(this.services.clock);
+      const timeMs = this.clock.getTimeMs();
       const event: JournalStartEvent = {
         type: "start",
         timeMs,
@@ -133,7 +145,7 @@ export class WorkoutController {
       await this.ensureRestored();
       if (!this.getUnfinishedState()) return;
       if (type === "resume" && !this.isTracking) await this.startTracking();
-      this.applyEvents([{ type, timeMs: this.getTimeMs() }]);
+      this.applyEvents([{ type, timeMs: this.clock.getTimeMs() }]);
       if (type === "finish") await this.stopTracking();
     });
     await this.writeChanges();
@@ -143,13 +155,16 @@ export class WorkoutController {
   async handleFixes(fixes: readonly LocationFix[]): Promise<void> {
     if (fixes.length === 0) return;
     if (!this.isTracking)
-      await this.enqueueCommand(() => this.adoptTracking(fixes[0].timeMs));
+      await this.enqueueCommand(() => this.adoptTracking(fixes));
     if (!this.isTracking) return;
-    this.applyEvents(fixes.map((fix) => ({ type: "fix", fix })));
+    this.applyEvents(
+      fixes.map((fix) => ({ type: "fix", fix: this.clock.convertSample(fix) })),
+    );
     await this.writeChanges();
   }
 
-  addHeartRate({ timeMs, bpm }: HeartRateSample): void {
+  addHeartRate(sample: HeartRateSample): void {
+    const { timeMs, bpm } = this.clock.convertSample(sample);
     this.applyEvents([{ type: "heartRate", timeMs, bpm }]);
     void this.writeChanges();
   }
@@ -203,8 +218,7 @@ export class WorkoutController {
   private async storeActivity(state: WorkoutState): Promise<void> {
     // The activity supersedes the journal, so it is attempted even if this write fails.
     await this.journal.writePendingEvents().catch(() => {});
-    await this.data.activities.ensureLoaded();
-    if (!this.data.activities.getRecord(state.start.activityId)) {
+    if (!(await this.isActivityStored(state.start))) {
       const { activity, points } = createActivityRecord(state);
       await saveActivityWithTrack(this.data, activity, points);
     }
@@ -212,16 +226,29 @@ export class WorkoutController {
     this.store.setState({ state: null });
   }
 
+  private async isActivityStored({ activityId }: StartEvent): Promise<boolean> {
+    await this.data.activities.ensureLoaded();
+    return this.data.activities.getRecord(activityId) !== null;
+  }
+
   /** Continues or stops the location updates that an earlier process started. */
-  private async adoptTracking(fixTimeMs: number): Promise<void> {
+  private async adoptTracking(fixes: readonly LocationFix[]): Promise<void> {
     await this.ensureRestored();
     if (this.isTracking) return;
     const { isInterrupted } = this.store.getState();
-    if (!isInterrupted || this.getTimeMs() > this.automaticResumeDeadlineMs)
+    if (
+      !isInterrupted ||
+      this.clock.getTimeMs() > this.crashTimeMs + MAX_AUTOMATIC_RESUME_GAP_MS
+    )
       return this.stopTracking();
+    // Resuming at a cached or redelivered fix would record its section twice.
+    const firstNewFix = fixes
+      .map((fix) => this.clock.convertSample(fix))
+      .find(({ timeMs }) => timeMs > this.crashTimeMs);
+    if (!firstNewFix) return;
     // This restores Android's notification if the app is in the foreground; the updates run either way.
     await this.startTracking().catch(() => (this.isTracking = true));
-    this.applyEvents([{ type: "resume", timeMs: fixTimeMs }]);
+    this.applyEvents([{ type: "resume", timeMs: firstNewFix.timeMs }]);
   }
 
   private async startTracking(): Promise<void> {
@@ -268,9 +295,5 @@ export class WorkoutController {
   private getUnfinishedState(): WorkoutState | null {
     const { state } = this.store.getState();
     return state?.finishedAtMs === null ? state : null;
-  }
-
-  private getTimeMs(): number {
-    return this.services.clock.getTimeMs();
   }
 }

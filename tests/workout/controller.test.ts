@@ -171,6 +171,37 @@ describe("recovery", () => {
     await expectSingleActivity(200);
   });
 
+  test("counts a batch once if the system delivers it again to the new process", async () => {
+    const fixes = device.simulator.advance(20);
+    await device.workout.handleFixes(fixes);
+    device.simulator.advance(30);
+    await device.restartApp();
+    device.isTracking = true;
+    await device.workout.handleFixes(fixes);
+    await device.advanceTime(81);
+    await device.workout.runCommand("finish");
+    await expectSingleActivity(200);
+  });
+
+  test("keeps recording after the clock is set back, also through a crash", async () => {
+    device.simulator.timeMs -= 3_600_000;
+    await device.advanceTime(100);
+    await device.restartApp();
+    await device.workout.runCommand("resume");
+    await device.advanceTime(100);
+    await device.workout.runCommand("finish");
+    await expectSingleActivity(300);
+  });
+
+  test("does not offer a stored activity whose journal lacks the finish", async () => {
+    device.shouldWriteFail = (sql) => sql.includes("workout_journal");
+    await device.advanceTime(50);
+    await device.workout.runCommand("finish");
+    device.shouldWriteFail = () => false;
+    await device.restartApp();
+    await expectSingleActivity(150);
+  });
+
   test("stops updates that return an hour later, and keeps the workout", async () => {
     device.simulator.advance(3600);
     device.startProcess();
