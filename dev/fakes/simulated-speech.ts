@@ -16,13 +16,13 @@ export function createTranscribedSpeech(
     acquireAudio: async () => {},
     releaseAudio: async () => {},
     stopSpeaking: async () => browserOutput?.stopSpeaking(),
-    async speakText(text) {
+    async speakText(text, onStart) {
       transcript.addEntry("speech", text);
       if (!browserOutput || speechSynthesis.getVoices().length === 0) return;
-      if (isRealTime()) return browserOutput.speakText(text);
+      if (isRealTime()) return browserOutput.speakText(text, onStart);
       // On an accelerated clock, prompts would expire while they wait for the voice.
       if (!speechSynthesis.speaking)
-        browserOutput.speakText(text).catch(console.warn);
+        browserOutput.speakText(text, onStart).catch(console.warn);
     },
   };
 }

@@ -23,7 +23,7 @@ interface NotificationState {
   access: NotificationAccess | null;
 }
 
-/** Keeps the device's pending reminders equal to the account's schedule, and posts turn prompts for a watch. */
+/** Keeps the device's pending reminders equal to the account's schedule, and posts turn prompts. */
 export class NotificationController {
   readonly store: StoreApi<NotificationState> = createStore<NotificationState>(
     () => ({ access: null }),
@@ -83,8 +83,7 @@ export class NotificationController {
   }
 
   postTurnPrompt(text: string): void {
-    if (this.settings.store.getState().postsTurnPrompts)
-      void this.runTask((notifications) => notifications.postTurnPrompt(text));
+    void this.runTask((notifications) => notifications.postTurnPrompt(text));
   }
 
   clearTurnPrompt(): void {

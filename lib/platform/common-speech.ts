@@ -21,10 +21,11 @@ const RESULTS_BY_ERROR_CODE: Partial<
   "speech-timeout": { transcripts: [] },
 };
 
-export function speakText(text: string): Promise<void> {
+export function speakText(text: string, onStart: () => void): Promise<void> {
   return new Promise((resolve, reject) =>
     Speech.speak(text, {
       language: i18n.language,
+      onStart,
       onDone: () => resolve(),
       onStopped: () => resolve(),
       onError: reject,

@@ -3,8 +3,8 @@ export interface SpeechOutput {
   /** Activates the audio session. With `shouldDuckMusic`, other apps play more quietly until `releaseAudio`. */
   acquireAudio(shouldDuckMusic: boolean): Promise<void>;
   releaseAudio(): Promise<void>;
-  /** Settles when the utterance ends. A speech engine that hangs never settles it. */
-  speakText(text: string): Promise<void>;
+  /** Settles when the utterance ends. A speech engine that has shut down neither settles it nor calls `onStart`. */
+  speakText(text: string, onStart: () => void): Promise<void>;
   stopSpeaking(): Promise<void>;
 }
 

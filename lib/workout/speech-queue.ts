@@ -1,4 +1,5 @@
 import type { Prompt } from "@roundway/core/workout/prompts";
+import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Clock } from "@/lib/platform/services";
 import type { SpeechOutput } from "@/lib/platform/speech";
 
@@ -6,16 +7,30 @@ export interface Utterance extends Pick<Prompt, "priority" | "expiresAtMs"> {
   text: string;
 }
 
+interface SpeechState {
+  /** True from an utterance's error or timeout until another one completes. */
+  isFailing: boolean;
+}
+
+type CallResult = "completed" | "failed" | "interrupted";
+
 const AUDIO_CALL_TIMEOUT_MS = 2000;
+/** Applies until an utterance starts, and again from then on, extended by its length. */
 const UTTERANCE_BASE_TIMEOUT_MS = 5000;
 /** About twice the time that the default speech rate takes. */
 const TIMEOUT_MS_PER_CHARACTER = 150;
 
 /** Owns the audio session: speaks one utterance at a time, and restores the music when none is left. */
 export class SpeechQueue {
+  readonly store: StoreApi<SpeechState> = createStore<SpeechState>(() => ({
+    isFailing: false,
+  }));
   private pendingUtterances: Utterance[] = [];
   private currentUtterance: Utterance | null = null;
-  private activeCall: { deadlineMs: number; abortCall(): void } | null = null;
+  private activeCall: {
+    deadlineMs: number;
+    settleCall(result: CallResult): void;
+  } | null = null;
   private drainTask: Promise<void> | null = null;
   private isSuspended = false;
 
@@ -39,7 +54,7 @@ export class SpeechQueue {
   /** Enforces the timeouts where timers are suspended, as in the background on Android. */
   checkTimeout(): void {
     if (this.activeCall && this.clock.getTimeMs() >= this.activeCall.deadlineMs)
-      this.activeCall.abortCall();
+      this.activeCall.settleCall("failed");
   }
 
   cancelUtterances(): void {
@@ -65,7 +80,7 @@ export class SpeechQueue {
   }
 
   private interruptUtterance(): void {
-    if (this.currentUtterance) this.activeCall?.abortCall();
+    if (this.currentUtterance) this.activeCall?.settleCall("interrupted");
   }
 
   private startDraining(): void {
@@ -78,40 +93,58 @@ export class SpeechQueue {
 
   private async drainUtterances(output: SpeechOutput): Promise<void> {
     if (this.pendingUtterances.length > 0)
-      await this.waitForCall(output.acquireAudio(this.shouldDuckMusic()));
+      await this.waitForCall(() => output.acquireAudio(this.shouldDuckMusic()));
     while (!this.isSuspended) {
       const utterance = this.pendingUtterances.shift();
       if (!utterance) break;
       if (this.clock.getTimeMs() > utterance.expiresAtMs) continue;
       this.currentUtterance = utterance;
-      const isComplete = await this.waitForCall(
-        output.speakText(utterance.text),
-        UTTERANCE_BASE_TIMEOUT_MS +
-          TIMEOUT_MS_PER_CHARACTER * utterance.text.length,
+      const { text } = utterance;
+      const speakingTimeoutMs =
+        UTTERANCE_BASE_TIMEOUT_MS + TIMEOUT_MS_PER_CHARACTER * text.length;
+      const result = await this.waitForCall(
+        (restartTimeout) =>
+          output.speakText(text, () => restartTimeout(speakingTimeoutMs)),
+        UTTERANCE_BASE_TIMEOUT_MS,
       );
       this.currentUtterance = null;
-      if (!isComplete) await this.waitForCall(output.stopSpeaking());
+      if (result !== "interrupted")
+        this.store.setState({ isFailing: result === "failed" });
+      if (result !== "completed")
+        await this.waitForCall(() => output.stopSpeaking());
     }
-    await this.waitForCall(output.releaseAudio());
+    await this.waitForCall(() => output.releaseAudio());
   }
 
-  /** Resolves to false if `call` fails, times out or is aborted. */
-  private async waitForCall(
-    call: Promise<void>,
-    timeoutMs = AUDIO_CALL_TIMEOUT_MS,
-  ): Promise<boolean> {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const isComplete = await new Promise<boolean>((resolve) => {
-      const abortCall = (): void => resolve(false);
-      this.activeCall = {
-        deadlineMs: this.clock.getTimeMs() + timeoutMs,
-        abortCall,
+  /** A rejection and a timeout both resolve to `failed`. */
+  private waitForCall(
+    startCall: (restartTimeout: (timeoutMs: number) => void) => Promise<void>,
+    initialTimeoutMs = AUDIO_CALL_TIMEOUT_MS,
+  ): Promise<CallResult> {
+    return new Promise((resolve) => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const call = {
+        deadlineMs: Infinity,
+        settleCall: (result: CallResult): void => {
+          clearTimeout(timer);
+          if (this.activeCall === call) this.activeCall = null;
+          resolve(result);
+        },
       };
-      timer = setTimeout(abortCall, timeoutMs);
-      void call.then(() => resolve(true), console.warn).then(abortCall);
+      const restartTimeout = (timeoutMs: number): void => {
+        clearTimeout(timer);
+        timer = setTimeout(() => call.settleCall("failed"), timeoutMs);
+        call.deadlineMs = this.clock.getTimeMs() + timeoutMs;
+      };
+      this.activeCall = call;
+      restartTimeout(initialTimeoutMs);
+      startCall(restartTimeout).then(
+        () => call.settleCall("completed"),
+        (error: unknown) => {
+          console.warn(error);
+          call.settleCall("failed");
+        },
+      );
     });
-    clearTimeout(timer);
-    this.activeCall = null;
-    return isComplete;
   }
 }

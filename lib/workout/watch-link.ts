@@ -14,21 +14,40 @@ const MIRRORED_PROMPT_KINDS = new Set<Prompt["kind"]>([
   "arrived",
 ]);
 
-/** Feeds the watch's heart rate to each workout, and posts its turn prompts as notifications. */
+/** Feeds the watch's heart rate to each workout, and posts its turn prompts as notifications on request or while speech fails. */
 export function connectWatch(
-  { workout, announcer }: WorkoutModule,
+  { workout, workoutPreferences, announcer }: WorkoutModule,
   health: HealthController,
   notifications: NotificationController,
 ): Unsubscribe {
   let monitor: HeartRateMonitor | null = null;
+  /** The latest turn prompts, until they are posted or expire. */
+  let unpostedPrompts: Prompt[] = [];
+
+  function postPrompts(): void {
+    const shouldPost =
+      notifications.settings.store.getState().postsTurnPrompts ||
+      (workoutPreferences.store.getState().isVoiceEnabled &&
+        announcer.queue.store.getState().isFailing);
+    if (!shouldPost || unpostedPrompts.length === 0) return;
+    notifications.postTurnPrompt(
+      announcer
+        .createUtterances(unpostedPrompts)
+        .map(({ text }) => text)
+        .join(" "),
+    );
+    unpostedPrompts = [];
+  }
 
   function stopMonitoring(): void {
     if (!monitor) return;
     monitor.stopPolling();
     monitor = null;
+    unpostedPrompts = [];
     notifications.clearTurnPrompt();
   }
 
+  const unsubscribeFromSpeech = announcer.queue.store.subscribe(postPrompts);
   const unsubscribe = workout.subscribeToEvents(({ event, prompts }) => {
     if (event.type === "start" || event.type === "resume")
       monitor ??= health.monitorHeartRate(event.timeMs, (sample) =>
@@ -37,16 +56,19 @@ export function connectWatch(
     else if (event.type === "fix") monitor?.requestPoll();
     else if (event.type === "finish") stopMonitoring();
 
-    const utterances = announcer.createUtterances(
-      prompts.filter(({ kind }) => MIRRORED_PROMPT_KINDS.has(kind)),
+    const turnPrompts = prompts.filter(({ kind }) =>
+      MIRRORED_PROMPT_KINDS.has(kind),
     );
-    if (utterances.length > 0)
-      notifications.postTurnPrompt(
-        utterances.map(({ text }) => text).join(" "),
+    if (turnPrompts.length > 0) unpostedPrompts = turnPrompts;
+    else if (event.type === "fix")
+      unpostedPrompts = unpostedPrompts.filter(
+        ({ expiresAtMs }) => expiresAtMs >= event.fix.timeMs,
       );
+    postPrompts();
   });
   return () => {
     unsubscribe();
+    unsubscribeFromSpeech();
     stopMonitoring();
   };
 }

@@ -1,4 +1,6 @@
 // The mocks follow expo-audio's AudioModule.kt and the event order of expo-speech-recognition's native modules.
+import { reloadAppAsync } from "expo";
+import { Platform } from "react-native";
 import { describe, expect, test, vi } from "vitest";
 import { createNativeSpeechOutput } from "@/lib/platform/native/speech-output";
 import { nativeSpeechRecognizer } from "@/lib/platform/native/speech-recognizer";
@@ -23,6 +25,8 @@ const phone = await vi.hoisted(async () => {
   };
 });
 
+vi.mock("expo", () => ({ reloadAppAsync: vi.fn(async () => {}) }));
+vi.mock("react-native", () => ({ Platform: { OS: "android" } }));
 vi.mock("expo-audio", () => ({
   setAudioModeAsync: async (mode) => (phone.audioMode = mode),
   async setIsAudioActiveAsync(isActive: boolean) {
@@ -105,6 +109,25 @@ describe("speech output", () => {
     await Promise.all([output.acquireAudio(true), output.releaseAudio()]);
     expect(phone.isMusicDucked).toBe(false);
   });
+
+  test.each([
+    ["android", 1],
+    ["ios", 0],
+  ] as const)(
+    "on %s, a second mount of the root component causes %d reloads",
+    async (os, expectedCount) => {
+      Platform.OS = os;
+      vi.mocked(reloadAppAsync).mockClear();
+      vi.resetModules();
+      const { restartSpeechEngineOnRemount } =
+        await import("@/lib/platform/native/speech-engine-restart");
+      const unmountRoot = restartSpeechEngineOnRemount();
+      unmountRoot();
+      expect(reloadAppAsync).not.toHaveBeenCalled();
+      restartSpeechEngineOnRemount();
+      expect(reloadAppAsync).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 });
 
 describe("speech recognition", () => {

@@ -2,6 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { SpeechQueue } from "@/lib/workout/speech-queue";
 
 const UTTERANCE_MS = 1000;
+const UNSTARTED_TEXT = "a long text that an engine ignores after its shutdown";
 let calls: string[];
 let queue: SpeechQueue;
 
@@ -14,8 +15,10 @@ beforeEach(() => {
       acquireAudio: async () => void calls.push("acquire"),
       releaseAudio: async () => void calls.push("release"),
       stopSpeaking: async () => void calls.push("stop"),
-      speakText(text) {
+      speakText(text, onStart) {
         calls.push(text);
+        if (text === UNSTARTED_TEXT) return new Promise(() => {});
+        onStart();
         return new Promise((resolve, reject) => {
           if (text === "failing") reject(new Error("synthesis failed"));
           else if (text !== "hanging") setTimeout(resolve, UTTERANCE_MS);
@@ -88,6 +91,25 @@ test.each(["failing", "hanging"])(
     expect(calls).toEqual(["acquire", text, "stop", "next", "release"]);
   },
 );
+
+test("restores the music after 5 s if the utterance does not start, and reports failure until one completes", async () => {
+  enqueueText(UNSTARTED_TEXT);
+  await vi.advanceTimersByTimeAsync(5000);
+  expect(calls).toEqual(["acquire", UNSTARTED_TEXT, "stop", "release"]);
+  expect(queue.store.getState().isFailing).toBe(true);
+  enqueueText("next");
+  await vi.runAllTimersAsync();
+  expect(queue.store.getState().isFailing).toBe(false);
+});
+
+test("gives a started utterance more than 5 s, and reports no failure when it is interrupted", async () => {
+  enqueueText("hanging");
+  await vi.advanceTimersByTimeAsync(5500);
+  expect(calls).toEqual(["acquire", "hanging"]);
+  queue.cancelUtterances();
+  await vi.runAllTimersAsync();
+  expect(queue.store.getState().isFailing).toBe(false);
+});
 
 test("times out by the clock while timers are suspended", async () => {
   enqueueText("hanging");
