@@ -1,3 +1,4 @@
+import { clamp } from "../math/numbers";
 import {
   advanceHypothesis,
   OFF_ROUTE_M,
@@ -65,6 +66,15 @@ export function isBetterMatch(match: LineMatch, other: LineMatch): boolean {
   );
 }
 
+/** True if the alternative is gaining on the active hypothesis, or has explained every fix so far. */
+export function isPlausible({
+  hypothesis,
+  supportM,
+  oppositionM,
+}: Alternative): boolean {
+  return supportM > 0 || (oppositionM === 0 && hypothesis.errorM <= ON_ROUTE_M);
+}
+
 /** What one fix did to the active hypothesis. */
 interface ActiveStep {
   active: Hypothesis;
@@ -82,8 +92,9 @@ function advanceAlternative(
     motion,
     OFF_ROUTE_M,
   );
-  const gainM = Math.min(
+  const gainM = clamp(
     hypothesis.progressM - alternative.hypothesis.progressM,
+    -motion.stepM,
     motion.stepM,
   );
   let supportM = 0;

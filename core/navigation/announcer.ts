@@ -72,6 +72,20 @@ export function findNextTurnIndex(
   return index;
 }
 
+/** True if the next turn is too close for its prompt to name a distance, or to be delayed. */
+export function isTurnImmediate(
+  state: AnnouncerState,
+  course: Course,
+  progressM: number,
+  activity: ActivityType,
+): boolean {
+  const turn = course.turns[findNextTurnIndex(state, course, progressM)];
+  return (
+    turn.distanceFromStartM - progressM <
+    MIN_FINAL_NOMINAL_SHARE * ANNOUNCEMENT_DISTANCES[activity].finalM
+  );
+}
+
 /** Creates the state for someone who enters the line from its side, to whom a turn at that point does not apply. */
 export function createEntryAnnouncer(
   course: Course,
@@ -125,7 +139,7 @@ function announceTurn(
   if (distanceM <= finalM) {
     const chain = getTurnChain(course, turnIndex, activity);
     const chainedIndex = turnIndex + chain.length - 1;
-    const isImmediate = distanceM < MIN_FINAL_NOMINAL_SHARE * finalM;
+    const isImmediate = isTurnImmediate(next, course, progressM, activity);
     const isRedundant = isImmediate && chainedIndex <= state.chainedIndex;
     if (!isRedundant && chain[0].action !== "arrive") {
       prompts.push({

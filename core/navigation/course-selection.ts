@@ -25,17 +25,20 @@ function listCourseStarts(
   const loopM = loop.line.lengthM;
   const passes = findPasses(loop.line, motion.fix, ON_ROUTE_M);
   // On a winding first leg, noise can put a later point nearer than the start.
-  if (
-    passes.length > 0 &&
-    getDistanceM(loop.line.positions[0], motion.fix) <= ON_ROUTE_M
-  )
-    passes[0].progressM = 0;
+  const isAtStart =
+    getDistanceM(loop.line.positions[0], motion.fix) <= ON_ROUTE_M;
+  if (passes.length > 0 && isAtStart) passes[0].progressM = 0;
   const isNearStart = (pass: LineMatch): boolean =>
     pass.progressM <= Math.min(startZoneM, loopM / 2);
+  const [firstPass] = passes;
+  const isPreferred = (pass: LineMatch): boolean =>
+    pass === firstPass &&
+    isNearStart(pass) &&
+    (isAtStart || !passes.some((other) => isBetterMatch(other, pass)));
   // The route's own start comes first, then the nearest pass; passes of one street keep their order.
   passes.sort(
     (a, b) =>
-      Number(isNearStart(b)) - Number(isNearStart(a)) ||
+      Number(isPreferred(b)) - Number(isPreferred(a)) ||
       Math.round(a.offsetM - b.offsetM),
   );
   return passes.flatMap((pass) => {

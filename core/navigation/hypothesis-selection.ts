@@ -43,7 +43,15 @@ function proposeAlternatives(
   if (motion.intervalSec > SIGNAL_GAP_SEC) {
     for (const match of findAmbiguousMatches(previous, active, motion))
       addProposal(match, true);
-  } else if (draft.stallM >= MIN_STALL_M && active.offsetM <= OFF_ROUTE_M) {
+  } else if (
+    draft.stallM >= MIN_STALL_M &&
+    active.offsetM <= OFF_ROUTE_M &&
+    // Another course that explains the stall needs no skip.
+    !alternatives.some(
+      ({ hypothesis, supportM }) =>
+        supportM > 0 && hypothesis.course !== active.course,
+    )
+  ) {
     addProposal(findMatchAfterStall(active, motion), true);
   }
   if (

@@ -124,7 +124,6 @@ export function findPasses(
 ): LineMatch[] {
   const passes: LineMatch[] = [];
   let fromM = 0;
-  let isInsideRadius = false;
   while (fromM < line.lengthM) {
     const toM = fromM + radiusM;
     const match = matchPosition(line, position, {
@@ -133,11 +132,16 @@ export function findPasses(
       toM,
     });
     if (match.offsetM <= radiusM) {
-      if (!isInsideRadius) passes.push(match);
-      else if (match.offsetM < passes[passes.length - 1].offsetM)
-        passes[passes.length - 1] = match;
+      const last = passes.at(-1);
+      // The line between two passes is a detour, even if it stays within the radius, as at a U-turn.
+      if (
+        !last ||
+        match.progressM - last.progressM >
+          last.offsetM + match.offsetM + radiusM
+      )
+        passes.push(match);
+      else if (match.offsetM < last.offsetM) passes[passes.length - 1] = match;
     }
-    isInsideRadius = match.offsetM <= radiusM;
     fromM = toM + Math.max(0, match.offsetM - radiusM);
   }
   return passes;

@@ -42,10 +42,14 @@ export function updateMotion(motion: Motion, fix: LocationFix): Motion {
   };
   const { anchor } = motion;
   const anchorDistanceM = getDistanceM(anchor, fix);
-  if (anchorDistanceM < Math.max(MIN_ANCHOR_SPACING_M, fix.accuracyM))
+  // The athlete can have turned round in a gap, even one that ends where it began.
+  const isAfterGap = next.intervalSec > SIGNAL_GAP_SEC;
+  if (
+    !isAfterGap &&
+    anchorDistanceM < Math.max(MIN_ANCHOR_SPACING_M, fix.accuracyM)
+  )
     return next;
 
-  const isAfterGap = next.intervalSec > SIGNAL_GAP_SEC;
   const anchorAgeSec = Math.abs(getIntervalSec(anchor, fix));
   next.headingDeg = isAfterGap
     ? null

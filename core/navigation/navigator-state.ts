@@ -5,6 +5,7 @@ import type { Route } from "../schemas/route";
 import type { PromptContent } from "../workout/prompts";
 import type { Alternative } from "./alternatives";
 import { INITIAL_ANNOUNCER, type AnnouncerState } from "./announcer";
+import type { FinishStop } from "./arrival";
 import { createCourse, getProfileValue } from "./course";
 import type { RouteCourses } from "./course-selection";
 import type { Hypothesis } from "./hypotheses";
@@ -30,6 +31,7 @@ export interface NavigatorState {
   clearanceM: number;
   /** Grows while the athlete moves without making progress. */
   stallM: number;
+  finishStop: FinishStop | null;
   offRouteFixCount: number;
   rejoinPromptCount: number;
   nextRejoinPromptMs: number;
@@ -71,6 +73,7 @@ export function createNavigator(
     armingProgressM: 0,
     clearanceM: 0,
     stallM: 0,
+    finishStop: null,
     offRouteFixCount: 0,
     rejoinPromptCount: 0,
     nextRejoinPromptMs: 0,
@@ -85,6 +88,7 @@ export function enterRoute(draft: NavigatorState, active: Hypothesis): void {
   draft.announcer = INITIAL_ANNOUNCER;
   draft.extremeProgressM = active.progressM;
   draft.stallM = 0;
+  draft.finishStop = null;
   draft.offRouteFixCount = 0;
   draft.rejoinPromptCount = 0;
   draft.nextRejoinPromptMs = 0;

@@ -2,12 +2,14 @@ import { getBearingAt } from "../geo/measured-line";
 import { DEFAULT_FLAT_PACE_SEC_PER_KM } from "../routes/estimate-duration";
 import type { LocationFix } from "../schemas/location-fix";
 import type { PromptContent } from "../workout/prompts";
-import { createAlternative } from "./alternatives";
+import { createAlternative, isPlausible } from "./alternatives";
 import {
   announceProgress,
   createEntryAnnouncer,
   hasAnnouncedTurn,
+  isTurnImmediate,
 } from "./announcer";
+import { ARRIVAL_M, hasArrived, updateFinishStop } from "./arrival";
 import { findEntryTurn, getProfileValue } from "./course";
 import { getRemainingM, listStartHypotheses } from "./course-selection";
 import { OFF_ROUTE_M, ON_ROUTE_M } from "./hypotheses";
@@ -23,9 +25,10 @@ import { findRejoin } from "./rejoin";
 
 const OFF_ROUTE_FIX_COUNT = 3;
 const MAX_CLEARANCE_M = 500;
-const ARRIVAL_M = 15;
 /** Someone who meets the line away from its start and leaves within this progress only crossed it. */
 const MAX_CROSSING_M = 100;
+/** Where a lap starts on a street that the route uses twice, neither pass is much more likely. */
+const OTHER_PASS_SUPPORT_M = 15;
 const WRONG_WAY_M = 80;
 /** The progress that ends the wrong-way status. */
 const RECOVERY_M = 20;
@@ -91,7 +94,12 @@ function joinRoute(
   enterRoute(draft, active);
   draft.armingProgressM =
     isFirstFix || draft.courses.includes(active.course) ? 0 : MAX_CROSSING_M;
-  draft.alternatives = others.map((other) => createAlternative(other));
+  draft.alternatives = others.map((other) =>
+    createAlternative(
+      other,
+      other.course.isReversed ? {} : { requiredSupportM: OTHER_PASS_SUPPORT_M },
+    ),
+  );
   if (motion.headingDeg !== null) {
     announceEntry(draft, motion.headingDeg, prompts);
   } else {
@@ -124,7 +132,7 @@ function updateStatus(
   draft.offRouteFixCount =
     active.offsetM > OFF_ROUTE_M ? draft.offRouteFixCount + 1 : 0;
   // Someone whom an alternative explains is on the line, and is about to get new guidance.
-  if (draft.alternatives.some(({ supportM }) => supportM > 0)) return;
+  if (draft.alternatives.some(isPlausible)) return;
   if (draft.offRouteFixCount >= OFF_ROUTE_FIX_COUNT) {
     const isArmed = draft.extremeProgressM >= draft.armingProgressM;
     if (isArmed) prompts.push({ kind: "offRoute" });
@@ -138,7 +146,11 @@ function updateStatus(
   }
 }
 
-function followRoute(draft: NavigatorState, prompts: PromptContent[]): void {
+function followRoute(
+  draft: NavigatorState,
+  { fix, headingDeg }: Motion,
+  prompts: PromptContent[],
+): void {
   const { course, progressM, offsetM } = draft.active;
   if (progressM > draft.extremeProgressM) {
     draft.climbM +=
@@ -151,14 +163,27 @@ function followRoute(draft: NavigatorState, prompts: PromptContent[]): void {
   const isMisoriented =
     !hasAnnouncedTurn(draft.announcer) && isAgainstLine(draft.active);
   if (offsetM > OFF_ROUTE_M || isMisoriented) return;
-  draft.announcer = announceProgress(
-    draft.announcer,
-    course,
-    progressM,
-    draft.activity,
-    prompts,
-  );
-  if (getRemainingM(draft.active) <= ARRIVAL_M) {
+  // Only the heading can tell two passes of one street apart, at the start or after a signal gap.
+  const isAmbiguous =
+    headingDeg === null &&
+    draft.alternatives.some(
+      (other) =>
+        isPlausible(other) &&
+        other.hypothesis.course.isReversed === course.isReversed,
+    );
+  if (
+    !isAmbiguous ||
+    isTurnImmediate(draft.announcer, course, progressM, draft.activity)
+  )
+    draft.announcer = announceProgress(
+      draft.announcer,
+      course,
+      progressM,
+      draft.activity,
+      prompts,
+    );
+  draft.finishStop = updateFinishStop(draft.finishStop, draft.active, fix);
+  if (hasArrived(draft.active, draft.finishStop, fix.timeMs)) {
     prompts.push({ kind: "arrived" });
     draft.status = "arrived";
   }
@@ -204,7 +229,7 @@ export function navigateFix(
     );
     updateStatus(draft, motion, prompts);
   }
-  if (draft.status === "onRoute") followRoute(draft, prompts);
+  if (draft.status === "onRoute") followRoute(draft, motion, prompts);
   else if (draft.status !== "wrongWay") guideToLine(draft, motion, prompts);
   return { state: draft, prompts };
 }

@@ -1,7 +1,10 @@
 import { getDistanceM } from "@roundway/core/geo/coordinates";
 import { getPositionAt, measureLine } from "@roundway/core/geo/measured-line";
 import { createRandomSource } from "@roundway/core/math/random";
-import { matchPosition } from "@roundway/core/navigation/line-matching";
+import {
+  findPasses,
+  matchPosition,
+} from "@roundway/core/navigation/line-matching";
 import { describe, expect, test } from "vitest";
 import {
   FIGURE_EIGHT,
@@ -180,6 +183,16 @@ test("a real climb is announced once before it begins, and undulations are not",
   expect(prompts[0].atM).closeTo(900, 30);
   expect(prompts[0].lengthM).closeTo(500, 50);
   expect(prompts[0].riseM).closeTo(40, 4);
+});
+
+test.each([
+  ["a corner", [500, 500], 1],
+  ["a U-turn", [0, 0], 2],
+])("findPasses 15 m before %s towards %j finds %d", (_, end, expectedCount) => {
+  const line = measureLine([[0, 0], [0, 500], end].map(toPosition));
+  expect(findPasses(line, toPosition([0, 485]), 25)).toHaveLength(
+    expectedCount,
+  );
 });
 
 test("matchPosition finds the same offset as brute force", () => {
