@@ -7,6 +7,7 @@ import {
   openTab,
   pressDialogButton,
   readSignInCode,
+  syncDevice,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
@@ -62,6 +63,16 @@ test("the profile editor follows the units and asks before discarding input", as
   const account = await openSignedIn(page);
   await openTab(page, "Settings");
   await page.getByRole("radio", { name: "Miles" }).click();
+  await getButton(page, /154\.3 lb/).click();
+  await page.getByLabel("Name").fill("Z");
+  await getButton(page, "Save").click();
+  await expect(page).toHaveURL("/settings");
+  await syncDevice(page);
+  expect((await account.get("/me")).body).toMatchObject({
+    displayName: "Z",
+    weightKg: 70,
+  });
+
   await getButton(page, /154\.3 lb/).click();
   await page.getByLabel("Name").fill(`  <b>Vélo</b>  "Z" 🏃 `);
   await page.getByLabel("Weight").fill("165 LB");

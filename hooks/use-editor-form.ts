@@ -4,6 +4,7 @@ import {
   useForm,
   type DefaultValues,
   type FieldValues,
+  type FormState,
   type UseFormReturn,
 } from "react-hook-form";
 import type { z } from "zod";
@@ -20,13 +21,16 @@ interface EditorForm<Input extends FieldValues, Output> {
 export function useEditorForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
-  saveValues: (values: Output) => Promise<void>,
+  saveValues: (
+    values: Output,
+    dirtyFields: FormState<Input>["dirtyFields"],
+  ) => Promise<void>,
 ): EditorForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const { isDirty, isSubmitSuccessful } = form.formState;
+  const { dirtyFields, isDirty, isSubmitSuccessful } = form.formState;
   useDiscardGuard(isDirty && !isSubmitSuccessful);
   useEffect(() => {
     if (isSubmitSuccessful) navigateBack();
@@ -34,6 +38,8 @@ export function useEditorForm<Input extends FieldValues, Output>(
   return {
     form,
     submitForm: () =>
-      void form.handleSubmit(saveValues)().catch(showErrorToast),
+      void form
+        .handleSubmit((values) => saveValues(values, dirtyFields))()
+        .catch(showErrorToast),
   };
 }

@@ -19,7 +19,12 @@ export default function ProfileScreen(): ReactNode {
       displayName,
       weight: weightKg === null ? "" : formatWeight(weightKg).value,
     },
-    (values) => updateProfile(account, values),
+    // An unedited field is omitted: it may be outdated by now, and a weight in pounds is rounded.
+    (values, dirtyFields) =>
+      updateProfile(account, {
+        ...(dirtyFields.displayName && { displayName: values.displayName }),
+        ...(dirtyFields.weight && { weightKg: values.weightKg }),
+      }),
   );
   return (
     <Screen
