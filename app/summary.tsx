@@ -16,7 +16,6 @@ import { useRecord } from "@/hooks/use-records";
 import { useWorkoutExit } from "@/hooks/use-workout-exit";
 import { requestConfirmation } from "@/lib/feedback/confirmation";
 import { showErrorToast, showToast } from "@/lib/feedback/toast";
-import { deleteActivity } from "@/lib/history/delete-activity";
 
 /** Follows a workout. The activity is already stored, so only Discard changes anything. */
 export default function SummaryScreen(): ReactNode {
@@ -45,7 +44,8 @@ export default function SummaryScreen(): ReactNode {
     });
     if (!isConfirmed) return;
     setDiscardedActivity(record);
-    await deleteActivity(account, record);
+    // Unlike `deleteActivity`, this keeps a watch's recording of the same workout.
+    await account.activities.deleteRecord(record.id);
     showToast({ message: t("workout.summary.discarded") });
     openHistory();
   }

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { readAllChanges } from "../tests/support/api-client";
+import { createActivityRecord } from "../tests/support/records";
 import { createRoute } from "../tests/tracking/workout-simulation";
 import {
   getButton,
@@ -141,7 +142,7 @@ test("acceptance check 12: offline, Build says so and a saved route still starts
     .toHaveLength(1);
 });
 
-test("voice commands control the workout, and Discard asks first", async ({
+test("voice commands control the workout, and Discard asks first and keeps a watch's recording", async ({
   page,
 }) => {
   const account = await openSignedIn(page);
@@ -175,11 +176,25 @@ test("voice commands control the workout, and Discard asks first", async ({
   await getButton(page, "Discard").click();
   await pressDialogButton(page, "Keep it");
   await expectMetric(page, "Time", "1:00");
+  await syncDevice(page);
+  const [{ startedAt, endedAt }] = (
+    await readAllChanges(account, "/activities")
+  ).items;
+  const watchCopy = createActivityRecord({
+    startedAt,
+    endedAt,
+    source: "healthImport",
+    externalId: "watch-workout",
+  });
+  await account.put(`/activities/${watchCopy.id}`, watchCopy);
+  await syncDevice(page);
   await getButton(page, "Discard").click();
   await pressDialogButton(page, "Discard");
   await expect(page).toHaveURL(/\/history$/);
   await syncDevice(page);
-  expect((await readAllChanges(account, "/activities")).items).toEqual([]);
+  expect((await readAllChanges(account, "/activities")).items).toMatchObject([
+    { id: watchCopy.id },
+  ]);
 });
 
 test("the coach follows its settings, and the watch gives heart rate and mirrors turns", async ({
