@@ -181,7 +181,7 @@ function findRequiredKm(
   // Among one-way streets, whole laps of the round trip can be all that there is.
   const estimateKm = (minM * (Math.floor(query.targetM / minM) + 1)) / 1000;
   if (estimateKm > MAX_TARGET_KM) return undefined;
-  const requiredKm = Math.ceil(10 * estimateKm) / 10;
+  const requiredKm = roundTargetKmUp(estimateKm, "km");
   for (const units of UNIT_SYSTEMS) {
     const approach = changeTarget(
       failedApproach,
