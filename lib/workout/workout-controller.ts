@@ -83,7 +83,7 @@ export class WorkoutController {
     const events = await this.journal.readEvents();
     if (!events) return;
     // The journal of a stored activity can lack its last events, including the finish.
-    if (await this.isActivityStored(events[0]))
+    if (await this.wasActivityStored(events[0]))
       return this.journal.deleteEvents();
     const state = replayWorkout(events);
     const status = getWorkoutStatus(state);
@@ -218,7 +218,7 @@ export class WorkoutController {
   private async storeActivity(state: WorkoutState): Promise<void> {
     // The activity supersedes the journal, so it is attempted even if this write fails.
     await this.journal.writePendingEvents().catch(() => {});
-    if (!(await this.isActivityStored(state.start))) {
+    if (!(await this.wasActivityStored(state.start))) {
       const { activity, points } = createActivityRecord(state);
       await saveActivityWithTrack(this.data, activity, points);
     }
@@ -226,9 +226,12 @@ export class WorkoutController {
     this.store.setState({ state: null });
   }
 
-  private async isActivityStored({ activityId }: StartEvent): Promise<boolean> {
+  /** Also true after the activity's deletion, since its id cannot be saved again. */
+  private async wasActivityStored({
+    activityId,
+  }: StartEvent): Promise<boolean> {
     await this.data.activities.ensureLoaded();
-    return this.data.activities.getRecord(activityId) !== null;
+    return this.data.activities.hasEntry(activityId);
   }
 
   /** Continues or stops the location updates that an earlier process started. */

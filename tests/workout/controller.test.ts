@@ -202,6 +202,19 @@ describe("recovery", () => {
     await expectSingleActivity(150);
   });
 
+  test("does not offer a discarded activity whose journal remains", async () => {
+    const { activityId } = device.snapshot.state!.start;
+    device.shouldWriteFail = (sql) => sql.includes("workout_journal");
+    await device.workout.runCommand("finish");
+    await device.account.activities.deleteRecord(activityId);
+    device.shouldWriteFail = () => false;
+    await device.restartApp();
+    expect(device.snapshot).toMatchObject({
+      state: null,
+      isInterrupted: false,
+    });
+  });
+
   test("stops updates that return an hour later, and keeps the workout", async () => {
     device.simulator.advance(3600);
     device.startProcess();
